@@ -1,0 +1,1 @@
+export { CsvExportScreen as default } from '@/src/features/export/presentation/screens/CsvExportScreen';

@@ -1,0 +1,1 @@
+export { ReceiptListScreen as default } from '@/src/features/receipts/presentation/screens/ReceiptListScreen';

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Sheet } from '../Sheet';
+import { Touchable } from '../Touchable';
+import { useControlStyles } from './controlStyles';
+import { Field, type FieldProps } from './Field';
+import { PickerOpener } from './PickerOpener';
+
+export type Choice<Value> = { value: Value; label: string };
+
+type Choosing<Value> = { choices: readonly Choice<Value>[]; value: Value; onChange: (value: Value) => void };
+
+type SheetProps<Value> = Choosing<Value> & { title: string; onClose: () => void };
+
+export function ChoiceSheet<Value>({
+  title,
+  choices,
+  value,
+  onChange,
+  onClose,
+}: SheetProps<Value>): ReactElement {
+  const styles = useControlStyles();
+  const choose = (chosen: Value): void => {
+    onChange(chosen);
+    onClose();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Touchable
+            key={String(choice.value)}
+            role="radio"
+            label={choice.label}
+            aria-checked={chosen}
+            onPress={() => choose(choice.value)}
+            style={styles.opener}
+          >
+            <Icon
+              name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
+              color={chosen ? 'primary' : 'muted'}
+            />
+            <AppText variant={chosen ? 'strong' : 'body'} style={styles.value}>
+              {choice.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+export function ChoiceField<Value>({
+  choices,
+  value,
+  onChange,
+  ...field
+}: FieldProps & Choosing<Value>): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <Field {...field}>
+      <PickerOpener
+        label={field.label}
+        shown={choices.find((choice) => choice.value === value)?.label ?? ''}
+        icon="expand-more"
+        invalid={Boolean(field.error)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ChoiceSheet
+          title={field.label}
+          choices={choices}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { space } from '@/src/infrastructure/theme/tokens';
+
+type Props = {
+  children: ReactNode;
+  /** The Save button, which rides on top of the keyboard. */
+  footer: ReactNode;
+};
+
+export function FormLayout({ children, footer }: Props): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={styles.form}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottom)}
+          style={[styles.footer, { paddingBottom: bottom + space.md }]}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  form: { flex: 1 },
+  fields: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { ScreenScroll, TabScreen } from '@/components/Screen';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+
+export function CsvExportScreen(): ReactElement {
+  const { t } = useLocale();
+  return (
+    <TabScreen title={t('tabs.export')}>
+      <ScreenScroll>{null}</ScreenScroll>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { readDb } from '@/src/infrastructure/database/database';
+import { queries } from '@/src/infrastructure/state/queries';
+
+import { readSettings } from '../data/settingsStore';
+import type { Settings } from '../domain/settings';
+
+const { useSettingsQuery } = queries.injectEndpoints({
+  endpoints: (build) => ({
+    settings: build.query<Settings, void>({
+      query: () => () => readDb(readSettings),
+      providesTags: ['settings'],
+    }),
+  }),
+});
+
+/** Undefined for the moment that the first read takes. */
+export function useStoredSettings(): Settings | undefined {
+  return useSettingsQuery().data;
+}

@@ -1,0 +1,112 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { Failure } from '@/src/utils/failure';
+
+const SYNC_COLUMNS = `
+  updated_at INTEGER NOT NULL,
+  updated_by TEXT NOT NULL,
+  queued INTEGER NOT NULL DEFAULT 0,
+  deleted INTEGER NOT NULL DEFAULT 0`;
+
+// No foreign keys between synced tables: a pulled receipt can arrive a page before its merchant.
+const FORMAT_1 = `
+CREATE TABLE merchants (
+  id TEXT PRIMARY KEY,
+  name TEXT NOT NULL,
+  name_folded TEXT NOT NULL,
+  address TEXT,
+  phone TEXT,
+  email TEXT,
+  website TEXT,
+  clues TEXT NOT NULL DEFAULT '[]',
+  merged_into TEXT,
+  ${SYNC_COLUMNS}
+);
+CREATE UNIQUE INDEX merchants_by_name ON merchants (name_folded) WHERE deleted = 0;
+
+CREATE TABLE categories (
+  id TEXT PRIMARY KEY,
+  name TEXT,
+  sort INTEGER NOT NULL,
+  ${SYNC_COLUMNS}
+);
+INSERT INTO categories (id, sort, updated_at, updated_by) VALUES
+  ('00000000-0000-4000-8000-000000000001', 0, 0, ''),
+  ('00000000-0000-4000-8000-000000000002', 1, 0, ''),
+  ('00000000-0000-4000-8000-000000000003', 2, 0, ''),
+  ('00000000-0000-4000-8000-000000000004', 3, 0, ''),
+  ('00000000-0000-4000-8000-000000000005', 4, 0, ''),
+  ('00000000-0000-4000-8000-000000000006', 5, 0, ''),
+  ('00000000-0000-4000-8000-000000000007', 6, 0, '');
+
+CREATE TABLE receipts (
+  id TEXT PRIMARY KEY,
+  merchant_id TEXT,
+  product TEXT NOT NULL,
+  product_folded TEXT NOT NULL,
+  amount INTEGER,
+  currency TEXT NOT NULL,
+  purchase_date TEXT NOT NULL,
+  order_number TEXT,
+  order_url TEXT,
+  category_id TEXT,
+  mfr_warranty_months INTEGER NOT NULL,
+  return_days INTEGER NOT NULL,
+  statutory_months INTEGER NOT NULL,
+  notes TEXT NOT NULL,
+  archived INTEGER NOT NULL DEFAULT 0,
+  sub_totals TEXT NOT NULL,
+  source TEXT NOT NULL,
+  created_at INTEGER NOT NULL,
+  ${SYNC_COLUMNS}
+);
+CREATE INDEX receipts_by_date ON receipts (deleted, purchase_date, created_at, id);
+CREATE INDEX receipts_by_merchant ON receipts (merchant_id, deleted, purchase_date);
+CREATE INDEX receipts_by_link ON receipts (order_url) WHERE order_url IS NOT NULL;
+CREATE INDEX receipts_to_push ON receipts (queued);
+
+CREATE TABLE attachments (
+  id TEXT PRIMARY KEY,
+  receipt_id TEXT NOT NULL,
+  position INTEGER NOT NULL,
+  kind TEXT NOT NULL,
+  mime_type TEXT NOT NULL,
+  local_path TEXT NOT NULL,
+  page_count INTEGER NOT NULL,
+  bytes INTEGER NOT NULL,
+  sha256 TEXT NOT NULL,
+  source_sha256 TEXT NOT NULL
+);
+CREATE INDEX attachments_by_receipt ON attachments (receipt_id, position);
+CREATE INDEX attachments_by_hash ON attachments (sha256);
+CREATE INDEX attachments_by_source_hash ON attachments (source_sha256);
+
+CREATE TABLE reminders (
+  id TEXT PRIMARY KEY,
+  receipt_id TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  deadline TEXT NOT NULL,
+  fire_at INTEGER NOT NULL,
+  state TEXT NOT NULL,
+  UNIQUE (receipt_id, kind)
+);
+CREATE INDEX reminders_by_time ON reminders (state, fire_at);
+
+CREATE TABLE drafts (id TEXT PRIMARY KEY, content TEXT NOT NULL, updated_at INTEGER NOT NULL);
+
+CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT);
+`;
+
+/** Entry n takes the format from version n to n + 1. A released entry is never changed: add the next. */
+export const MIGRATIONS: readonly string[] = [FORMAT_1];
+
+export async function migrate(connection: SQLiteDatabase): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new Failure('newer-data');
+
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await connection.execAsync(`BEGIN; ${statements}; PRAGMA user_version = ${index + 1}; COMMIT;`);
+  }
+}

@@ -1,0 +1,15 @@
+export const failures = {
+  'pdf-cannot-open': 'Diese PDF-Datei lässt sich nicht öffnen',
+  'too-large': 'Diese Datei ist größer als die erlaubten 30 MB.',
+  'too-many-pages': 'Ein Beleg kann höchstens 200 Seiten haben.',
+  'too-many-pixels': 'Dieses Bild hat mehr als die erlaubten 120 Megapixel.',
+  unsupported: 'Diese Datei ist weder ein PDF noch ein Bild, das die App öffnen kann.',
+  unreadable: 'Das ließ sich nicht lesen, bitte selbst ausfüllen',
+  'storage-full': 'Der Speicher dieses Geräts ist voll. Schaffe Platz und versuche es erneut.',
+  'quota-reached': 'Alle 20 kostenlosen Belege sind genutzt. Schalte die App frei oder lösche einen Beleg.',
+  'name-taken': 'Dieser Name ist schon vergeben.',
+  'not-found': 'Diesen Eintrag gibt es nicht mehr.',
+  'open-elsewhere': 'Die App ist in einem anderen Tab geöffnet. Schließe ihn und versuche es erneut.',
+  'newer-data': 'Deine Belege stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen.',
+  unexpected: 'Etwas ist schiefgegangen. Bitte versuche es erneut.',
+};

@@ -1,0 +1,30 @@
+import { capture } from './capture';
+import { categories } from './categories';
+import { common, tabs } from './common';
+import { exporting } from './exporting';
+import { failures } from './failures';
+import { intake } from './intake';
+import { merchants } from './merchants';
+import { receipts } from './receipts';
+import { reminders } from './reminders';
+import { review } from './review';
+import { settings } from './settings';
+import { sync } from './sync';
+import { unlock } from './unlock';
+
+export const german = {
+  common,
+  tabs,
+  failures,
+  categories,
+  capture,
+  exporting,
+  intake,
+  merchants,
+  receipts,
+  reminders,
+  review,
+  settings,
+  sync,
+  unlock,
+};

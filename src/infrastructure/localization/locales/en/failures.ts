@@ -1,0 +1,15 @@
+export const failures = {
+  'pdf-cannot-open': "This PDF can't be opened",
+  'too-large': 'This file is larger than 30 MB, the most that the app takes.',
+  'too-many-pages': 'A receipt can have 200 pages at most.',
+  'too-many-pixels': 'This image has more than 120 megapixels, the most that the app takes.',
+  unsupported: 'This file is neither a PDF nor an image that the app can open.',
+  unreadable: "Couldn't read this, please fill in",
+  'storage-full': 'This device is out of storage. Free some space and try again.',
+  'quota-reached': 'All 20 free receipts are used. Unlock the app or delete a receipt to save this one.',
+  'name-taken': 'This name is already in use.',
+  'not-found': 'This entry no longer exists.',
+  'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
+  'newer-data': 'Your receipts were saved by a newer version. Update the app to open them.',
+  unexpected: 'Something went wrong. Please try again.',
+};

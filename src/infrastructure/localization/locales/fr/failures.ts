@@ -1,0 +1,15 @@
+export const failures = {
+  'pdf-cannot-open': 'Impossible d’ouvrir ce PDF',
+  'too-large': 'Ce fichier dépasse la limite de 30 Mo.',
+  'too-many-pages': 'Un reçu ne peut pas compter plus de 200 pages.',
+  'too-many-pixels': 'Cette image dépasse la limite de 120 mégapixels.',
+  unsupported: 'Ce fichier n’est ni un PDF ni une image que l’app peut ouvrir.',
+  unreadable: 'Lecture impossible, veuillez remplir les champs',
+  'storage-full': 'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
+  'quota-reached': 'Les 20 reçus gratuits sont utilisés. Débloquez l’app ou supprimez un reçu.',
+  'name-taken': 'Ce nom est déjà utilisé.',
+  'not-found': 'Cet élément n’existe plus.',
+  'open-elsewhere': 'L’app est ouverte dans un autre onglet. Fermez-le, puis réessayez.',
+  'newer-data': 'Vos reçus proviennent d’une version plus récente. Mettez l’app à jour pour les ouvrir.',
+  unexpected: 'Une erreur est survenue. Veuillez réessayer.',
+};

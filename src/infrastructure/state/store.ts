@@ -1,0 +1,17 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { onDbChange } from '@/src/infrastructure/database/database';
+
+import { queries } from './queries';
+
+/** A feature with a slice of its own adds it with `slice.injectInto(rootReducer)`. */
+export const rootReducer = combineSlices(queries);
+
+export const store = configureStore({
+  reducer: rootReducer,
+  // Both checks walk the whole state on every action, which a long list makes slow.
+  middleware: (defaults) =>
+    defaults({ immutableCheck: false, serializableCheck: false }).concat(queries.middleware),
+});
+
+onDbChange((topics) => store.dispatch(queries.util.invalidateTags([...topics])));

@@ -1,0 +1,24 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { palettes, type Palette } from './tokens';
+
+export function useScheme(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function usePalette(): Palette {
+  return palettes[useScheme()];
+}
+
+/** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}

@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+export function AppStack(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,34 @@
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useCallback, useEffect, useState } from 'react';
+
+import { applyLanguage, readSettings } from '@/src/features/settings/data/settingsStore';
+import { readDb } from '@/src/infrastructure/database/database';
+import { fontFiles } from '@/src/infrastructure/theme/fonts';
+import { failureCodeOf, type FailureCode } from '@/src/utils/failure';
+
+void SplashScreen.preventAutoHideAsync();
+
+type Outcome = 'ready' | FailureCode;
+
+async function launch(): Promise<Outcome> {
+  // The system's font will do if ours fails to load.
+  const fonts = loadAsync(fontFiles).catch(console.warn);
+  try {
+    applyLanguage(await readDb(readSettings));
+    return 'ready';
+  } catch (error) {
+    return failureCodeOf(error);
+  } finally {
+    await fonts;
+    SplashScreen.hide();
+  }
+}
+
+/** Opens the database and loads the fonts behind the splash screen. */
+export function useLaunch(): { ready: boolean; failure: FailureCode | null; retry: () => void } {
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const retry = useCallback(() => void launch().then(setOutcome), []);
+  useEffect(retry, [retry]);
+  return { ready: outcome === 'ready', failure: outcome === 'ready' ? null : outcome, retry };
+}

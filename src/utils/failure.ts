@@ -1,0 +1,36 @@
+/** Each code has a sentence under `failures` in the locales. */
+export type FailureCode =
+  | 'pdf-cannot-open'
+  | 'too-large'
+  | 'too-many-pages'
+  | 'too-many-pixels'
+  | 'unsupported'
+  | 'unreadable'
+  | 'storage-full'
+  | 'quota-reached'
+  | 'name-taken'
+  | 'not-found'
+  | 'open-elsewhere'
+  | 'newer-data'
+  | 'unexpected';
+
+/** A failure that the user is told about, in their language. */
+export class Failure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    options?: ErrorOptions,
+  ) {
+    super(code, options);
+    this.name = 'Failure';
+  }
+}
+
+// How SQLite, Android, iOS and browsers each say that the disk is full.
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space|out of space|QuotaExceeded/i;
+
+export function failureCodeOf(error: unknown): FailureCode {
+  if (error instanceof Failure) return error.code;
+  if (DISK_FULL.test(String(error))) return 'storage-full';
+  const cause = (error as { cause?: unknown } | null | undefined)?.cause;
+  return cause ? failureCodeOf(cause) : 'unexpected';
+}

@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { freshDevice, wipeDevice } from './standIns/device';
+
+jest.mock('expo-sqlite', () => require('./standIns/sqlite'));
+jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
+jest.mock('expo-crypto', () => require('./standIns/crypto'));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [
+    { languageCode: 'en', languageTag: 'en-IE', regionCode: 'IE', currencyCode: 'EUR' },
+  ]),
+}));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Stand-ins for reading
+
+// Stand-ins for reminders, sharing and printing
+
+// Stand-ins for the camera and the pickers
+
+// Stand-ins for links and shares
+
+// Stand-ins for sync
+
+beforeEach(freshDevice);
+
+afterEach(async () => {
+  await require('@testing-library/react-native/pure').cleanupAsync();
+  await require('@/src/infrastructure/database/database').closeDb();
+  require('@/src/infrastructure/localization/locale').switchLanguage('en');
+  wipeDevice();
+});

@@ -1,0 +1,21 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** The phone under test: a scratch folder, and hooks that a test replaces to make a write fail. */
+export const device = {
+  root: '',
+  beforeStatement: (_sql: string) => {},
+  beforeFileWrite: (_path: string) => {},
+};
+
+export function freshDevice() {
+  device.root = mkdtempSync(join(tmpdir(), 'receipts-test-'));
+  device.beforeStatement = () => {};
+  device.beforeFileWrite = () => {};
+  for (const folder of ['documents', 'cache']) mkdirSync(join(device.root, folder));
+}
+
+export function wipeDevice() {
+  rmSync(device.root, { recursive: true, force: true });
+}

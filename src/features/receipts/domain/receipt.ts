@@ -39,3 +39,10 @@ export interface Receipt extends ReceiptContent {
   createdAt: number;
   updatedAt: number;
 }
+
+/** What a list shows of a receipt. */
+export type ReceiptRow = PurchaseTerms &
+  Pick<
+    Receipt,
+    'id' | 'merchantName' | 'product' | 'amount' | 'currency' | 'categoryId' | 'source' | 'archived'
+  >;

@@ -1,0 +1,39 @@
+import type { ComponentProps } from 'react';
+
+import type { Pill } from '@/components/Pill';
+import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import { today } from '@/src/utils/calendar';
+
+import { nextDeadline } from '../domain/nextDeadline';
+
+const LOOKS = {
+  return: { icon: 'undo', calm: 'info', urgentWithin: 3 },
+  warranty: { icon: 'verified-user', calm: 'success', urgentWithin: 30 },
+} as const;
+
+/** Where a receipt stands today: archived, before a deadline or past them all. Null if it never had one. */
+export function useStatusPill(
+  receipt: PurchaseTerms & { archived: boolean },
+): ComponentProps<typeof Pill> | null {
+  const { t } = useLocale();
+  const next = nextDeadline(receipt, today());
+
+  if (receipt.archived) return { text: t('receipts.archived'), tone: 'neutral', icon: 'inventory-2' };
+  if (next) {
+    const { kind, daysLeft } = next;
+    const { icon, calm, urgentWithin } = LOOKS[kind];
+    return {
+      text: t(`receipts.badge.${kind}.${daysLeft === 0 ? 'today' : 'ahead'}`, { days: daysLeft }),
+      tone: daysLeft <= urgentWithin ? 'warning' : calm,
+      icon,
+    };
+  }
+  const { returnEnd, warrantyEnd } = deadlinesOf(receipt);
+  if (!returnEnd && !warrantyEnd) return null;
+  return {
+    text: t(`receipts.badge.${warrantyEnd ? 'warranty' : 'return'}.ended`),
+    tone: 'neutral',
+    icon: 'history',
+  };
+}

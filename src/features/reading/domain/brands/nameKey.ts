@@ -1,0 +1,41 @@
+import { fold } from '@/src/utils/folding';
+
+const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(' '));
+
+/** Forms that are no part of a name wherever they stand: French ones often come first. */
+const LEGAL_FORMS = wordSet(
+  'gmbh mbh gesmbh ggmbh kgaa ohg gbr haftungsbeschrankt sarl sas sasu eurl eirl snc sprl bvba ltd plc llc llp',
+);
+/** Forms that can also begin a name, as in "Co-op" and "AG Jeans". */
+const TRAILING_FORMS = wordSet(
+  'ag kg ug og se eg ek ekfm ekfr ev co cie sa srl spa bv nv ab inc corp corporation limited',
+);
+const JOINERS = wordSet('and und et');
+
+const WEB_AFFIXES = /^(?:https?:\/\/)?www\.|\.(?:co\.uk|com\.be|com|net|de|at|ch|fr|be|lu|nl|ie|ca|eu)\b\/?/g;
+const DOTTED_FORM =
+  /\b(?:s\.? ?a\.? ?r\.? ?l|e\. ?k(?:fm|fr)?|(?:ges\.? ?)?m\. ?b\. ?h|[a-z](?:\.[a-z])+)\b/g;
+// "Mueller" is "Müller" on a till that has no umlauts, but "Bauer" is not "Baur".
+const SPELLED_UMLAUT = /(^|[^aeiouq])([aou])e/g;
+const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/;
+
+/** The words that tell a shop from others: folded, without legal form, punctuation or a domain's ending. */
+export function nameWords(name: string): string[] {
+  const words = fold(name)
+    .replace(WEB_AFFIXES, '')
+    .replace(DOTTED_FORM, (form) => form.replace(/[. ]/g, ''))
+    .replace(/'/g, '')
+    .split(SEPARATORS)
+    .filter(Boolean);
+  const telling = words.filter(
+    (word, index) =>
+      !LEGAL_FORMS.has(word) &&
+      (index === 0 ? word !== 'the' : !TRAILING_FORMS.has(word) && !JOINERS.has(word)),
+  );
+  return (telling.length > 0 ? telling : words).map((word) => word.replace(SPELLED_UMLAUT, '$1$2'));
+}
+
+/** Equal for all spellings of one name: "MEDIA MARKT GmbH", "MediaMarkt" and "mediamarkt.de". */
+export function nameKey(name: string): string {
+  return nameWords(name).join('');
+}

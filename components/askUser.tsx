@@ -1,8 +1,9 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';
+import { createObservable } from '@/src/utils/observable';
 
 import { ActionButton, type ButtonKind } from './ActionButton';
 import { AppText } from './AppText';
@@ -16,21 +17,7 @@ interface Question<Answer extends string> {
 
 type OpenQuestion = Question<string> & { settle: (answer: string | null) => void };
 
-const listeners = new Set<() => void>();
-let waiting: readonly OpenQuestion[] = [];
-
-function setWaiting(questions: readonly OpenQuestion[]): void {
-  waiting = questions;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-    if (listeners.size === 0) waiting = [];
-  };
-}
+const waiting = createObservable<readonly OpenQuestion[]>([]);
 
 /** Shows a dialog, after any that is open. Resolves to null if it is dismissed with Back or Escape. */
 export function askUser<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
@@ -38,18 +25,19 @@ export function askUser<Answer extends string>(question: Question<Answer>): Prom
     const open: OpenQuestion = {
       ...question,
       settle(answer) {
-        setWaiting(waiting.filter((other) => other !== open));
+        waiting.set(waiting.get().filter((other) => other !== open));
         resolve(answer as Answer | null);
       },
     };
-    setWaiting([...waiting, open]);
+    waiting.set([...waiting.get(), open]);
   });
 }
 
 /** Mounted once, at the root. */
 export function QuestionHost(): ReactElement | null {
   const styles = useStyles();
-  const question = useSyncExternalStore(subscribe, () => waiting[0]);
+  const question = useSyncExternalStore(waiting.subscribe, waiting.get)[0];
+  useEffect(() => () => waiting.set([]), []);
   if (!question) return null;
   return (
     <TopLayer label={question.title} onDismiss={() => question.settle(null)}>

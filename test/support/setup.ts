@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { freshDevice, wipeDevice } from './standIns/device';
+import { resetNotifications } from './standIns/notifications';
 
 jest.mock('expo-sqlite', () => require('./standIns/sqlite'));
 jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
@@ -16,7 +17,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 // Stand-ins for reading
 
-// Stand-ins for reminders, sharing and printing
+jest.mock('expo-notifications', () => require('./standIns/notifications'));
+
+// Stand-ins for sharing and printing
 
 // Stand-ins for the camera and the pickers
 
@@ -25,9 +28,12 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // Stand-ins for sync
 
 beforeEach(freshDevice);
+beforeEach(resetNotifications);
 
 afterEach(async () => {
   await require('@testing-library/react-native/pure').cleanupAsync();
+  // Lets the app's background work end before its database goes. This timer is never faked.
+  await require('node:timers/promises').setImmediate();
   await require('@/src/infrastructure/database/database').closeDb();
   require('@/src/infrastructure/localization/locale').switchLanguage('en');
   wipeDevice();

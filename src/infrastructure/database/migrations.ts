@@ -88,9 +88,11 @@ CREATE TABLE reminders (
   deadline TEXT NOT NULL,
   fire_at INTEGER NOT NULL,
   state TEXT NOT NULL,
+  handed_over INTEGER NOT NULL DEFAULT 0,
   UNIQUE (receipt_id, kind)
 );
 CREATE INDEX reminders_by_time ON reminders (state, fire_at);
+CREATE INDEX reminders_handed_over ON reminders (handed_over, state);
 
 CREATE TABLE drafts (id TEXT PRIMARY KEY, content TEXT NOT NULL, updated_at INTEGER NOT NULL);
 

@@ -81,6 +81,7 @@ export const reminders = sqliteTable('reminders', {
   deadline: text('deadline').notNull(),
   fireAt: integer('fire_at').notNull(),
   state: text('state', { enum: ['scheduled', 'fired', 'cancelled'] }).notNull(),
+  handedOver: flag('handed_over'),
 });
 
 /** Captures and edits that are not saved yet. */

@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import type { CalendarDate } from '@/src/utils/calendar';
 import { LANGUAGES, type Language } from '@/src/utils/language';
 import type { Cents } from '@/src/utils/money';
+import { createObservable } from '@/src/utils/observable';
 
 import { translatorFor, type Translate } from './texts';
 
@@ -55,24 +56,16 @@ export function deviceLanguage(): Language {
   return 'en';
 }
 
-const listeners = new Set<() => void>();
-let current = localeFor(deviceLanguage());
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const current = createObservable(localeFor(deviceLanguage()));
 
 export function currentLocale(): Locale {
-  return current;
+  return current.get();
 }
 
 export function switchLanguage(language: Language): void {
-  if (language === current.language) return;
-  current = localeFor(language);
-  for (const listener of listeners) listener();
+  if (language !== current.get().language) current.set(localeFor(language));
 }
 
 export function useLocale(): Locale {
-  return useSyncExternalStore(subscribe, currentLocale, currentLocale);
+  return useSyncExternalStore(current.subscribe, current.get);
 }

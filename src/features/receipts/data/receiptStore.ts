@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
+import { replanReminders } from '@/src/features/reminders/data/reminderStore';
 import { readQuota } from '@/src/features/unlock/data/quotaStore';
 import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
 import type { Db } from '@/src/infrastructure/database/database';
@@ -59,5 +60,6 @@ export async function putReceipt(
     .insert(receipts)
     .values({ ...values, id, createdAt: Date.now(), ...(await insertStamp(db)) })
     .onConflictDoUpdate({ target: receipts.id, set: { ...values, ...(await updateStamp(db)) } });
+  await replanReminders(db, [id]);
   return replacePages(db, id, pages);
 }

@@ -1,1 +1,25 @@
-export const unlock = {};
+export const unlock = {
+  title: 'Freischalten',
+  used: '%{used} von %{limit} genutzt',
+  purchase: 'Kauf',
+  unlimited: 'Unbegrenzt Belege',
+  unlocked: 'Freigeschaltet',
+  explanation:
+    'Die ersten %{limit} Belege sind kostenlos, mit allen Funktionen. Für weitere schalte die App frei oder lösche einen Beleg.',
+  once: 'Einmal zahlen',
+  onceDetail: 'Es gibt kein Abo.',
+  family: 'Für die Familie',
+  familyDetail: 'Ein Kauf gilt für bis zu sechs Personen.',
+  yours: 'Deine Belege bleiben deine',
+  yoursDetail: 'Du kannst sie immer lesen, durchsuchen und exportieren.',
+  buy: 'Kaufen',
+  buyFor: 'Für %{price} kaufen',
+  restore: 'Kauf wiederherstellen',
+  thanks: 'Die App ist freigeschaltet. Speichere so viele Belege, wie du möchtest.',
+  lockAgain: 'Testkauf ausschalten',
+  testNote: 'Dies ist ein Testkauf. Es wird nichts berechnet.',
+  problems: {
+    'nothing-to-restore': 'Es wurde kein früherer Kauf gefunden.',
+    'store-unavailable': 'Der Store ist nicht erreichbar. Bitte versuche es später erneut.',
+  },
+};

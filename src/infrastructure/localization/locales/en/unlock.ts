@@ -1,1 +1,25 @@
-export const unlock = {};
+export const unlock = {
+  title: 'Unlock',
+  used: '%{used} of %{limit} used',
+  purchase: 'Purchase',
+  unlimited: 'Unlimited receipts',
+  unlocked: 'Unlocked',
+  explanation:
+    'The first %{limit} receipts are free, with all features. To save more, unlock the app or delete a receipt.',
+  once: 'Pay once',
+  onceDetail: 'There is no subscription.',
+  family: 'For the family',
+  familyDetail: 'One purchase covers up to six people.',
+  yours: 'Your receipts stay yours',
+  yoursDetail: 'You can always read, search and export them.',
+  buy: 'Buy',
+  buyFor: 'Buy for %{price}',
+  restore: 'Restore purchase',
+  thanks: 'The app is unlocked. Save as many receipts as you like.',
+  lockAgain: 'Switch the test purchase off',
+  testNote: 'This is a test purchase. Nothing is charged.',
+  problems: {
+    'nothing-to-restore': 'No earlier purchase was found.',
+    'store-unavailable': 'The store can’t be reached. Please try again later.',
+  },
+};

@@ -1,1 +1,25 @@
-export const unlock = {};
+export const unlock = {
+  title: 'Débloquer',
+  used: '%{used} sur %{limit} utilisés',
+  purchase: 'Achat',
+  unlimited: 'Reçus illimités',
+  unlocked: 'Débloqué',
+  explanation:
+    'Les %{limit} premiers reçus sont gratuits, avec toutes les fonctions. Pour en ajouter, débloquez l’app ou supprimez un reçu.',
+  once: 'Un seul paiement',
+  onceDetail: 'Sans abonnement.',
+  family: 'Pour la famille',
+  familyDetail: 'Un achat couvre jusqu’à six personnes.',
+  yours: 'Vos reçus restent à vous',
+  yoursDetail: 'Vous pouvez toujours les lire, les rechercher et les exporter.',
+  buy: 'Acheter',
+  buyFor: 'Acheter pour %{price}',
+  restore: 'Restaurer l’achat',
+  thanks: 'L’app est débloquée. Enregistrez autant de reçus que vous le souhaitez.',
+  lockAgain: 'Désactiver l’achat de test',
+  testNote: 'Ceci est un achat de test. Rien ne sera facturé.',
+  problems: {
+    'nothing-to-restore': 'Aucun achat antérieur n’a été trouvé.',
+    'store-unavailable': 'La boutique est injoignable. Veuillez réessayer plus tard.',
+  },
+};

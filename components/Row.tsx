@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '@/src/infrastructure/theme/theme';
@@ -60,8 +60,8 @@ export function RowGroup({ heading, children }: { heading?: string; children: Re
         </AppText>
       )}
       <View style={styles.group}>
-        {Children.map(Children.toArray(children), (child, index) => (
-          <Fragment>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={isValidElement(child) ? child.key : index}>
             {index > 0 && <View style={styles.divider} />}
             {child}
           </Fragment>

@@ -1,1 +1,12 @@
-export { PreferencesScreen as default } from '@/src/features/settings/presentation/screens/PreferencesScreen';
+import type { ReactElement } from 'react';
+
+import { PreferencesScreen } from '@/src/features/settings/presentation/screens/PreferencesScreen';
+import { UnlockGroup } from '@/src/features/unlock/presentation/components/UnlockGroup';
+
+export default function Preferences(): ReactElement {
+  return (
+    <PreferencesScreen>
+      <UnlockGroup />
+    </PreferencesScreen>
+  );
+}

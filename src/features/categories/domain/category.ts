@@ -21,3 +21,5 @@ export type DefaultCategory = (typeof DEFAULT_CATEGORIES)[keyof typeof DEFAULT_C
 export function defaultCategoryOf(id: string): DefaultCategory | undefined {
   return (DEFAULT_CATEGORIES as Record<string, DefaultCategory>)[id];
 }
+
+export const MAX_CATEGORY_NAME = 60;

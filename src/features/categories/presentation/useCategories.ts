@@ -7,7 +7,7 @@ import { queries } from '@/src/infrastructure/state/queries';
 import { categoryName, listCategories } from '../data/categoryStore';
 import type { Category } from '../domain/category';
 
-const { useCategoryListQuery } = queries.injectEndpoints({
+export const { useCategoryListQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
     categoryList: build.query<Category[], void>({
       query: () => () => readDb(listCategories),

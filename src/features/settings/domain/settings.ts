@@ -5,14 +5,25 @@ import { LANGUAGES } from '@/src/utils/language';
 export const MAX_RETURN_DAYS = 365;
 export const MAX_WARRANTY_MONTHS = 120;
 
+export const NUMBER_SETTING_LIMITS = {
+  defaultReturnDays: MAX_RETURN_DAYS,
+  statutoryMonths: MAX_WARRANTY_MONTHS,
+  returnLeadDays: 365,
+  warrantyLeadDays: 365,
+};
+
+export type NumberSetting = keyof typeof NUMBER_SETTING_LIMITS;
+
+const wholeNumber = (setting: NumberSetting): z.ZodInt => z.int().min(0).max(NUMBER_SETTING_LIMITS[setting]);
+
 /** The user's choices, which stay on this device. Parsing what is stored fills in the defaults. */
 export const settingsSchema = z.object({
   /** Null follows the device. */
   language: z.enum(LANGUAGES).nullable().default(null),
-  defaultReturnDays: z.int().min(0).max(MAX_RETURN_DAYS).default(14),
-  statutoryMonths: z.int().min(0).max(MAX_WARRANTY_MONTHS).default(24),
-  returnLeadDays: z.int().min(0).max(MAX_RETURN_DAYS).default(3),
-  warrantyLeadDays: z.int().min(0).max(365).default(30),
+  defaultReturnDays: wholeNumber('defaultReturnDays').default(14),
+  statutoryMonths: wholeNumber('statutoryMonths').default(24),
+  returnLeadDays: wholeNumber('returnLeadDays').default(3),
+  warrantyLeadDays: wholeNumber('warrantyLeadDays').default(30),
   reminderTime: z.iso.time({ precision: -1 }).default('09:00'),
   syncEnabled: z.boolean().default(false),
   unlocked: z.boolean().default(false),

@@ -4,7 +4,7 @@ import { queries } from '@/src/infrastructure/state/queries';
 import { readSettings } from '../data/settingsStore';
 import type { Settings } from '../domain/settings';
 
-const { useSettingsQuery } = queries.injectEndpoints({
+export const { useSettingsQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
     settings: build.query<Settings, void>({
       query: () => () => readDb(readSettings),

@@ -1,4 +1,16 @@
 export const categories = {
+  title: 'Kategorien',
+  hint: 'Tippe auf einen Namen, um ihn zu ändern.',
+  empty: 'Noch keine Kategorien',
+  add: 'Kategorie hinzufügen',
+  name: 'Name',
+  nameMissing: 'Gib einen Namen ein.',
+  rename: '%{name} umbenennen',
+  moveUp: '%{name} nach oben',
+  moveDown: '%{name} nach unten',
+  delete: '%{name} löschen',
+  deleteQuestion: '„%{name}“ löschen?',
+  deleteDetail: 'Ihre Belege bleiben erhalten, ohne Kategorie.',
   defaults: {
     electronics: 'Elektronik',
     household: 'Haushalt',

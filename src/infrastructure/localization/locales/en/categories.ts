@@ -1,4 +1,16 @@
 export const categories = {
+  title: 'Categories',
+  hint: 'Tap a name to change it.',
+  empty: 'No categories yet',
+  add: 'Add category',
+  name: 'Name',
+  nameMissing: 'Enter a name.',
+  rename: 'Rename %{name}',
+  moveUp: 'Move %{name} up',
+  moveDown: 'Move %{name} down',
+  delete: 'Delete %{name}',
+  deleteQuestion: 'Delete “%{name}”?',
+  deleteDetail: 'Its receipts stay, without a category.',
   defaults: {
     electronics: 'Electronics',
     household: 'Household',

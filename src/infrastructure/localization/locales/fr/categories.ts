@@ -1,4 +1,16 @@
 export const categories = {
+  title: 'Catégories',
+  hint: 'Touchez un nom pour le modifier.',
+  empty: 'Aucune catégorie',
+  add: 'Ajouter une catégorie',
+  name: 'Nom',
+  nameMissing: 'Saisissez un nom.',
+  rename: 'Renommer %{name}',
+  moveUp: 'Monter %{name}',
+  moveDown: 'Descendre %{name}',
+  delete: 'Supprimer %{name}',
+  deleteQuestion: 'Supprimer « %{name} » ?',
+  deleteDetail: 'Ses reçus sont conservés, sans catégorie.',
   defaults: {
     electronics: 'Électronique',
     household: 'Maison',

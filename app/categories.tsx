@@ -1,0 +1,1 @@
+export { CategoryListScreen as default } from '@/src/features/categories/presentation/screens/CategoryListScreen';

@@ -12,6 +12,7 @@ import { usePalette, useScheme } from '@/src/infrastructure/theme/theme';
 
 import { AppServices } from './AppServices';
 import { AppStack } from './AppStack';
+import { useDocumentLanguage } from './useDocumentLanguage';
 import { useLaunch } from './useLaunch';
 
 function useNavigationTheme(): Theme {
@@ -26,6 +27,7 @@ function useNavigationTheme(): Theme {
 export function AppRoot(): ReactElement {
   const theme = useNavigationTheme();
   const { ready, failure, retry } = useLaunch();
+  useDocumentLanguage();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <Provider store={store}>

@@ -1,1 +1,3 @@
-export const merchants = {};
+export const merchants = {
+  outside: { noApp: 'Keine App auf diesem Gerät kann das öffnen', copy: 'Kopieren' },
+};

@@ -1,1 +1,1 @@
-export const merchants = {};
+export const merchants = { outside: { noApp: 'No app on this device can open this', copy: 'Copy' } };

@@ -1,1 +1,3 @@
-export const merchants = {};
+export const merchants = {
+  outside: { noApp: 'Aucune app de cet appareil ne peut ouvrir ceci', copy: 'Copier' },
+};

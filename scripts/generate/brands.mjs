@@ -9,6 +9,7 @@ const INPUTS = [
   'scripts/brands/webShops.mjs',
   'src/features/reading/domain/brands/nameKey.ts',
   'src/utils/folding.ts',
+  'src/utils/wordSet.ts',
 ];
 
 const builtFrom = INPUTS.reduce((hash, path) => hash.update(readFileSync(path)), createHash('sha256')).digest(

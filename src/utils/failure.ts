@@ -9,6 +9,7 @@ export type FailureCode =
   | 'storage-full'
   | 'quota-reached'
   | 'name-taken'
+  | 'merchant-in-use'
   | 'not-found'
   | 'open-elsewhere'
   | 'newer-data'

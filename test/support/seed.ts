@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { blankMerchant, putMerchant } from '@/src/features/merchants/data/merchantStore';
+import { withClues } from '@/src/features/merchants/domain/clues';
 import { putReceipt } from '@/src/features/receipts/data/receiptStore';
 import { writeDb } from '@/src/infrastructure/database/database';
-import { merchants } from '@/src/infrastructure/database/schema';
-import { insertStamp } from '@/src/infrastructure/database/stamps';
-import { fold } from '@/src/utils/folding';
 
 export async function seedMerchant(name, contact = {}) {
-  const id = randomUUID();
-  await writeDb(['merchants'], async (db) =>
-    db.insert(merchants).values({ id, name, nameFolded: fold(name), ...contact, ...(await insertStamp(db)) }),
-  );
-  return id;
+  const merchant = withClues({ ...blankMerchant(name), ...contact }, []);
+  await writeDb(['merchants'], (db) => putMerchant(db, merchant));
+  return merchant.id;
 }
 
 export async function seedReceipt(content = {}, id = randomUUID()) {

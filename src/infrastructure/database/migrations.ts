@@ -8,6 +8,10 @@ const SYNC_COLUMNS = `
   queued INTEGER NOT NULL DEFAULT 0,
   deleted INTEGER NOT NULL DEFAULT 0`;
 
+const INDEX_CLUES = `
+  DELETE FROM merchant_clues WHERE merchant_id = NEW.id;
+  INSERT INTO merchant_clues SELECT value, NEW.id FROM json_each(NEW.clues) WHERE NEW.deleted = 0;`;
+
 // No foreign keys between synced tables: a pulled receipt can arrive a page before its merchant.
 const FORMAT_1 = `
 CREATE TABLE merchants (
@@ -23,6 +27,12 @@ CREATE TABLE merchants (
   ${SYNC_COLUMNS}
 );
 CREATE UNIQUE INDEX merchants_by_name ON merchants (name_folded) WHERE deleted = 0;
+
+CREATE TABLE merchant_clues (clue TEXT NOT NULL, merchant_id TEXT NOT NULL);
+CREATE INDEX merchant_clues_by_clue ON merchant_clues (clue);
+CREATE INDEX merchant_clues_by_merchant ON merchant_clues (merchant_id);
+CREATE TRIGGER index_new_clues AFTER INSERT ON merchants BEGIN ${INDEX_CLUES} END;
+CREATE TRIGGER index_changed_clues AFTER UPDATE OF clues, deleted ON merchants BEGIN ${INDEX_CLUES} END;
 
 CREATE TABLE categories (
   id TEXT PRIMARY KEY,
@@ -62,6 +72,7 @@ CREATE TABLE receipts (
 );
 CREATE INDEX receipts_by_date ON receipts (deleted, purchase_date, created_at, id);
 CREATE INDEX receipts_by_merchant ON receipts (merchant_id, deleted, purchase_date);
+CREATE INDEX receipts_by_merchant_as_saved ON receipts (merchant_id, deleted, created_at);
 CREATE INDEX receipts_by_link ON receipts (order_url) WHERE order_url IS NOT NULL;
 CREATE INDEX receipts_to_push ON receipts (queued);
 

@@ -30,6 +30,12 @@ export const merchants = sqliteTable('merchants', {
   ...syncColumns,
 });
 
+/** An index of `merchants.clues`, kept by triggers. */
+export const merchantClues = sqliteTable('merchant_clues', {
+  clue: text('clue').notNull(),
+  merchantId: text('merchant_id').notNull(),
+});
+
 export const categories = sqliteTable('categories', {
   id: text('id').primaryKey(),
   /** Null for a default category that has not been renamed: its name is translated. */

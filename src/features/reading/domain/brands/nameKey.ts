@@ -1,6 +1,5 @@
 import { fold } from '@/src/utils/folding';
-
-const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(' '));
+import { wordSet } from '@/src/utils/wordSet';
 
 /** Forms that are no part of a name wherever they stand: French ones often come first. */
 const LEGAL_FORMS = wordSet(
@@ -19,20 +18,32 @@ const DOTTED_FORM =
 const SPELLED_UMLAUT = /(^|[^aeiouq])([aou])e/g;
 const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/;
 
-/** The words that tell a shop from others: folded, without legal form, punctuation or a domain's ending. */
-export function nameWords(name: string): string[] {
-  const words = fold(name)
+function plainWords(name: string): string[] {
+  return fold(name)
     .replace(WEB_AFFIXES, '')
     .replace(DOTTED_FORM, (form) => form.replace(/[. ]/g, ''))
     .replace(/'/g, '')
     .split(SEPARATORS)
     .filter(Boolean);
+}
+
+const isLegalForm = (word: string, index: number): boolean =>
+  LEGAL_FORMS.has(word) || (index > 0 && TRAILING_FORMS.has(word));
+
+/** The words that tell a shop from others: folded, without legal form, punctuation or a domain's ending. */
+export function nameWords(name: string): string[] {
+  const words = plainWords(name);
   const telling = words.filter(
-    (word, index) =>
-      !LEGAL_FORMS.has(word) &&
-      (index === 0 ? word !== 'the' : !TRAILING_FORMS.has(word) && !JOINERS.has(word)),
+    (word, index) => !isLegalForm(word, index) && (index === 0 ? word !== 'the' : !JOINERS.has(word)),
   );
   return (telling.length > 0 ? telling : words).map((word) => word.replace(SPELLED_UMLAUT, '$1$2'));
+}
+
+/** A name up to its legal form. What follows that is a branch or a town. */
+export function beforeLegalForm(name: string): string {
+  const words = plainWords(name);
+  const end = words.findIndex((word, index) => index > 0 && isLegalForm(word, index));
+  return (end < 0 ? words : words.slice(0, end)).join(' ');
 }
 
 /** Equal for all spellings of one name: "MEDIA MARKT GmbH", "MediaMarkt" and "mediamarkt.de". */

@@ -8,6 +8,7 @@ export const failures = {
   'storage-full': 'Der Speicher dieses Geräts ist voll. Schaffe Platz und versuche es erneut.',
   'quota-reached': 'Alle 20 kostenlosen Belege sind genutzt. Schalte die App frei oder lösche einen Beleg.',
   'name-taken': 'Dieser Name ist schon vergeben.',
+  'merchant-in-use': 'Dieser Händler hat noch Belege. Verschiebe oder lösche sie zuerst.',
   'not-found': 'Diesen Eintrag gibt es nicht mehr.',
   'open-elsewhere': 'Die App ist in einem anderen Tab geöffnet. Schließe ihn und versuche es erneut.',
   'newer-data': 'Deine Belege stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen.',

@@ -8,6 +8,7 @@ export const failures = {
   'storage-full': 'This device is out of storage. Free some space and try again.',
   'quota-reached': 'All 20 free receipts are used. Unlock the app or delete a receipt to save this one.',
   'name-taken': 'This name is already in use.',
+  'merchant-in-use': 'This merchant still has receipts. Move or delete them first.',
   'not-found': 'This entry no longer exists.',
   'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
   'newer-data': 'Your receipts were saved by a newer version. Update the app to open them.',

@@ -8,6 +8,7 @@ export const failures = {
   'storage-full': 'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
   'quota-reached': 'Les 20 reçus gratuits sont utilisés. Débloquez l’app ou supprimez un reçu.',
   'name-taken': 'Ce nom est déjà utilisé.',
+  'merchant-in-use': 'Ce magasin a encore des reçus. Déplacez-les ou supprimez-les d’abord.',
   'not-found': 'Cet élément n’existe plus.',
   'open-elsewhere': 'L’app est ouverte dans un autre onglet. Fermez-le, puis réessayez.',
   'newer-data': 'Vos reçus proviennent d’une version plus récente. Mettez l’app à jour pour les ouvrir.',

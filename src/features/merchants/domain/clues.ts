@@ -1,0 +1,62 @@
+import type { KnownMerchant, Merchant } from './merchant';
+import { shopKey } from './chains';
+import { isMarketplace, shopSiteAt, type ShopSite } from './shopSite';
+import { parseWebAddress } from './webAddress';
+
+/**
+ * A clue is `kind:value`, and the number is how much it counts. `name` and `site` mirror a merchant's own
+ * name and website. The others are learned from its receipts, and outweigh a name, which is easily misread.
+ */
+const WEIGHTS = { vat: 10, phone: 8, domain: 8, site: 8, printed: 7, name: 6 };
+
+export type ClueKind = keyof typeof WEIGHTS;
+
+const KEPT_OF_A_KIND = 12;
+const LONGEST_CLUE = 120;
+// Enough to be unique, and the same with and without a country's prefix.
+const PHONE_DIGITS = 8;
+
+export const kindOf = (clue: string): ClueKind => clue.slice(0, clue.indexOf(':')) as ClueKind;
+export const weightOf = (clue: string): number => WEIGHTS[kindOf(clue)];
+export const isLearned = (clue: string): boolean => !['name', 'site'].includes(kindOf(clue));
+
+/** No clue where there is no value. */
+export function clue(kind: ClueKind, value: string | null | undefined): string[] {
+  return value ? [`${kind}:${value}`.slice(0, LONGEST_CLUE)] : [];
+}
+
+export function phoneKey(phone: string | null | undefined): string | undefined {
+  const digits = phone?.replace(/\D/g, '') ?? '';
+  return digits.length >= PHONE_DIGITS ? digits.slice(-PHONE_DIGITS) : undefined;
+}
+
+export function vatKey(vatNumber: string | undefined): string | undefined {
+  const key = vatNumber?.toUpperCase().replace(/[^A-Z\d]/g, '') ?? '';
+  return key.length >= 8 ? key : undefined;
+}
+
+/** The shop behind a link, a website or a mail address. */
+export function siteOf(address: string | null | undefined): ShopSite | null {
+  const host = address && parseWebAddress(address.replace(/^[^\s/@:]+@/, ''))?.host;
+  return host ? shopSiteAt(host) : null;
+}
+
+/** A seller's page on a marketplace does not make the marketplace's domain theirs. */
+function ownDomain(website: string | null): string | undefined {
+  const site = siteOf(website);
+  const isHomePage = website !== null && /^\/?$/.test(parseWebAddress(website)?.rest ?? '');
+  return site && (isHomePage || !isMarketplace(site)) ? site.domain : undefined;
+}
+
+/** The merchant with the clues of its present name and website, and the newest of each kind of `learned`. */
+export function withClues(merchant: Merchant, learned: readonly string[]): KnownMerchant {
+  const counts = new Map<ClueKind, number>();
+  const isRecent = (one: string): boolean => {
+    const count = (counts.get(kindOf(one)) ?? 0) + 1;
+    counts.set(kindOf(one), count);
+    return count <= KEPT_OF_A_KIND;
+  };
+  const kept = [...new Set(learned)].filter(isLearned).reverse().filter(isRecent).reverse();
+  const own = [...clue('name', shopKey(merchant.name)), ...clue('site', ownDomain(merchant.website))];
+  return { ...merchant, clues: [...own, ...kept] };
+}

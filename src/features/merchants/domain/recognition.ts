@@ -1,0 +1,137 @@
+import { nameKey } from '@/src/features/reading/domain/brands/nameKey';
+import type { SellerDetails } from '@/src/features/reading/domain/TextReader';
+
+import { areRivals, chainOf, isCommonWording, shopKey } from './chains';
+import { clue, kindOf, phoneKey, siteOf, vatKey, weightOf, withClues } from './clues';
+import { isIntermediary } from './intermediaries';
+import { firstContact, type KnownMerchant, type MerchantContact } from './merchant';
+import { isMarketplace, type ShopSite } from './shopSite';
+
+/** What a receipt says about who sold it. */
+export interface ShopEvidence {
+  /** The name as the reader found it, before any correction. */
+  printedName?: string | null;
+  seller?: SellerDetails;
+  /** The order link. */
+  url?: string | null;
+}
+
+function sitesOf({ seller, url }: ShopEvidence): ShopSite[] {
+  return [url, seller?.website, seller?.email].flatMap((address) => siteOf(address) ?? []);
+}
+
+const printedNameOf = ({ printedName, url }: ShopEvidence): string =>
+  printedName || (siteOf(url)?.name ?? '');
+
+const numberClues = ({ seller }: ShopEvidence): string[] => [
+  ...clue('vat', vatKey(seller?.vatNumber)),
+  ...clue('phone', phoneKey(seller?.phone)),
+];
+
+const holdsName = (name: string, part: string): boolean => nameKey(name).includes(shopKey(part));
+
+/** Not a marketplace that the shop sells on, nor another chain. */
+const isOwnSite = (site: ShopSite, name: string): boolean =>
+  isMarketplace(site) ? holdsName(name, site.name) : !areRivals(site.name, name);
+
+/** Every clue that could lead from this receipt to a saved merchant. */
+export function cluesIn(evidence: ShopEvidence): string[] {
+  const printed = printedNameOf(evidence);
+  const key = shopKey(printed);
+  const domains = sitesOf(evidence)
+    .filter((site) => !printed || isOwnSite(site, printed))
+    .flatMap(({ domain }) => [...clue('domain', domain), ...clue('site', domain)]);
+  return [...new Set([...clue('name', key), ...clue('printed', key), ...numberClues(evidence), ...domains])];
+}
+
+/** A learned name alone, against another VAT number or domain, is a misreading that two shops share. */
+function isContradicted(merchant: KnownMerchant, found: string[], shared: string[]): boolean {
+  if (shared.some((one) => kindOf(one) !== 'printed')) return false;
+  const hasKind = (clues: string[], kind: string): boolean => clues.some((one) => kindOf(one) === kind);
+  return ['vat', 'domain'].some((kind) => hasKind(found, kind) && hasKind(merchant.clues, kind));
+}
+
+/** The candidate that `found` speaks for most. The earlier one wins a tie. */
+export function bestMatch(found: string[], candidates: readonly KnownMerchant[]): KnownMerchant | null {
+  let best: { merchant: KnownMerchant | null; score: number } = { merchant: null, score: 0 };
+  for (const merchant of candidates) {
+    const shared = found.filter((one) => merchant.clues.includes(one));
+    // A merchant's own website must not count a second time as a learned domain.
+    const counted = shared.filter(
+      (one) => !shared.includes(one.replace(/^site:/, 'domain:')) || kindOf(one) !== 'site',
+    );
+    const score = counted.reduce((sum, one) => sum + weightOf(one), 0);
+    if (score > best.score && !isContradicted(merchant, found, shared)) best = { merchant, score };
+  }
+  return best.merchant;
+}
+
+/** Whether a receipt that prints `printed` is from the shop `name` every time, and not just this once. */
+export function canStandFor(printed: string, name: string): boolean {
+  if (isCommonWording(printed) || areRivals(printed, name)) return false;
+  return !isIntermediary(shopKey(printed)) || holdsName(name, printed);
+}
+
+/** The details on the page are those of a marketplace, a payment provider or a chain other than `name`. */
+function describesAnother(evidence: ShopEvidence, name: string): boolean {
+  const printed = printedNameOf(evidence);
+  if (isIntermediary(shopKey(printed))) return !holdsName(name, printed);
+  return (
+    areRivals(printed, name) &&
+    sitesOf(evidence).some((site) => !areRivals(site.name, printed) && chainOf(site.name))
+  );
+}
+
+/** The seller's details that may go on the page of the merchant `name`. */
+export function contactFor(evidence: ShopEvidence, name: string): MerchantContact {
+  if (describesAnother(evidence, name)) return firstContact();
+  const contact = firstContact(evidence.seller ?? {});
+  const isForeign = (address: string | null): boolean => {
+    const site = siteOf(address);
+    return site !== null && !isOwnSite(site, name);
+  };
+  return {
+    ...contact,
+    email: isForeign(contact.email) ? null : contact.email,
+    website: isForeign(contact.website) ? null : contact.website,
+  };
+}
+
+function lessonsOf(evidence: ShopEvidence, name: string): string[] {
+  if (describesAnother(evidence, name)) return [];
+  const printed = printedNameOf(evidence);
+  const key = shopKey(printed);
+  const sites = sitesOf(evidence).filter((site) => isOwnSite(site, name));
+  // A brand's name is also printed as a product's maker or as a plain word, such as "Apple" and "Netto".
+  const isSellersName =
+    !chainOf(printed) || holdsName(name, printed) || sites.some((site) => shopKey(site.name) === key);
+  const isAlias = key !== shopKey(name) && isSellersName && canStandFor(printed, name);
+  return [
+    ...(isAlias ? clue('printed', key) : []),
+    ...numberClues(evidence),
+    ...sites.flatMap((site) => clue('domain', site.domain)),
+  ];
+}
+
+/**
+ * The merchants as they are after a receipt was saved under `chosen`: first that one, filled in and taught,
+ * then each of `others` without the clues that wrongly led to it.
+ */
+export function learn(
+  evidence: ShopEvidence,
+  chosen: KnownMerchant,
+  others: readonly KnownMerchant[],
+): KnownMerchant[] {
+  const lessons = lessonsOf(evidence, chosen.name);
+  const key = shopKey(printedNameOf(evidence));
+  const alias = clue('printed', key);
+  const isNamedRight = key === shopKey(chosen.name);
+  const corrected = others.map((other) => {
+    // Sister shops share a VAT number or a hotline. Where the printed name tells them apart, both keep it.
+    const isSister = isNamedRight && !alias.some((one) => other.clues.includes(one));
+    const wrong = isSister ? [] : [...lessons, ...alias];
+    return { ...other, clues: other.clues.filter((one) => !wrong.includes(one)) };
+  });
+  const filled = { ...chosen, ...firstContact(chosen, contactFor(evidence, chosen.name)) };
+  return [withClues(filled, [...chosen.clues, ...lessons]), ...corrected];
+}

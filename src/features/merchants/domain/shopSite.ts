@@ -1,0 +1,74 @@
+import { toUnicode } from 'punycode/punycode.js';
+import { parse } from 'tldts';
+
+import { brandAtHost, brandNamed } from '@/src/features/reading/domain/brands/brands';
+import { nameKey } from '@/src/features/reading/domain/brands/nameKey';
+
+import { chainOf } from './chains';
+import { MARKETPLACES, PAYMENT_PROVIDERS, SERVICE_DOMAINS, SERVICES, SHOP_HOSTS } from './intermediaries';
+
+export interface ShopSite {
+  /** The part of the host that the shop owns. */
+  domain: string;
+  /** The shop's name as far as the domain tells it, or empty. */
+  name: string;
+}
+
+// Mail and internet providers also sell, but from a subdomain.
+const SELLING_SUBDOMAIN = /^(?:www\.)?(?:store|shop|boutique)$/;
+const USUAL_ENDING = /(?:^|\.)(?:[a-z]{2}|com|net|org|info|biz|shop|store)$/;
+const LATIN_LABEL = /^[a-z\d_\u00df-\u024f-]+$/;
+const MADE_UP_LABEL =
+  /^(?:www|shop|store|checkout|track|tracking)$|\d[a-z]+\d|\d{4}|^(?=.*\d)[a-z\d]{6}-[a-z\d]{2}$/;
+
+function readableLabel(label: string): string | null {
+  try {
+    const decoded = toUnicode(label);
+    // Letters of another script can pass for a well-known name.
+    return LATIN_LABEL.test(decoded) ? decoded : null;
+  } catch {
+    return null;
+  }
+}
+
+function titleOf(label: string): string {
+  const words = label.split(/[-_]+/).filter(Boolean);
+  const capitalised = (word: string): string =>
+    /^[b-df-hj-np-tv-xz]{2,4}$/.test(word)
+      ? word.toUpperCase()
+      : word.charAt(0).toUpperCase() + word.slice(1);
+  return words.map(capitalised).join(' ');
+}
+
+/** Anyone can register "amazon-eu" or "amazon.top", so only a brand's bare name under a usual ending is it. */
+function nameFromLabel(label: string, canBeBrand: boolean): string {
+  const readable = readableLabel(label);
+  if (!readable) return '';
+  const title = titleOf(readable);
+  if (!chainOf(title)) return title;
+  return (canBeBrand && brandNamed(title)?.name) || '';
+}
+
+function hostedSite(label: string, platform: string): ShopSite | null {
+  if (!label || MADE_UP_LABEL.test(label.replace(/^xn--.*/, 'name'))) return null;
+  return { domain: `${label}.${platform}`, name: nameFromLabel(label, !MARKETPLACES.has(label)) };
+}
+
+/** The shop behind a host name. Null where the host belongs to a service that many shops use. */
+export function shopSiteAt(host: string): ShopSite | null {
+  const { domain, domainWithoutSuffix: label, subdomain, publicSuffix } = parse(host);
+  if (!domain || !label) return null;
+  if (SHOP_HOSTS.has(domain)) return hostedSite(subdomain?.split('.').pop() ?? '', domain);
+
+  const isService = SERVICES.has(label) || SERVICE_DOMAINS.has(domain) || publicSuffix === 'google';
+  if (PAYMENT_PROVIDERS.has(label) || (isService && !SELLING_SUBDOMAIN.test(subdomain ?? ''))) return null;
+
+  const tenant = parse(host, { allowPrivateDomains: true });
+  if (tenant.isPrivate) return hostedSite(tenant.domainWithoutSuffix ?? '', tenant.publicSuffix ?? '');
+
+  return { domain, name: brandAtHost(host)?.name ?? nameFromLabel(label, USUAL_ENDING.test(domain)) };
+}
+
+export function isMarketplace(site: ShopSite): boolean {
+  return MARKETPLACES.has(nameKey(site.name));
+}

@@ -1,4 +1,4 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { queries } from '@/src/infrastructure/state/queries';
 import { store } from '@/src/infrastructure/state/store';
@@ -11,4 +11,11 @@ export async function launchApp(url = '/') {
     includeHiddenElements: true,
   });
   return app;
+}
+
+/** Waits for the button of that name, then presses it. */
+export async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  // Not the handler's own promise, which may wait for an answer to a dialog.
+  await act(async () => void fireEvent.press(button));
 }

@@ -1,0 +1,107 @@
+import { changeSettings } from '@/src/features/settings/data/settingsStore';
+import { readDb } from '@/src/infrastructure/database/database';
+import { plusDays } from '@/src/utils/calendar';
+import { seedMerchant, seedReceipt } from '@/test/support/seed';
+import { notifications } from '@/test/support/standIns/notifications';
+import { travelTo } from '@/test/support/timeZone';
+
+import { askPermissionIfNeeded, reconcileReminders } from './reconcileReminders';
+import { listReminders } from './reminderStore';
+
+const returnOnly = { purchaseDate: '2026-05-01', statutoryMonths: 0 };
+const held = () => [...notifications.scheduled.values()];
+const heldTimes = () =>
+  held()
+    .map(({ trigger }) => new Date(trigger.date).toISOString())
+    .sort();
+
+beforeEach(() => {
+  travelTo('Europe/Berlin');
+  jest.useFakeTimers({ now: Date.parse('2026-05-01T10:00Z') });
+  notifications.permission = { granted: true };
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('the system gets both reminders, and gets them anew when timing or language changes', async () => {
+  await seedReceipt({ purchaseDate: '2026-05-01', merchantId: await seedMerchant('Lindner') });
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-12T07:00:00.000Z', '2028-04-01T07:00:00.000Z']);
+  expect(held()[0].content).toMatchObject({
+    title: 'Return window ends on 15 May 2026',
+    body: 'Toaster · Lindner',
+  });
+
+  await changeSettings({ returnLeadDays: 1, reminderTime: '18:30', language: 'fr' });
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-14T16:30:00.000Z', '2028-04-01T16:30:00.000Z']);
+  expect(held()[0].content.title).toBe('Le délai de retour expire le 15 mai 2026');
+});
+
+test('after a journey, reminders come at 09:00 in the new time zone', async () => {
+  await seedReceipt(returnOnly);
+  await reconcileReminders();
+  travelTo('America/New_York');
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-12T13:00:00.000Z']);
+});
+
+test('the system holds the soonest 60, and the next moves up when one has fired', async () => {
+  await changeSettings({ unlocked: true });
+  for (let days = 75; days >= 14; days -= 1) await seedReceipt({ ...returnOnly, returnDays: days });
+  const dayOf = (index) => `${plusDays('2026-05-12', index)}T07:00:00.000Z`;
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(Array.from({ length: 60 }, (_, index) => dayOf(index)));
+
+  jest.setSystemTime(Date.parse('2026-05-12T08:00Z'));
+  notifications.fireNext();
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(Array.from({ length: 60 }, (_, index) => dayOf(index + 1)));
+});
+
+test('a reminder that the system delivers late is left to it, and never sent twice', async () => {
+  const id = await seedReceipt(returnOnly);
+  await reconcileReminders();
+  jest.setSystemTime(Date.parse('2026-05-12T07:05Z'));
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-12T07:00:00.000Z']);
+
+  notifications.fireNext();
+  await seedReceipt({ ...returnOnly, notes: 'edited' }, id);
+  await reconcileReminders();
+  expect(held()).toEqual([]);
+  expect(await readDb((db) => listReminders(db, id))).toMatchObject([{ state: 'fired' }]);
+});
+
+test('a reminder missed without permission comes once that is given', async () => {
+  notifications.permission = { granted: false, canAskAgain: false };
+  await seedReceipt(returnOnly);
+  await reconcileReminders();
+  expect(held()).toEqual([]);
+
+  jest.setSystemTime(Date.parse('2026-05-14T12:00Z'));
+  notifications.permission = { granted: true };
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-14T12:01:00.000Z']);
+});
+
+test('a new phone, whose system holds nothing, gets the reminders again', async () => {
+  await seedReceipt(returnOnly);
+  await reconcileReminders();
+  notifications.scheduled.clear();
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-12T07:00:00.000Z']);
+});
+
+test('permission is asked for once, at the first receipt with a deadline ahead', async () => {
+  notifications.permission = { granted: false, canAskAgain: true };
+  await seedReceipt({ purchaseDate: '2020-01-01' });
+  await askPermissionIfNeeded();
+  expect(notifications.timesAsked).toBe(0);
+
+  await seedReceipt(returnOnly);
+  await askPermissionIfNeeded();
+  notifications.permission = { granted: false, canAskAgain: true };
+  await askPermissionIfNeeded();
+  expect(notifications.timesAsked).toBe(1);
+});

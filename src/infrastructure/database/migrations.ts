@@ -70,7 +70,10 @@ CREATE TABLE receipts (
   created_at INTEGER NOT NULL,
   ${SYNC_COLUMNS}
 );
-CREATE INDEX receipts_by_date ON receipts (deleted, purchase_date, created_at, id);
+-- In the list's order, with all that its filters and its search test, so that they never read the table.
+CREATE INDEX receipts_by_date ON receipts
+  (deleted, purchase_date, created_at, id, archived, category_id, merchant_id, amount, product_folded);
+CREATE INDEX receipts_by_shelf ON receipts (deleted, archived);
 CREATE INDEX receipts_by_merchant ON receipts (merchant_id, deleted, purchase_date);
 CREATE INDEX receipts_by_merchant_as_saved ON receipts (merchant_id, deleted, created_at);
 CREATE INDEX receipts_by_link ON receipts (order_url) WHERE order_url IS NOT NULL;

@@ -61,3 +61,12 @@ export function listReceiptRows(
 export function listMerchantReceipts(db: Db, merchantId: string): Promise<ReceiptRow[]> {
   return selectRows(db, eq(receipts.merchantId, merchantId));
 }
+
+export async function hasArchivedReceipts(db: Db): Promise<boolean> {
+  const found = await db
+    .select({ id: receipts.id })
+    .from(receipts)
+    .where(and(eq(receipts.deleted, false), eq(receipts.archived, true)))
+    .limit(1);
+  return found.length > 0;
+}

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
 import type { Pill } from '@/components/Pill';
+import { useToday } from '@/components/useToday';
 import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { today } from '@/src/utils/calendar';
 
 import { nextDeadline } from '../domain/nextDeadline';
 
@@ -17,7 +17,7 @@ export function useStatusPill(
   receipt: PurchaseTerms & { archived: boolean },
 ): ComponentProps<typeof Pill> | null {
   const { t } = useLocale();
-  const next = nextDeadline(receipt, today());
+  const next = nextDeadline(receipt, useToday());
 
   if (receipt.archived) return { text: t('receipts.archived'), tone: 'neutral', icon: 'inventory-2' };
   if (next) {

@@ -14,7 +14,6 @@ export const receipts = {
   },
   list: {
     search: 'Händler, Produkt oder Betrag suchen',
-    filters: 'Filter',
     all: 'Alle',
     includeArchived: 'Archivierte einbeziehen',
     empty: 'Noch keine Belege',
@@ -38,7 +37,6 @@ export const receipts = {
     next: 'Nächste Seite',
   },
   facts: {
-    merchant: 'Händler',
     product: 'Produkt',
     amount: 'Betrag',
     purchaseDate: 'Kaufdatum',
@@ -65,7 +63,6 @@ export const receipts = {
     title: 'Teilen',
     summary: 'Übersicht als PDF teilen',
     original: 'Original teilen',
-    allPages: 'Alle Seiten in einem PDF',
     pageRange: 'Seiten %{first} bis %{last}',
   },
   summary: { title: 'Belegübersicht', fileName: 'Übersicht' },

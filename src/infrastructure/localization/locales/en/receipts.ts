@@ -6,7 +6,6 @@ export const receipts = {
   },
   list: {
     search: 'Search merchant, product or amount',
-    filters: 'Filters',
     all: 'All',
     includeArchived: 'Include archived',
     empty: 'No receipts yet',
@@ -30,7 +29,6 @@ export const receipts = {
     next: 'Next page',
   },
   facts: {
-    merchant: 'Merchant',
     product: 'Product',
     amount: 'Amount',
     purchaseDate: 'Purchase date',
@@ -57,7 +55,6 @@ export const receipts = {
     title: 'Share',
     summary: 'Share summary PDF',
     original: 'Share original',
-    allPages: 'All pages in one PDF',
     pageRange: 'Pages %{first} to %{last}',
   },
   summary: { title: 'Receipt summary', fileName: 'Summary' },

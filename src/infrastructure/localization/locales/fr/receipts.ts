@@ -14,7 +14,6 @@ export const receipts = {
   },
   list: {
     search: 'Chercher magasin, produit ou montant',
-    filters: 'Filtres',
     all: 'Tous',
     includeArchived: 'Inclure les archivés',
     empty: 'Aucun reçu pour l’instant',
@@ -38,7 +37,6 @@ export const receipts = {
     next: 'Page suivante',
   },
   facts: {
-    merchant: 'Magasin',
     product: 'Produit',
     amount: 'Montant',
     purchaseDate: 'Date d’achat',
@@ -65,7 +63,6 @@ export const receipts = {
     title: 'Partager',
     summary: 'Partager le résumé PDF',
     original: 'Partager l’original',
-    allPages: 'Toutes les pages en un PDF',
     pageRange: 'Pages %{first} à %{last}',
   },
   summary: { title: 'Résumé du reçu', fileName: 'Résumé' },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { FittedPage, MAX_ZOOM } from './FittedPage';
@@ -44,7 +44,7 @@ export function ZoomPager({ pages, index, onIndexChange, stage }: ZoomPagerProps
     );
   }
 
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
+  function onKey(event: KeyboardEvent): void {
     const actions: Record<string, () => void> = {
       ArrowLeft: () => move(-1, 0),
       ArrowRight: () => move(1, 0),
@@ -61,23 +61,23 @@ export function ZoomPager({ pages, index, onIndexChange, stage }: ZoomPagerProps
     if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
     event.preventDefault();
     action();
-  });
+  }
 
-  const onWheel = useEffectEvent((event: WheelEvent) => {
+  function onWheel(event: WheelEvent): void {
     event.preventDefault();
     const { left, top, width, height } = (event.currentTarget as Element).getBoundingClientRect();
     const pixels = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : PIXELS_PER_LINE);
     const factor = 2 ** (-pixels / (event.ctrlKey ? PINCH_PIXELS_TO_DOUBLE : WHEEL_PIXELS_TO_DOUBLE));
     zoomBy(factor, event.clientX - left - width / 2, event.clientY - top - height / 2);
-  });
+  }
 
   useEffect(() => {
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false, capture: true };
-    document.addEventListener('keydown', (event) => onKey(event), options);
-    frame.current?.addEventListener('wheel', (event) => onWheel(event), options);
+    document.addEventListener('keydown', onKey, options);
+    frame.current?.addEventListener('wheel', onWheel, options);
     return () => listening.abort();
-  }, []);
+  });
 
   return (
     <div ref={frame} style={{ display: 'flex', ...stage }}>

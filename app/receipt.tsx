@@ -1,0 +1,1 @@
+export { ReceiptDetailScreen as default } from '@/src/features/receipts/presentation/screens/ReceiptDetailScreen';

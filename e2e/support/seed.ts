@@ -1,0 +1,165 @@
+// Fills a browser profile without the interface: the app's database file is taken out of the origin's private
+// file system, changed in Node and put back.
+import { createHash, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { extname } from 'node:path';
+
+import type { Page } from '@playwright/test';
+import Database from 'better-sqlite3';
+import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+
+import type { Settings } from '@/src/features/settings/domain/settings';
+import { attachments, localValues, merchants, receipts } from '@/src/infrastructure/database/schema';
+import { fold } from '@/src/utils/folding';
+
+export type SeededReceipt = Partial<typeof receipts.$inferInsert> & {
+  merchant?: string;
+  /** Paths of JPEG, PNG or PDF files on this computer. */
+  files?: { path: string; pageCount?: number }[];
+};
+
+// expo-sqlite keeps each database in a pooled file, behind a header that starts with its name.
+const POOL = { folder: 'expo-sqlite', headerBytes: 4096, name: '/receipts.db\0' };
+const BLANK_PAGE = '/seeding';
+const MIME_TYPES: Record<string, string> = { '.pdf': 'application/pdf', '.png': 'image/png' };
+
+async function writeOriginFile(page: Page, path: string, bytes: Buffer): Promise<void> {
+  await page.evaluate(
+    async ([folderName, name, base64]) => {
+      const root = await navigator.storage.getDirectory();
+      const folder = await root.getDirectoryHandle(folderName, { create: true });
+      const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      await stream.write(Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0)));
+      await stream.close();
+    },
+    [...path.split('/'), bytes.toString('base64')] as [string, string, string],
+  );
+}
+
+async function readDatabaseFile(page: Page): Promise<{ path: string; bytes: Buffer }> {
+  const [name = '', dataUrl = ''] = await page.evaluate(async (pool) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool.folder);
+    for await (const name of folder.keys()) {
+      const handle = await folder.getFileHandle(name);
+      if (!(await (await handle.getFile()).slice(0, 512).text()).includes(pool.name)) continue;
+      // The app's worker lets go of the file a moment after its page has gone.
+      while (
+        !(await handle.createWritable().then(
+          (stream) => stream.abort().then(() => true),
+          () => false,
+        ))
+      ) {
+        await new Promise((resolve) => setTimeout(resolve, 50));
+      }
+      const reader = new FileReader();
+      reader.readAsDataURL(await handle.getFile());
+      await new Promise((resolve) => reader.addEventListener('load', resolve));
+      return [name, reader.result as string];
+    }
+    throw new Error('The app has not made its database.');
+  }, POOL);
+  return { path: `${POOL.folder}/${name}`, bytes: Buffer.from(dataUrl.split(',')[1] ?? '', 'base64') };
+}
+
+/** Starts the app once, leaves it and runs `edit` on its database. Open the app again afterwards. */
+export async function editDatabase(page: Page, edit: (db: BetterSQLite3Database) => void): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('tablist').waitFor();
+  await page.route(BLANK_PAGE, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto(BLANK_PAGE);
+
+  const { path, bytes } = await readDatabaseFile(page);
+  const connection = new Database(bytes.subarray(POOL.headerBytes));
+  connection.transaction(() => edit(drizzle(connection)))();
+  await writeOriginFile(
+    page,
+    path,
+    Buffer.concat([bytes.subarray(0, POOL.headerBytes), connection.serialize()]),
+  );
+  connection.close();
+}
+
+/** Adds receipts, without reminders, and returns their ids. `settings` replace the stored ones. */
+export async function seedBrowser(
+  page: Page,
+  seeds: readonly SeededReceipt[],
+  settings?: Partial<Settings>,
+): Promise<string[]> {
+  const stamp = { updatedAt: Date.now(), updatedBy: 'seed', queued: true };
+  const ids: string[] = [];
+  const files = new Map<string, Buffer>();
+
+  await editDatabase(page, (db) => {
+    if (settings) {
+      db.insert(localValues)
+        .values({ key: 'settings', value: settings })
+        .onConflictDoUpdate({ target: localValues.key, set: { value: settings } })
+        .run();
+    }
+    const merchantIds = new Map(
+      db
+        .select()
+        .from(merchants)
+        .all()
+        .map(({ name, id }) => [name, id]),
+    );
+
+    for (const { merchant, files: pages = [], product = 'Toaster', id = randomUUID(), ...rest } of seeds) {
+      if (merchant && !merchantIds.has(merchant)) {
+        const row = { id: randomUUID(), name: merchant, nameFolded: fold(merchant), ...stamp };
+        db.insert(merchants).values(row).run();
+        merchantIds.set(merchant, row.id);
+      }
+      db.insert(receipts)
+        .values({
+          id,
+          merchantId: merchantIds.get(merchant ?? ''),
+          product,
+          productFolded: fold(product),
+          amount: 4990,
+          currency: 'EUR',
+          purchaseDate: '2024-03-10',
+          mfrWarrantyMonths: 0,
+          returnDays: 14,
+          statutoryMonths: 24,
+          notes: '',
+          subTotals: [],
+          source: 'manual',
+          createdAt: stamp.updatedAt - seeds.length + ids.push(id),
+          ...stamp,
+          ...rest,
+        })
+        .run();
+
+      for (const [position, { path, pageCount = 1 }] of pages.entries()) {
+        const bytes = readFileSync(path);
+        const sha256 = createHash('sha256').update(bytes).digest('hex');
+        const localPath = `attachments/${randomUUID()}${extname(path)}`;
+        files.set(localPath, bytes);
+        db.insert(attachments)
+          .values({
+            id: randomUUID(),
+            receiptId: id,
+            position,
+            kind: extname(path) === '.pdf' ? 'pdf' : 'image',
+            mimeType: MIME_TYPES[extname(path)] ?? 'image/jpeg',
+            localPath,
+            pageCount,
+            bytes: bytes.length,
+            sha256,
+            sourceSha256: sha256,
+          })
+          .run();
+      }
+    }
+  });
+  for (const [path, bytes] of files) await writeOriginFile(page, path, bytes);
+  return ids;
+}
+
+/** `count` receipts named "Product 1" and up, for `seedBrowser`. */
+export function numberedReceipts(count: number): SeededReceipt[] {
+  return Array.from({ length: count }, (_, index) => ({ product: `Product ${index + 1}` }));
+}

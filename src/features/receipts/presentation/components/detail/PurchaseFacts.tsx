@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/Row';
+import { ValueRow } from '@/components/ValueRow';
+import { useCategories } from '@/src/features/categories/presentation/useCategories';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import { space } from '@/src/infrastructure/theme/tokens';
+
+import type { Receipt } from '../../../domain/receipt';
+
+export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
+  const { t, formatDate, formatMoney } = useLocale();
+  const { purchaseDate, orderNumber, categoryId, subTotals, currency, notes } = receipt;
+  const category = useCategories().find(({ id }) => id === categoryId);
+
+  return (
+    <>
+      <RowGroup heading={t('receipts.detail.purchase')}>
+        <ValueRow label={t('receipts.facts.purchaseDate')} value={formatDate(purchaseDate)} />
+        {orderNumber ? <ValueRow label={t('receipts.facts.orderNumber')} value={orderNumber} /> : null}
+        {category && <ValueRow label={t('receipts.facts.category')} value={category.name} />}
+        {subTotals.length > 1 &&
+          subTotals.map((cents, index) => (
+            <ValueRow
+              key={index}
+              label={t('receipts.facts.invoice', { number: index + 1 })}
+              value={formatMoney(cents, currency)}
+            />
+          ))}
+      </RowGroup>
+      {notes !== '' && (
+        <RowGroup heading={t('receipts.facts.notes')}>
+          <AppText selectable style={styles.notes}>
+            {notes}
+          </AppText>
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { padding: space.lg } });

@@ -4,6 +4,8 @@ import { blankMerchant, putMerchant } from '@/src/features/merchants/data/mercha
 import { withClues } from '@/src/features/merchants/domain/clues';
 import { putReceipt } from '@/src/features/receipts/data/receiptStore';
 import { writeDb } from '@/src/infrastructure/database/database';
+import { writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
+import { sha256Of } from '@/src/infrastructure/files/sha256';
 
 export async function seedMerchant(name, contact = {}) {
   const merchant = withClues({ ...blankMerchant(name), ...contact }, []);
@@ -33,4 +35,20 @@ export async function seedReceipt(content = {}, id = randomUUID()) {
     }),
   );
   return id;
+}
+
+/** Stores a file and returns it as a page for `seedReceipt`. */
+export async function seedPage(content: string | Buffer = 'page', mimeType = 'image/jpeg', pageCount = 1) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  const sha256 = await sha256Of(bytes);
+  return {
+    id: randomUUID(),
+    kind: mimeType === 'application/pdf' ? 'pdf' : 'image',
+    mimeType,
+    localPath: await writeAttachmentFile(bytes, mimeType),
+    pageCount,
+    bytes: bytes.length,
+    sha256,
+    sourceSha256: sha256,
+  };
 }

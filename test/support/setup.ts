@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { freshDevice, wipeDevice } from './standIns/device';
 import { resetNotifications } from './standIns/notifications';
+import { resetSharing } from './standIns/sharing';
 
 jest.mock('expo-sqlite', () => require('./standIns/sqlite'));
 jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
@@ -24,7 +25,11 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 
-// Stand-ins for sharing and printing
+jest.mock('expo-sharing', () => require('./standIns/sharing'));
+jest.mock('expo-print', () => require('./standIns/print'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  require('./standIns/listLayout'),
+);
 
 // Stand-ins for the camera and the pickers
 
@@ -34,6 +39,7 @@ jest.mock('expo-notifications', () => require('./standIns/notifications'));
 
 beforeEach(freshDevice);
 beforeEach(resetNotifications);
+beforeEach(resetSharing);
 
 afterEach(async () => {
   await require('@testing-library/react-native/pure').cleanupAsync();

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getHostname } from 'tldts';
 
 import { AppText } from '@/components/AppText';
-import { RowGroup } from '@/components/Row';
+import { Icon } from '@/components/Icon';
+import { openOutside } from '@/components/openOutside';
+import { Row, RowGroup } from '@/components/Row';
 import { ValueRow } from '@/components/ValueRow';
 import { useCategories } from '@/src/features/categories/presentation/useCategories';
 import { useLocale } from '@/src/infrastructure/localization/locale';
@@ -12,7 +15,7 @@ import type { Receipt } from '../../../domain/receipt';
 
 export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
   const { t, formatDate, formatMoney } = useLocale();
-  const { purchaseDate, orderNumber, categoryId, subTotals, currency, notes } = receipt;
+  const { purchaseDate, orderNumber, orderUrl, categoryId, subTotals, currency, notes } = receipt;
   const category = useCategories().find(({ id }) => id === categoryId);
 
   return (
@@ -29,6 +32,15 @@ export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
               value={formatMoney(cents, currency)}
             />
           ))}
+        {orderUrl ? (
+          <Row
+            icon="link"
+            title={t('receipts.detail.openOrder')}
+            description={getHostname(orderUrl) ?? undefined}
+            trailing={<Icon name="open-in-new" size={20} color="muted" />}
+            onPress={() => openOutside(orderUrl)}
+          />
+        ) : null}
       </RowGroup>
       {notes !== '' && (
         <RowGroup heading={t('receipts.facts.notes')}>

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
-import { openURL } from 'expo-linking';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
@@ -47,7 +47,7 @@ test('a receipt from a link opens its order and takes its invoice later', async 
   expect(screen.queryByText('Share original')).toBeNull();
 
   await press('Open order link, shop.example');
-  expect(openURL).toHaveBeenLastCalledWith(orderUrl);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(orderUrl);
   await press(/^Attach invoice/);
   expect(app.getPathname()).toBe('/review');
   expect(app.getSearchParams()).toMatchObject({ receipt: id });

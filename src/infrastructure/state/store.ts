@@ -12,6 +12,8 @@ export const store = configureStore({
   // Both checks walk the whole state on every action, which a long list makes slow.
   middleware: (defaults) =>
     defaults({ immutableCheck: false, serializableCheck: false }).concat(queries.middleware),
+  // By default a query's result waits for the next frame, which makes a search a frame slower.
+  enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
 });
 
 onDbChange((topics) => store.dispatch(queries.util.invalidateTags([...topics])));

@@ -71,7 +71,7 @@ export const receiptsOf = (merchantId: string): SQL | undefined =>
 async function bury(db: Db, merchantId: string, mergedInto: string | null): Promise<void> {
   await db
     .update(merchants)
-    .set({ ...firstContact(), clues: [], deleted: true, mergedInto, ...(await updateStamp(db)) })
+    .set({ deleted: true, mergedInto, ...(await updateStamp(db)) })
     .where(eq(id, merchantId));
 }
 

@@ -15,14 +15,14 @@ export const PAYMENT_PROVIDERS = wordSet(`
 
 /** Mail, search, social networks, file hosts, mailing services, link shorteners, carriers and shop software. */
 export const SERVICES = wordSet(`
-  gmail googlemail outlook hotmail live msn office office365 sharepoint icloud yahoo ymail aol gmx t-online
+  gmail googlemail outlook hotmail live msn office365 sharepoint icloud yahoo ymail aol gmx t-online
   freenet arcor posteo mailbox protonmail proton tutanota wanadoo laposte neuf bbox skynet bluewin hispeed aon
   chello btinternet comcast eircom sympatico zoho yandex fastmail deref-gmx deref-web deref-mail deref-1und1
   google bing duckduckgo ecosia qwant startpage ampproject facebook instagram messenger whatsapp twitter
-  tiktok youtube pinterest linkedin reddit telegram snapchat threads dropbox wetransfer
+  tiktok youtube pinterest linkedin reddit telegram snapchat dropbox wetransfer
   sendgrid list-manage mailchimp mandrillapp mailgun mailjet klaviyo klclick klclick1 klclick2 klclick3
   awstrack exacttarget exct sparkpostmail hubspotlinks brevo sendibt2 sendibt3 emarsys rs6 createsend
-  urldefense proofpoint mimecast mimecastprotect cudasvc awin1 doubleclick googleadservices
+  urldefense proofpoint mimecast mimecastprotect cudasvc trendmicro slack-redir awin1 doubleclick googleadservices
   bitly tinyurl rebrandly shorturl trustpilot trustedshops idealo
   dhl dpd ups fedex usps gls-group gls-pakete myhermes evri royalmail colissimo chronopost mondialrelay bpost
   postnl parcellab aftership narvar sendcloud 17track parcelsapp
@@ -33,7 +33,7 @@ export const SERVICE_DOMAINS = wordSet(`
   web.de mail.de email.de online.de mail.com me.com mac.com pm.me orange.fr free.fr sfr.fr telenet.be pt.lu
   bit.ly t.co x.com t.me t.ly wa.me fb.me fb.com m.me goo.gl g.co g.page ow.ly is.gd rb.gy buff.ly cutt.ly
   tiny.cc rebrand.ly lnkd.in linktr.ee youtu.be pin.it redd.it 1drv.ms aka.ms mailchi.mp s.id t1p.de
-  shop.app app.link page.link onelink.me adj.st go.link sng.link href.li square.link`);
+  office.com office.net threads.net threads.com shop.app app.link page.link onelink.me adj.st go.link sng.link href.li square.link`);
 
 /** Platforms that give each shop a subdomain, beyond those on the public suffix list. */
 export const SHOP_HOSTS = wordSet(`

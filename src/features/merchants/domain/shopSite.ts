@@ -1,7 +1,7 @@
 import { toUnicode } from 'punycode/punycode.js';
 import { parse } from 'tldts';
 
-import { brandAtHost, brandNamed } from '@/src/features/reading/domain/brands/brands';
+import { brandAtHost, brandNamed, type Brand } from '@/src/features/reading/domain/brands/brands';
 import { nameKey } from '@/src/features/reading/domain/brands/nameKey';
 
 import { chainOf } from './chains';
@@ -14,7 +14,7 @@ export interface ShopSite {
   name: string;
 }
 
-// Mail and internet providers also sell, but from a subdomain.
+// Search and internet providers also sell, but from a subdomain.
 const SELLING_SUBDOMAIN = /^(?:www\.)?(?:store|shop|boutique)$/;
 const USUAL_ENDING = /(?:^|\.)(?:[a-z]{2}|com|net|org|info|biz|shop|store)$/;
 const LATIN_LABEL = /^[a-z\d_\u00df-\u024f-]+$/;
@@ -40,33 +40,45 @@ function titleOf(label: string): string {
   return words.map(capitalised).join(' ');
 }
 
-/** Anyone can register "amazon-eu" or "amazon.top", so only a brand's bare name under a usual ending is it. */
-function nameFromLabel(label: string, canBeBrand: boolean): string {
+/** Anyone can register "amazon-eu" or "amazon.top": only a brand's bare name gets `nameOfBrand`. */
+function nameFromLabel(label: string, nameOfBrand: (brand: Brand) => string): string {
   const readable = readableLabel(label);
   if (!readable) return '';
   const title = titleOf(readable);
-  if (!chainOf(title)) return title;
-  return (canBeBrand && brandNamed(title)?.name) || '';
+  const brand = brandNamed(title);
+  if (brand) return nameOfBrand(brand);
+  return chainOf(title) ? '' : title;
 }
 
 function hostedSite(label: string, platform: string): ShopSite | null {
-  if (!label || MADE_UP_LABEL.test(label.replace(/^xn--.*/, 'name'))) return null;
-  return { domain: `${label}.${platform}`, name: nameFromLabel(label, !MARKETPLACES.has(label)) };
+  if (!label || (!label.startsWith('xn--') && MADE_UP_LABEL.test(label))) return null;
+  const name = nameFromLabel(label, (brand) => (brand.kind === 'web' ? '' : brand.name));
+  return { domain: `${label}.${platform}`, name };
+}
+
+/** A host of mail, search, a social network, a carrier or the like. */
+export function isServiceHost(host: string): boolean {
+  const { domain, domainWithoutSuffix: label, subdomain, publicSuffix } = parse(host);
+  const isService =
+    SERVICES.has(label ?? '') || SERVICE_DOMAINS.has(domain ?? '') || /^goog(le)?$/.test(publicSuffix ?? '');
+  return isService && !SELLING_SUBDOMAIN.test(subdomain ?? '');
 }
 
 /** The shop behind a host name. Null where the host belongs to a service that many shops use. */
 export function shopSiteAt(host: string): ShopSite | null {
-  const { domain, domainWithoutSuffix: label, subdomain, publicSuffix } = parse(host);
+  const { domain, domainWithoutSuffix: label, subdomain } = parse(host);
   if (!domain || !label) return null;
   if (SHOP_HOSTS.has(domain)) return hostedSite(subdomain?.split('.').pop() ?? '', domain);
-
-  const isService = SERVICES.has(label) || SERVICE_DOMAINS.has(domain) || publicSuffix === 'google';
-  if (PAYMENT_PROVIDERS.has(label) || (isService && !SELLING_SUBDOMAIN.test(subdomain ?? ''))) return null;
+  if (PAYMENT_PROVIDERS.has(label) || isServiceHost(host)) return null;
 
   const tenant = parse(host, { allowPrivateDomains: true });
   if (tenant.isPrivate) return hostedSite(tenant.domainWithoutSuffix ?? '', tenant.publicSuffix ?? '');
 
-  return { domain, name: brandAtHost(host)?.name ?? nameFromLabel(label, USUAL_ENDING.test(domain)) };
+  // Some countries' "com" is in use without being on the public suffix list, as in amazon.com.be.
+  const owner = (/^com\...$/.test(domain) && subdomain?.split('.').pop()) || label;
+  const owned = owner === label ? domain : `${owner}.${domain}`;
+  const guess = nameFromLabel(owner, (brand) => (USUAL_ENDING.test(owned) ? brand.name : owned));
+  return { domain: owned, name: brandAtHost(host)?.name ?? guess };
 }
 
 export function isMarketplace(site: ShopSite): boolean {

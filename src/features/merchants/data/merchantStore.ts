@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Db } from '@/src/infrastructure/database/database';
@@ -28,6 +28,16 @@ function selectMerchants(db: Db, condition: SQL): Promise<KnownMerchant[]> {
 /** Null for a merchant that is unknown or deleted. */
 export async function findMerchant(db: Db, merchantId: string): Promise<KnownMerchant | null> {
   const [merchant] = await selectMerchants(db, eq(id, merchantId));
+  return merchant ?? null;
+}
+
+/** The merchant, or the one that it was merged into. */
+export async function followMerchant(db: Db, merchantId: string): Promise<KnownMerchant | null> {
+  // UNION stops at a circle, which two devices can make by merging in opposite directions.
+  const line = sql`(WITH RECURSIVE line(id) AS (
+    SELECT ${merchantId} UNION SELECT merged_into FROM merchants JOIN line USING (id) WHERE deleted
+  ) SELECT id FROM line)`;
+  const [merchant] = await selectMerchants(db, inArray(id, line));
   return merchant ?? null;
 }
 

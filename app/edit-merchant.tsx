@@ -1,0 +1,1 @@
+export { MerchantEditorScreen as default } from '@/src/features/merchants/presentation/screens/MerchantEditorScreen';

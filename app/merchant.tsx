@@ -1,0 +1,1 @@
+export { MerchantPageScreen as default } from '@/src/features/merchants/presentation/screens/MerchantPageScreen';

@@ -1,0 +1,1 @@
+export const MAP_SEARCH = 'maps://?q=';

@@ -1,0 +1,99 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { QueryPlaceholder } from '@/components/Placeholder';
+import { StackScreen } from '@/components/Screen';
+import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
+import { ReceiptCard } from '@/src/features/receipts/presentation/components/ReceiptCard';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import { space } from '@/src/infrastructure/theme/tokens';
+
+import { initialsOf } from '../../domain/directory';
+import { ContactActions } from '../components/ContactActions';
+import { ContactDetails } from '../components/ContactDetails';
+import { DeleteMerchant } from '../components/DeleteMerchant';
+import { PurchaseSummary } from '../components/PurchaseSummary';
+import { useMerchantPageQuery, type MerchantPage } from '../merchantQueries';
+
+const openEditor = (id: string): void => router.navigate({ pathname: '/edit-merchant', params: { id } });
+
+const renderReceipt: ListRenderItem<ReceiptRow> = ({ item }) => (
+  <View style={styles.receipt}>
+    <ReceiptCard receipt={item} />
+  </View>
+);
+
+function Profile({ merchant, receipts }: MerchantPage): ReactElement {
+  const { t } = useLocale();
+  return (
+    <View style={styles.profile}>
+      <View style={styles.hero}>
+        <IconTile letters={initialsOf(merchant.name)} side={72} />
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="amount"
+          color="primary"
+          centered
+          selectable
+          style={styles.name}
+        >
+          {merchant.name}
+        </AppText>
+      </View>
+      <ContactActions merchant={merchant} receipts={receipts} />
+      <PurchaseSummary receipts={receipts} />
+      <ContactDetails contact={merchant} onEdit={() => openEditor(merchant.id)} />
+      <AppText role="heading" aria-level={2} variant="overline" color="muted" style={styles.heading}>
+        {t('tabs.receipts')}
+      </AppText>
+    </View>
+  );
+}
+
+export function MerchantPageScreen(): ReactElement {
+  const { t } = useLocale();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { bottom } = useSafeAreaInsets();
+  const query = useMerchantPageQuery(id);
+  const page = query.error ? undefined : query.currentData;
+
+  return (
+    <StackScreen
+      title={t('merchants.page.title')}
+      actions={
+        page && (
+          <IconButton icon="edit" label={t('common.edit')} onPress={() => openEditor(page.merchant.id)} />
+        )
+      }
+    >
+      {page ? (
+        <FlashList
+          data={page.receipts}
+          keyExtractor={(receipt) => receipt.id}
+          renderItem={renderReceipt}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={<Profile {...page} />}
+          ListEmptyComponent={<DeleteMerchant merchant={page.merchant} />}
+          contentContainerStyle={{ paddingBottom: bottom + space.md }}
+        />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  hero: { alignItems: 'center', gap: space.sm },
+  name: { maxWidth: '100%' },
+  heading: { marginLeft: space.xs },
+  receipt: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

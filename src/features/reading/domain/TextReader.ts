@@ -14,6 +14,8 @@ export interface TextBlock {
   frame: Frame;
   /** From 0 to 1, where the engine reports one. */
   confidence?: number;
+  /** How far the baseline drops per unit to the right, where the engine knows. The frame bounds the tilted text. */
+  slope?: number;
 }
 
 /** Positioned text, where every text source joins. Frames are upright, with y growing downwards. */

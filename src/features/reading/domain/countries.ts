@@ -1,0 +1,86 @@
+import { weigh } from './evidence';
+import type { Vocabulary } from './languages/Vocabulary';
+import type { Line } from './layout/lines';
+import { grouped, highest } from './statistics';
+
+export interface Country {
+  code: string;
+  currency: string;
+  /** `either` where both orders are in daily use. */
+  dateOrder: 'dayFirst' | 'monthFirst' | 'either';
+  /** Dialling code, domain, tax number, postcode, currency and the like, in folded text. */
+  signs: RegExp[];
+}
+
+const US_STATES =
+  'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
+
+export const POSTCODES = {
+  british: /\b[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2}\b/,
+  american: new RegExp(String.raw`[a-z.][, ]+(?:${US_STATES})[,.\s]*\d{5}(?:-\d{4})?\b`),
+  canadian: /\b[abceghj-nprstvxy][\dio][a-z][ .]?[\do][a-z]\d\b/,
+};
+
+const country = (
+  code: string,
+  currency: string,
+  dateOrder: Country['dateOrder'],
+  ...signs: RegExp[]
+): Country => ({
+  code,
+  currency,
+  dateOrder,
+  signs,
+});
+
+// prettier-ignore
+const COUNTRIES: readonly Country[] = [
+  country('DE', 'EUR', 'dayFirst', /\+49/, /[a-z]\.de\b/, /\bde ?\d{3} ?\d{3} ?\d{3}\b/, /\bust[ .-]*id|\btse\b/),
+  country('AT', 'EUR', 'dayFirst', /\+43/, /[a-z]\.at\b/, /\batu ?\d/, /\b\d{4} (?:wien|graz|linz|salzburg)\b/),
+  country('CH', 'CHF', 'dayFirst', /\+41/, /[a-z]\.ch\b/, /\bche?[- ]\d{3}/, /\bchf|\btwint\b/,
+    /\b\d{4} (?:zurich|bern|basel|luzern|geneve|lausanne)\b/),
+  country('FR', 'EUR', 'dayFirst', /\+33/, /[a-z]\.fr\b/, /\bsire[tn]|\brcs\b/, /\bfr ?\d\d ?\d{3} ?\d{3} ?\d{3}\b/),
+  country('BE', 'EUR', 'dayFirst', /\+32/, /[a-z]\.be\b/, /\bbe ?0\d{3}/, /\bbtw\b|\btvac\b|bancontact/),
+  country('IE', 'EUR', 'dayFirst', /\+353/, /[a-z]\.ie\b/, /\bireland\b|\bdublin\b/, /\b(?:ie ?)?\d{7}[a-w][a-i]?\b/),
+  country('GB', 'GBP', 'dayFirst', /\+44/, /\.uk\b/, /\bgb ?\d{3}/, /£|\bgbp/, POSTCODES.british,
+    /\bvat\b[a-z .:#]*\d{3} ?\d{4} ?\d\d\b/, /\b(?:london|england|scotland|wales)\b/),
+  country('US', 'USD', 'monthFirst', POSTCODES.american, /sales tax/, /\$|\busd/, /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/),
+  country('CA', 'CAD', 'either', POSTCODES.canadian, /[a-z]\.ca\b/, /\$|\bcad\b/, /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/,
+    /\bt\.?p\.?s\b|\bt\.?[vu]\.?q\b|\b[hpq]st\b/, /\brt ?0001|\binterac\b/, /\b(?:canada|quebec|montreal|toronto|qc)\b/),
+  country('AU', 'AUD', 'dayFirst', /\+61/, /\.au\b/, /\babn\b/, /\$|\baud\b/, /\b(?:nsw|vic|qld) \d{4}\b/),
+  country('MY', 'MYR', 'dayFirst', /\+60/, /\bsdn\.? ?bhd/, /\brm\b|\brm\d/, /\bjalan\b|\bjln\b/),
+];
+
+/** Signs repeat, so the start and the end of a long document are enough. */
+const CHARACTERS_SEARCHED = 4000;
+
+const WEIGHTS = { sign: 1, speaksTheLanguage: 0.9, homeOfTheLanguage: 0.2 };
+
+function languageOf(lines: readonly Line[]): Vocabulary | undefined {
+  const telling = lines
+    .flatMap(({ phrases }) => phrases)
+    .filter(({ languages, start, end }) => languages.length === 1 && end - start > 2);
+  return highest(
+    grouped(telling, ({ languages }) => languages[0]),
+    ([, phrases]) => phrases.length,
+  )?.[0];
+}
+
+export function findCountry(lines: readonly Line[]): Country | undefined {
+  const whole = lines.map(({ folded }) => folded).join('\n');
+  const text =
+    whole.length > 2 * CHARACTERS_SEARCHED
+      ? whole.slice(0, CHARACTERS_SEARCHED) + whole.slice(-CHARACTERS_SEARCHED)
+      : whole;
+  const language = languageOf(lines);
+  const scored = COUNTRIES.map((country) => ({
+    country,
+    score: weigh(WEIGHTS, {
+      sign: country.signs.filter((sign) => sign.test(text)).length,
+      speaksTheLanguage: language?.spokenIn.includes(country.code) ?? false,
+      homeOfTheLanguage: language?.homeCountry === country.code,
+    }),
+  }));
+  const best = highest(scored, ({ score }) => score);
+  return best && best.score >= WEIGHTS.sign ? best.country : undefined;
+}

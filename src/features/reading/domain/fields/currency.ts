@@ -1,0 +1,53 @@
+import type { Country } from '../countries';
+import { decide, weigh } from '../evidence';
+import type { Line } from '../layout/lines';
+import type { Entry } from '../sums/entries';
+import type { Finding } from '../TextReader';
+
+/** How each currency is printed, in folded text. A bare $ is the dollar of the receipt's country. */
+const MARKS: Record<string, RegExp> = {
+  EUR: /€|(?<![a-z])euro?s?(?![a-z])/,
+  GBP: /£|(?<![a-z])gbp(?![a-z])/,
+  CHF: /(?<![a-z])(?:chf|sfr)(?![a-z])|(?<![a-z-])fr\. ?\d+\.[\d-]/,
+  USD: /(?<![a-z])(?:usd(?![a-z])|us ?\$)/,
+  CAD: /(?<![a-z])(?:cad(?![a-z])|(?:ca?|cdn) ?\$)|\$ ?ca\b/,
+  AUD: /(?<![a-z])(?:aud(?![a-z])|au?\$)/,
+  MYR: /(?<![a-z])(?:myr|rm)(?![a-z])/,
+};
+const OTHER_CODES = /\b(?:DKK|SEK|NOK|PLN|CZK|HUF|RON|JPY|CNY|INR|NZD|SGD|HKD|AED|ZAR|MXN|BRL|DEM|ATS|FRF)\b/;
+const DOLLARS = ['USD', 'CAD', 'AUD'];
+
+const WEIGHTS = { besideTotal: 3, shareOfMarks: 2.5, printedOften: 1, ofTheCountry: 2.7 };
+const THRESHOLDS = { least: 1, sure: 2, lead: 1 };
+
+export function findCurrency(
+  lines: readonly Line[],
+  total?: Entry,
+  country?: Country,
+): Finding<string> | undefined {
+  const named = (line: Line): string[] => [
+    ...Object.keys(MARKS).filter((code) => MARKS[code]!.test(line.folded)),
+    ...(OTHER_CODES.exec(line.text) ?? []),
+  ];
+  const marked = lines.filter(
+    (line) => line.amounts.length > 0 || line.phrases.some(({ terms }) => terms.includes('currency')),
+  );
+  const spelledOut = marked.flatMap(named);
+  const dollar = [...spelledOut, country?.currency].find((code) => code && DOLLARS.includes(code)) ?? 'USD';
+  const marksOn = (line: Line): string[] => (line.text.includes('$') ? [dollar] : named(line));
+
+  const marks = marked.flatMap(marksOn);
+  const besideTotal = total ? marksOn(total.line) : [];
+  const codes = new Set(country && total ? [...marks, country.currency] : marks);
+  const candidates = [...codes].map((code) => {
+    const count = marks.filter((mark) => mark === code).length;
+    const score = weigh(WEIGHTS, {
+      besideTotal: besideTotal.includes(code),
+      shareOfMarks: count / Math.max(marks.length, 1),
+      printedOften: count > 1,
+      ofTheCountry: code === country?.currency,
+    });
+    return { value: code, score, cell: total?.cell };
+  });
+  return decide(candidates, THRESHOLDS);
+}

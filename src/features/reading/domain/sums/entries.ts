@@ -1,0 +1,139 @@
+import { cellAt, extentOf, overlapOf, says, within, type Cell, type Line } from '../layout/lines';
+import { highest, sum } from '../statistics';
+import type { PrintedAmount } from '../tokens/amounts';
+import { countLetters, type Span } from '../tokens/letters';
+import { termsOfMisreadLabel } from '../tokens/phrases';
+import { roleOf, TOTALS, type Role } from './roles';
+
+interface Label {
+  role: Role;
+  /** From 0 to 1. A label is clear if it says nothing else: "Colgate Total" is hardly a total. */
+  clarity: number;
+}
+
+/** An amount with what its label makes of it. */
+export interface Entry extends PrintedAmount, Label {
+  line: Line;
+  cell: Cell;
+  endsLine: boolean;
+}
+
+const UNLABELLED: Label = { role: 'item', clarity: 0 };
+const CLARITY = { misread: 0.6, onOtherLine: 0.85, besideOtherAmounts: 0.55, least: 0.4 };
+/** Stray letters that do not cloud a label, such as a misread currency sign. */
+const STRAY_LETTERS = 2;
+const HEAD_REACH = 2;
+
+function labelIn(line: Line, { start, end }: Span): Label {
+  const text = line.text.slice(start, end);
+  const phrases = within(line.phrases, start, end);
+  const role = roleOf(phrases.map(({ terms }) => terms));
+  if (role === 'item') {
+    const misread = roleOf([termsOfMisreadLabel(text.replace(/[^A-Za-zÀ-ÿ\d]+$/, ''))]);
+    return misread === 'item' ? UNLABELLED : { role: misread, clarity: CLARITY.misread };
+  }
+  const known = sum(phrases.map((phrase) => countLetters(line.text.slice(phrase.start, phrase.end))));
+  const share = (known + STRAY_LETTERS) / countLetters(text);
+  return { role, clarity: Math.min(Math.max(share, CLARITY.least), 1) };
+}
+
+/** The nearest telling cell decides, since other columns may hold unrelated text. */
+function labelBefore(line: Line, { start, end }: Span): Label {
+  const cells = line.cells.filter((cell) => cell.end > start && cell.start < end).reverse();
+  for (const [index, cell] of cells.entries()) {
+    const span = { start: Math.max(cell.start, start), end: Math.min(cell.end, end) };
+    const label = labelIn(line, span);
+    if (label.role === 'item') continue;
+    // A label may itself be spread over two cells: "TOTAL   TVA".
+    const wider = labelIn(line, {
+      start: Math.max(cells[index + 1]?.start ?? span.start, start),
+      end: span.end,
+    });
+    return wider.clarity === 1 ? wider : label;
+  }
+  return UNLABELLED;
+}
+
+function hasWords(line: Line, { start, end }: Span): boolean {
+  const marks = within(line.phrases, start, end).filter(({ terms }) => terms.includes('currency'));
+  return (
+    countLetters(line.text.slice(start, end)) - sum(marks.map((mark) => mark.end - mark.start)) >
+    STRAY_LETTERS
+  );
+}
+
+const weakened = ({ role, clarity }: Label, factor: number): Label => ({ role, clarity: clarity * factor });
+
+function columnHead(line: Line, amount: PrintedAmount): Label {
+  let heads = line.previous;
+  for (let step = 1; step < HEAD_REACH && heads?.amounts.length; step++) heads = heads.previous;
+  if (!heads || heads.amounts.length > 0 || says(heads, 'description', 'quantity', 'price'))
+    return UNLABELLED;
+  const extent = extentOf(line, amount);
+  const head = highest(heads.cells, (cell) => overlapOf(cell, extent));
+  const isOnlyRow = heads === line.previous && !line.next?.amounts[1];
+  if (!head || overlapOf(head, extent) < 0) return UNLABELLED;
+  const label = labelIn(heads, head);
+  return TOTALS.includes(label.role) && !isOnlyRow ? UNLABELLED : weakened(label, CLARITY.onOtherLine);
+}
+
+/** For an amount on a line of its own, whose label has slipped up or down. */
+function neighbouringLabel(line: Line): Label {
+  for (const other of [line.previous, line.next]) {
+    if (!other || other.amounts.length > 0 || says(other, 'description', 'quantity', 'price')) continue;
+    const label = labelBefore(other, { start: 0, end: other.text.length });
+    const isClose = other === line.previous || other.y - line.y < 1;
+    if (label.clarity > CLARITY.misread && isClose) return weakened(label, CLARITY.onOtherLine);
+  }
+  return UNLABELLED;
+}
+
+function labelOf(line: Line, amount: PrintedAmount, index: number): Label {
+  const { amounts } = line;
+  const before = { start: amounts[index - 1]?.end ?? 0, end: amount.start };
+  const after = { start: amount.end, end: amounts[index + 1]?.start ?? line.text.length };
+  const sharesLabel = index + 1 < amounts.length && !hasWords(line, after);
+
+  if (
+    hasWords(line, before) ||
+    within(line.phrases, before.start, before.end).some(({ terms }) => terms.includes('card'))
+  ) {
+    const label = labelBefore(line, before);
+    return sharesLabel ? weakened(label, CLARITY.besideOtherAmounts) : label;
+  }
+  if (amounts.length === 1) {
+    if (hasWords(line, after)) return weakened(labelIn(line, after), CLARITY.besideOtherAmounts);
+    const head = line.cells.length > 1 ? columnHead(line, amount) : UNLABELLED;
+    return head.role === 'item' ? neighbouringLabel(line) : head;
+  }
+  const head = columnHead(line, amount);
+  if (head.role !== 'item' || index === 0) return head;
+  return weakened(labelBefore(line, { start: 0, end: amounts[0]!.start }), CLARITY.besideOtherAmounts);
+}
+
+/** Every amount on the lines, in reading order. */
+export function entriesOf(lines: readonly Line[]): Entry[] {
+  const printedAlone = new Set(lines.flatMap(({ amounts }) => amounts.map(({ cents }) => cents)));
+  return lines.flatMap((line) =>
+    line.amounts.map((amount, index) => ({
+      ...amount,
+      ...labelOf(line, amount, index),
+      cents:
+        amount.withoutQuantity && printedAlone.has(amount.withoutQuantity)
+          ? amount.withoutQuantity
+          : amount.cents,
+      line,
+      cell: cellAt(line, amount.start),
+      endsLine: index === line.amounts.length - 1,
+    })),
+  );
+}
+
+export function signed({ cents, negative, role }: Entry): number {
+  return negative || role === 'discount' ? -cents : cents;
+}
+
+/** Whether the label leaves little doubt that the amount has one of the roles. */
+export function plays(entry: Entry, ...roles: readonly Role[]): boolean {
+  return entry.clarity > CLARITY.misread && roles.includes(entry.role);
+}

@@ -1,0 +1,56 @@
+import { MAX_CENTS, type Cents } from '@/src/utils/money';
+
+import type { Span } from './letters';
+
+export interface PrintedAmount extends Span {
+  /** Without its sign. */
+  cents: Cents;
+  negative: boolean;
+  /** The sign or code beside it, in lower case. */
+  currencyMark?: string;
+  /** In "2 129,00" the 2 may be a quantity: this is the amount without it. */
+  withoutQuantity?: Cents;
+}
+
+const MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥]|euros?|eur|chf|s?fr\.?|gbp|usd|cad|aud|rm`;
+const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3}){1,2}|\d{1,7}`;
+const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z])`;
+const AMOUNT = new RegExp(
+  String.raw`(?<!\d|\d[.,:/])(?:(${WHOLE})(?:(?: ?[.,] ?|€)(\d\d)|[.,](?:--?|–|—))|(?<![a-z.,])\.(\d\d)|(${WHOLE}))` +
+    String.raw`(?!\d|[.,/:]\d|${UNIT})`,
+  'g',
+);
+const MARK_BEFORE = new RegExp(String.raw`(?<![a-z])(${MARK})\s?-?$`);
+const MARK_AFTER = new RegExp(String.raw`^-?\s?(${MARK})(?![a-z\d])`);
+const MINUS_BEFORE = new RegExp(String.raw`(?:(?<![\d-])[-–]|(?:^|\t)[-–] )(?:(?:${MARK}) ?)?$`);
+const CONTEXT = 8;
+
+const toCents = (whole: string, fraction: string): Cents => Number(whole.replace(/\D/g, '') + fraction);
+
+/** The sums of money in a folded line. A whole number counts only beside a currency. */
+export function findAmounts(folded: string): PrintedAmount[] {
+  const amounts: PrintedAmount[] = [];
+  for (const match of folded.matchAll(AMOUNT)) {
+    const [printed, beforePoint, fraction, bareFraction, bareWhole] = match;
+    const [start, end] = [match.index, match.index + printed.length];
+    const before = folded.slice(Math.max(start - CONTEXT, 0), start);
+    const after = folded.slice(end, end + CONTEXT);
+    const mark = MARK_BEFORE.exec(before) ?? MARK_AFTER.exec(after);
+    if (bareWhole && (!mark || mark[0].includes('\t') || /^fr|^rm/.test(mark[1]!) || /^0\d/.test(bareWhole)))
+      continue;
+
+    const whole = beforePoint ?? bareWhole ?? '0';
+    const hundredths = fraction ?? bareFraction ?? '00';
+    const cents = toCents(whole, hundredths);
+    if (cents > MAX_CENTS) continue;
+    amounts.push({
+      start,
+      end,
+      cents,
+      negative: MINUS_BEFORE.test(before) || /^-(?![\d-])/.test(after),
+      currencyMark: printed.includes('€') ? '€' : mark?.[1],
+      withoutQuantity: whole.includes(' ') ? toCents(whole.slice(whole.indexOf(' ')), hundredths) : undefined,
+    });
+  }
+  return amounts;
+}

@@ -1,0 +1,121 @@
+import { calendarDateOf, type CalendarDate } from '@/src/utils/calendar';
+import { fold } from '@/src/utils/folding';
+
+import { listOf, VOCABULARIES } from '../languages';
+import type { Span } from './letters';
+
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+
+export interface PrintedDate extends Span {
+  /** The days that it can mean. There is just one where the spelling settles the order. */
+  readings: Partial<Record<DateOrder, CalendarDate>>;
+  /** What stands between its numbers; empty where the month is a word. */
+  separator: string;
+  /** Spelled so loosely that it could as well be some other number. */
+  loose: boolean;
+}
+
+const EARLIEST_YEAR = 1980;
+
+const MONTHS = new Map(
+  VOCABULARIES.flatMap(({ months }) =>
+    months.flatMap((names, index) => listOf(names).map((name) => [fold(name), index + 1] as const)),
+  ),
+);
+const alike = (name: string): string => name.replace(/[il1]/g, 'l').replace(/0/g, 'o');
+const MONTHS_ALIKE = new Map([...MONTHS].map(([name, month]) => [alike(name), month]));
+const MONTH = `(${[...MONTHS_ALIKE.keys()]
+  .sort((a, b) => b.length - a.length)
+  .join('|')
+  .replace(/l/g, '[il1]')
+  .replace(/o/g, '[o0]')})`;
+
+// OCR often loses the space between a date and its time.
+const END = String.raw`(?=\d?\d[:h]\d\d|(?!\d|[.,/]\d{1,2}(?![\d:])|:\d))`;
+const YEAR = String.raw`((?:19|20)\d\d|\d\d)${END}`;
+const DAY = String.raw`(\d\d?)(?:er|st|nd|rd|th)?`;
+
+function dayOf(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
+  const fullYear = Number(year) + (year.length > 2 ? 0 : Number(year) < EARLIEST_YEAR % 100 ? 2000 : 1900);
+  if (fullYear < EARLIEST_YEAR) return undefined;
+  return calendarDateOf(fullYear, Number(month), Number(day)) ?? undefined;
+}
+
+const monthOf = (name = ''): number => MONTHS_ALIKE.get(alike(name)) ?? 0;
+
+function inAnyOrder(first = '', second = '', third = ''): PrintedDate['readings'] {
+  return {
+    dayFirst: dayOf(third, second, first),
+    monthFirst: dayOf(third, first, second),
+    yearFirst: (first + second + third).length === 6 ? dayOf(first, second, third) : undefined,
+  };
+}
+
+type Spelling = [pattern: RegExp, read: (parts: string[]) => Omit<PrintedDate, keyof Span>];
+
+const spelled = (pattern: string): RegExp => new RegExp(pattern, 'g');
+
+const SPELLINGS: Spelling[] = [
+  [
+    spelled(String.raw`(?<!\d)((?:19|20)\d\d) ?([./-]) ?(\d\d?) ?\2 ?(\d\d?)${END}`),
+    ([year, separator = '', month, day]) => ({
+      readings: { yearFirst: dayOf(year, month, day) },
+      separator,
+      loose: false,
+    }),
+  ],
+  [
+    spelled(String.raw`(?<!\d|\d[./-])(\d\d?) ?([.,/-]) ?(\d\d?) ?([.,/-]) ?${YEAR}(?!-\d+(?![\d:]))`),
+    ([first, separator = '', second, otherSeparator, third = '']) => ({
+      readings: inAnyOrder(first, second, third),
+      separator: separator.replace(',', '.'),
+      loose: third.length === 2 && (separator !== otherSeparator || separator === ','),
+    }),
+  ],
+  [
+    spelled(
+      String.raw`(?<!\d)${DAY}[ .\t/-]{0,2}(?:of )?${MONTH}[ .,'\t/-]{0,3}${YEAR}(?!(?:st|nd|rd|th)?, ?20\d\d)`,
+    ),
+    ([day, month, year]) => ({
+      readings: { dayFirst: dayOf(year, monthOf(month), day) },
+      separator: '',
+      loose: false,
+    }),
+  ],
+  [
+    spelled(String.raw`${MONTH}[ .\t/-]{0,2}${DAY}(?:[ .,'\t/-]{1,3}|(?=20\d\d))${YEAR}`),
+    ([month, day, year]) => ({
+      readings: { monthFirst: dayOf(year, monthOf(month), day) },
+      separator: '',
+      loose: false,
+    }),
+  ],
+  [
+    spelled(String.raw`(?<!\d|\d[., /-])(\d\d?)[ ./-](\d\d?)[ ./-]?(20\d\d)${END}`),
+    ([first, second, third]) => ({ readings: inAnyOrder(first, second, third), separator: ' ', loose: true }),
+  ],
+  [
+    // The time or a till's number run into its front, or one of the dots lost.
+    spelled(String.raw`(\d\d)([./]?)(\d\d)([./])(20\d\d)`),
+    ([first, , second, separator = '', third]) => ({
+      readings: inAnyOrder(first, second, third),
+      separator,
+      loose: true,
+    }),
+  ],
+];
+
+/** The dates in a folded line, from left to right. */
+export function findDates(folded: string): PrintedDate[] {
+  const dates: PrintedDate[] = [];
+  if (!/\d\D*\d\D*\d/.test(folded)) return dates;
+  for (const [pattern, read] of SPELLINGS) {
+    for (const match of folded.matchAll(pattern)) {
+      const [start, end] = [match.index, match.index + match[0].length];
+      if (dates.some((date) => date.start < end && start < date.end)) continue;
+      const date = { start, end, ...read(match.slice(1)) };
+      if (Object.values(date.readings).some(Boolean)) dates.push(date);
+    }
+  }
+  return dates.sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,66 @@
+import { fold } from '@/src/utils/folding';
+
+/** A stretch of a line's text. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+const plainLetters = new Map<string, string>();
+
+function plainLetter(letter: string): string {
+  let plain = plainLetters.get(letter);
+  if (plain === undefined) plainLetters.set(letter, (plain = fold(letter).charAt(0) || ' '));
+  return plain;
+}
+
+/** Like `fold`, but letter for letter, so that a position in the result is one in the text. */
+export function foldInPlace(text: string): string {
+  return text.replace(/[^\t -~]/g, plainLetter).toLowerCase();
+}
+
+/** Letters and digits alone: what is left of a name after OCR has lost its accents and spaces. */
+export function squeeze(text: string): string {
+  return fold(text).replace(/[^a-z0-9]/g, '');
+}
+
+export function countLetters(text: string): number {
+  return text.replace(/[^A-Za-zÀ-ÿŒœ]/g, '').length;
+}
+
+/** A line's letters, with those that OCR confuses made the same. */
+export interface Skeleton {
+  letters: string;
+  /** For each letter, its position in the text. */
+  positions: number[];
+  /** For each letter, and for the end, whether a word may start there. */
+  breaks: boolean[];
+}
+
+// prettier-ignore
+const LOOKALIKES: Record<string, string> = {
+  i: 'l', m: 'n', v: 'u', w: 'u', 0: 'o', 1: 'l', 5: 's', 8: 'b', ß: 'ss', œ: 'oe',
+};
+// A word, a lone digit that may be a misread letter, or what no phrase runs across.
+const PART = /[A-ZÀ-Þ]*[a-zß-ÿœ]+|[A-ZÀ-ÞŒ]+|\d+|\t/g;
+const LETTER = /[A-Za-z]/;
+
+export function skeletonOf(text: string, folded = foldInPlace(text)): Skeleton {
+  const skeleton: Skeleton = { letters: '', positions: [], breaks: [] };
+  for (const { 0: part, index } of text.matchAll(PART)) {
+    const isWall =
+      part < 'A' && !(part.length === 1 && LETTER.test(text.charAt(index - 1) + text.charAt(index + 1)));
+    const length = isWall ? 1 : part.length;
+    for (let at = index; at < index + length; at++) {
+      const plain = folded.charAt(at);
+      const letters = isWall ? '#' : (LOOKALIKES[text.charAt(at)] ?? LOOKALIKES[plain] ?? plain);
+      skeleton.letters += letters;
+      for (let count = 0; count < letters.length; count++) {
+        skeleton.positions.push(at);
+        skeleton.breaks.push(at === index && count === 0);
+      }
+    }
+  }
+  skeleton.breaks.push(true);
+  return skeleton;
+}

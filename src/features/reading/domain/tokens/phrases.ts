@@ -1,0 +1,135 @@
+import { listOf, VOCABULARIES } from '../languages';
+import type { Term, Vocabulary } from '../languages/Vocabulary';
+import { skeletonOf, type Skeleton, type Span } from './letters';
+
+interface Meaning {
+  terms: Term[];
+  languages: Vocabulary[];
+  /** The value of a number word. */
+  number?: number;
+}
+
+export interface Phrase extends Span, Meaning {}
+
+interface Node {
+  next: Map<string, Node>;
+  meaning?: Meaning;
+}
+
+/** A phrase of this many letters counts wherever it stands, as in a compound or where spaces were lost. */
+const DISTINCTIVE = 8;
+/** Shorter phrases count inside a word if the whole word is made of phrases and has this many letters. */
+const SHORTEST_COMPOUND = 6;
+const SHORTEST_MISREAD = 5;
+
+const root: Node = { next: new Map() };
+/** Labels of amounts by their letters, also with any one letter left out. */
+const nearLabels = new Map<string, Meaning>();
+const OFTEN_MISREAD: Term[] = [
+  'grandTotal',
+  'total',
+  'subtotal',
+  'balance',
+  'change',
+  'cash',
+  'card',
+  'amount',
+];
+
+const withOneLeftOut = (word: string): string[] =>
+  Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1));
+
+function spellingsOf(phrase: string): Set<string> {
+  const spellings = [phrase, phrase.replace(/[äöü]/g, '$&e'), phrase.replace(/ß/g, 'b')];
+  return new Set([...new Set(spellings)].map((spelling) => skeletonOf(spelling).letters));
+}
+
+function learn(phrase: string, language: Vocabulary, sense: Term | number): void {
+  for (const letters of spellingsOf(phrase)) {
+    let node = root;
+    for (const letter of letters) {
+      if (!node.next.has(letter)) node.next.set(letter, { next: new Map() });
+      node = node.next.get(letter)!;
+    }
+    const meaning = (node.meaning ??= { terms: [], languages: [] });
+    if (!meaning.languages.includes(language)) meaning.languages.push(language);
+    if (typeof sense === 'number') meaning.number = sense;
+    else meaning.terms.push(sense);
+
+    if (letters.length >= SHORTEST_MISREAD && OFTEN_MISREAD.some((term) => term === sense)) {
+      for (const near of [letters, ...withOneLeftOut(letters)]) {
+        if (!nearLabels.has(near)) nearLabels.set(near, meaning);
+      }
+    }
+  }
+}
+
+function learnVocabularies(): void {
+  for (const language of VOCABULARIES) {
+    for (const [term, list] of Object.entries(language.terms)) {
+      for (const phrase of listOf(list)) learn(phrase, language, term as Term);
+    }
+    for (const [word, number] of Object.entries(language.numbers)) learn(word, language, number);
+  }
+}
+
+interface Match {
+  to: number;
+  meaning: Meaning;
+}
+
+/** The phrases that start at a letter, longest first. */
+function matchesAt({ letters }: Skeleton, from: number): Match[] {
+  const matches: Match[] = [];
+  let node = root.next.get(letters.charAt(from));
+  for (let to = from + 1; node; node = node.next.get(letters.charAt(to++))) {
+    if (node.meaning) matches.unshift({ to, meaning: node.meaning });
+  }
+  return matches;
+}
+
+function phraseAt(skeleton: Skeleton, from: number, followsPhrase: boolean): Match | undefined {
+  const { breaks } = skeleton;
+  return matchesAt(skeleton, from).find(({ to }) => {
+    const staysInWord = !breaks.slice(from + 1, to).includes(true);
+    if (to - from >= DISTINCTIVE && (staysInWord || (breaks[from] && to - from > DISTINCTIVE))) return true;
+    if (!breaks[from] && !followsPhrase) return false;
+    if (breaks[to]) return true;
+    return (
+      to - from > 2 &&
+      matchesAt(skeleton, to).some(
+        (rest) => rest.to - to > 1 && rest.to - from >= SHORTEST_COMPOUND && breaks[rest.to],
+      )
+    );
+  });
+}
+
+/** The vocabularies' phrases in a line, in order and without overlap. */
+export function findPhrases(text: string, folded?: string): Phrase[] {
+  if (root.next.size === 0) learnVocabularies();
+  const skeleton = skeletonOf(text, folded);
+  const phrases: Phrase[] = [];
+  let lastEnd = -1;
+  for (let from = 0; from < skeleton.letters.length; from++) {
+    const match = phraseAt(skeleton, from, from === lastEnd);
+    if (!match || (!skeleton.breaks[from] && match.to - from === 1)) continue;
+    const { terms, languages, number } = match.meaning;
+    const [start, last] = [skeleton.positions[from]!, skeleton.positions[match.to - 1]!];
+    phrases.push({ start, end: last + 1, terms, languages, number });
+    lastEnd = match.to;
+    from = match.to - 1;
+  }
+  return phrases;
+}
+
+/** What an amount's label means if one letter of it, or of its first or last word, was misread, lost or added. */
+export function termsOfMisreadLabel(label: string): Term[] {
+  const words = label.split(' ');
+  for (const part of words.length > 3 ? [] : new Set([label, words[0]!, words.at(-1)!])) {
+    const letters = skeletonOf(part).letters.replace(/#/g, '');
+    if (letters.length < SHORTEST_MISREAD - 1) continue;
+    const near = [letters, ...withOneLeftOut(letters)].find((spelling) => nearLabels.has(spelling));
+    if (near) return nearLabels.get(near)!.terms;
+  }
+  return [];
+}

@@ -5,7 +5,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 /** Launch options for the computer's own Chromium, found in CHROME_PATH or on PATH. */
 export function chromiumOptions(...args: string[]): { executablePath: string; args: string[] } {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const executablePath =
     process.env.CHROME_PATH ??
     NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);

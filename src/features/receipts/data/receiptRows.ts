@@ -57,6 +57,10 @@ export function listReceiptRows(
   return selectRows(db, matching(filter)).limit(count).offset(first);
 }
 
+export async function countReceiptRows(db: Db, filter: ReceiptFilter): Promise<number> {
+  return db.$count(receipts, and(eq(receipts.deleted, false), matching(filter)));
+}
+
 /** Newest purchase first, archived ones included. */
 export function listMerchantReceipts(db: Db, merchantId: string): Promise<ReceiptRow[]> {
   return selectRows(db, eq(receipts.merchantId, merchantId));

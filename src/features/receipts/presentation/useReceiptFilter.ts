@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useDebouncedSearch } from '@/components/useDebouncedSearch';
-import { useCategories, type NamedCategory } from '@/src/features/categories/presentation/useCategories';
+import { useCategories } from '@/src/features/categories/presentation/useCategories';
 
 import type { ReceiptFilter } from '../domain/search';
 
@@ -12,30 +12,22 @@ interface Choices {
   includeArchived: boolean;
 }
 
-export interface FilterControls extends Choices {
-  categories: NamedCategory[];
-  filter: ReceiptFilter;
-  choose: (changes: Partial<Choices>) => void;
-}
+export type Choose = (changes: Partial<Choices>) => void;
 
-export function useReceiptFilter(): FilterControls {
+/** What the user has chosen above the list, and the filter that it comes to. */
+export function useReceiptFilter(): Choices & { filter: ReceiptFilter; choose: Choose } {
   const [choices, setChoices] = useState<Choices>({
     typed: '',
     categoryId: null,
     archiveView: false,
     includeArchived: false,
   });
-  const categories = useCategories();
   const text = useDebouncedSearch(choices.typed).trim();
   // The chosen category can be deleted in Settings, or on another device.
-  const categoryId = categories.find(({ id }) => id === choices.categoryId)?.id ?? null;
+  const categoryId = useCategories().find(({ id }) => id === choices.categoryId)?.id ?? null;
   const shelf = choices.archiveView ? 'archived' : choices.includeArchived ? 'both' : 'active';
 
-  return {
-    ...choices,
-    categoryId,
-    categories,
-    filter: { text, categoryId, shelf },
-    choose: (changes) => setChoices((last) => ({ ...last, ...changes })),
-  };
+  const filter = useMemo<ReceiptFilter>(() => ({ text, categoryId, shelf }), [text, categoryId, shelf]);
+  const choose = useCallback<Choose>((changes) => setChoices((last) => ({ ...last, ...changes })), []);
+  return { ...choices, categoryId, filter, choose };
 }

@@ -5,10 +5,10 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyPlaceholder } from '@/components/Placeholder';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
-import type { ReceiptFilter } from '../../domain/search';
-import type { FilterControls } from '../useReceiptFilter';
+import type { ReceiptFilter } from '../../../domain/search';
+import type { Choose } from '../../useReceiptFilter';
 
-type Props = { filter: ReceiptFilter; hasArchive: boolean; choose: FilterControls['choose'] };
+type Props = { filter: ReceiptFilter; hasArchive: boolean; choose: Choose };
 
 /** Says why the list has no rows, and offers the next step. */
 export function EmptyList({ filter, hasArchive, choose }: Props): ReactElement {

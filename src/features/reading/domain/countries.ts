@@ -18,6 +18,7 @@ const US_STATES =
 export const POSTCODES = {
   british: /\b[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2}\b/,
   american: new RegExp(String.raw`[a-z.][, ]+(?:${US_STATES})[,.\s]*\d{5}(?:-\d{4})?\b`),
+  australian: /\b(?:nsw|vic|qld|tas|act) \d{4}\b/,
   canadian: /\b[abceghj-nprstvxy][\dio][a-z][ .]?[\do][a-z]\d\b/,
 };
 
@@ -33,21 +34,25 @@ const country = (
   signs,
 });
 
+const EURO = /€|\beur(?![a-z])/;
+
 // prettier-ignore
 const COUNTRIES: readonly Country[] = [
-  country('DE', 'EUR', 'dayFirst', /\+49/, /[a-z]\.de\b/, /\bde ?\d{3} ?\d{3} ?\d{3}\b/, /\bust[ .-]*id|\btse\b/),
-  country('AT', 'EUR', 'dayFirst', /\+43/, /[a-z]\.at\b/, /\batu ?\d/, /\b\d{4} (?:wien|graz|linz|salzburg)\b/),
-  country('CH', 'CHF', 'dayFirst', /\+41/, /[a-z]\.ch\b/, /\bche?[- ]\d{3}/, /\bchf|\btwint\b/,
+  country('DE', 'EUR', 'dayFirst', EURO, /\+49/, /[a-z]\.de\b/, /\bde ?\d{3} ?\d{3} ?\d{3}\b/, /\bust[ .-]*id|\btse\b/),
+  country('AT', 'EUR', 'dayFirst', EURO, /\+43/, /[a-z]\.at\b/, /\batu ?\d/, /\b\d{4} (?:wien|graz|linz|salzburg)\b/),
+  country('CH', 'CHF', 'dayFirst', /\+41/, /[a-z]\.ch\b/, /\bche?[- ]\d{3}/, /\bchf/, /\btwint\b/,
     /\b\d{4} (?:zurich|bern|basel|luzern|geneve|lausanne)\b/),
-  country('FR', 'EUR', 'dayFirst', /\+33/, /[a-z]\.fr\b/, /\bsire[tn]|\brcs\b/, /\bfr ?\d\d ?\d{3} ?\d{3} ?\d{3}\b/),
-  country('BE', 'EUR', 'dayFirst', /\+32/, /[a-z]\.be\b/, /\bbe ?0\d{3}/, /\bbtw\b|\btvac\b|bancontact/),
-  country('IE', 'EUR', 'dayFirst', /\+353/, /[a-z]\.ie\b/, /\bireland\b|\bdublin\b/, /\b(?:ie ?)?\d{7}[a-w][a-i]?\b/),
-  country('GB', 'GBP', 'dayFirst', /\+44/, /\.uk\b/, /\bgb ?\d{3}/, /£|\bgbp/, POSTCODES.british,
-    /\bvat\b[a-z .:#]*\d{3} ?\d{4} ?\d\d\b/, /\b(?:london|england|scotland|wales)\b/),
-  country('US', 'USD', 'monthFirst', POSTCODES.american, /sales tax/, /\$|\busd/, /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/),
+  country('FR', 'EUR', 'dayFirst', EURO, /\+33/, /[a-z]\.fr\b/, /\bsire[tn]|\brcs\b/, /\bfr ?\d\d(?: ?\d{3}){3}\b/),
+  country('BE', 'EUR', 'dayFirst', EURO, /\+32/, /[a-z]\.be\b/, /\bbe ?0\d{3}/, /\bbtw\b|\btvac\b|bancontact/),
+  country('GB', 'GBP', 'dayFirst', /£|\bgbp/, /\+44/, /\.uk\b/, /\bgb ?\d{3}/, POSTCODES.british, /\bvat\b/,
+    /\bvat\b[a-z .:#]*\d{3} ?\d{2}(?: ?\d){4}\b/, /\b(?:london|england|scotland|wales)\b/),
+  country('IE', 'EUR', 'dayFirst', EURO, /\+353/, /[a-z]\.ie\b/, /\bireland\b|\bdublin\b/, /\bvat\b/,
+    /\b(?:ie ?)?\d{7}[a-w][a-i]?\b/),
+  country('US', 'USD', 'monthFirst', /\$|\busd/, POSTCODES.american, /sales tax/, /^tax\b[^a-z\n]*\d\.\d\d/m,
+    /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/),
   country('CA', 'CAD', 'either', POSTCODES.canadian, /[a-z]\.ca\b/, /\$|\bcad\b/, /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/,
     /\bt\.?p\.?s\b|\bt\.?[vu]\.?q\b|\b[hpq]st\b/, /\brt ?0001|\binterac\b/, /\b(?:canada|quebec|montreal|toronto|qc)\b/),
-  country('AU', 'AUD', 'dayFirst', /\+61/, /\.au\b/, /\babn\b/, /\$|\baud\b/, /\b(?:nsw|vic|qld) \d{4}\b/),
+  country('AU', 'AUD', 'dayFirst', /\+61/, /\.au\b/, /\babn\b/, /\$|\baud\b/, POSTCODES.australian),
   country('MY', 'MYR', 'dayFirst', /\+60/, /\bsdn\.? ?bhd/, /\brm\b|\brm\d/, /\bjalan\b|\bjln\b/),
 ];
 

@@ -62,7 +62,7 @@ export function extractReceipt(
   const merchant = findMerchant({ lines, parties, country, knownMerchants, statedSeller: stated?.seller });
   const date = findDate(lines, today, country);
   const items = dearest(invoices.flatMap((invoice) => findItems(invoice.lines, invoice.entries)));
-  const periods = invoices.flatMap((invoice) => findPeriods(invoice.lines, date?.value));
+  const periods = invoices.flatMap((invoice) => findPeriods(invoice.lines, date?.value, country));
 
   const read: FoundFields = {
     merchant,

@@ -5,7 +5,7 @@ import { countRepeatedRows } from './layout/overlap';
 import { highest } from './statistics';
 import { entriesOf, plays, type Entry } from './sums/entries';
 import { TOTALS } from './sums/roles';
-import { squeeze } from './tokens/letters';
+import { countLetters, squeeze } from './tokens/letters';
 
 /** The pages of one purchase, or of one credit note. */
 export interface Invoice {
@@ -53,10 +53,12 @@ const statesTotal = ({ total }: Invoice): boolean =>
 
 /** Whether a total has goods above it, or at least no sign that it sums up a card payment or the savings. */
 function isPurchase({ entries, lines, total }: Invoice): boolean {
-  const above = entries.slice(0, entries.indexOf(total!.entry!));
-  if (above.some(({ role, endsLine, line }) => role === 'item' && endsLine && !line.text.includes('%')))
-    return true;
-  return above.length === 0 && !lines.some((line) => says(line, 'cardSlip', 'card', 'discount'));
+  const { entry } = total!;
+  const above = entries.slice(0, entries.indexOf(entry!));
+  if (above.some(({ role, line }) => role === 'item' && countLetters(line.text) > 3)) return true;
+  const isSummary =
+    lines.some((line) => says(line, 'cardSlip')) || above.some(({ role }) => role === 'discount');
+  return entry!.line !== lines[0] && !isSummary;
 }
 
 function continuesByItsOwnWord({ lines, entries }: Invoice): boolean {

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Cents } from '@/src/utils/money';
 
 import { decide, weigh, type Candidate } from '../evidence';
+import { says } from '../layout/lines';
 import { grouped, highest } from '../statistics';
 import {
   adjustments,
@@ -41,6 +42,8 @@ const CIRCUMSTANCE = {
   largestTotal: 1,
   firstTotal: 0.6,
   largestOnPage: 0.5,
+  endOfTheSums: 3,
+  blurred: -1.5,
   adjustedFurther: -5,
   leftAfterPayment: -5,
   handedOver: -2,
@@ -100,15 +103,17 @@ export function findTotal(entries: readonly Entry[]): Total | undefined {
   const [bestProven = 0, bestProof = 0] = highest(proofs, ([, proof]) => proof) ?? [];
 
   const totals = entries.filter((entry) => entry.cents > 0 && plays(entry, ...TOTALS));
-  const isPayable = ({ role, cents }: Entry): boolean =>
-    role !== 'net' &&
-    role !== 'subtotal' &&
-    byValue.get(cents)!.some((entry) => plays(entry, ...TOTALS, ...PAYMENTS));
-  const superseded = new Set(
-    adjustments(entries)
-      .filter(({ to }) => isPayable(to))
-      .map(({ from }) => from.cents),
-  );
+  const steps = adjustments(entries);
+  // Where no line is called the total, the last result of the sums is it, even if it is called "net".
+  const lastSum = totals.length === 0 ? steps.at(-1)?.to : undefined;
+  const isPayable = (entry: Entry): boolean =>
+    entry === lastSum ||
+    (entry.role === 'item' &&
+      entry.line.previous?.amounts.length === 1 &&
+      says(entry.line.previous, 'rounding')) ||
+    (!plays(entry, 'net', 'subtotal') &&
+      byValue.get(entry.cents)!.some((same) => plays(same, ...TOTALS, ...PAYMENTS)));
+  const superseded = new Set(steps.filter(({ to }) => isPayable(to)).map(({ from }) => from.cents));
   const remainders = new Set(settlements(entries).map(({ to }) => to.cents));
   const largestTotal = highest(totals, ({ cents }) => cents)?.cents;
   const largestOnPage = highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents;
@@ -123,6 +128,8 @@ export function findTotal(entries: readonly Entry[]): Total | undefined {
       largestTotal: cents === largestTotal,
       firstTotal: cents === totals[0]?.cents,
       largestOnPage: cents === largestOnPage,
+      endOfTheSums: lastSum?.cents === cents,
+      blurred: printed.length > 0 && printed.every(({ blurred }) => blurred),
       adjustedFurther: superseded.has(cents),
       leftAfterPayment: remainders.has(cents) && cents !== totals[0]?.cents,
       handedOver: hasChange && printed.some(({ role }) => role === 'cash'),

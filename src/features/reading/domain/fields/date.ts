@@ -13,14 +13,14 @@ const WEIGHTS = {
   issueLabel: 4,
   orderLabel: 2,
   plainLabel: 2,
-  afterDocumentNumber: 1,
+  afterDocumentNumber: 2.5,
   withTime: 2,
   first: 0.5,
   otherLabel: -3.5,
   inRange: -2.5,
   inProse: -1,
   inItemRow: -1,
-  laterPage: -0.7,
+  laterPage: -1.8,
   looseSpelling: -1,
   unusualOrder: -1.5,
 };
@@ -116,7 +116,7 @@ export function findDate(
 
   const readings = sightings.flatMap((sighting, index): Candidate<CalendarDate>[] => {
     const { readings, separator, start } = sighting.date;
-    const order = orders.get(separator);
+    const order = country?.dateOrder === 'either' && readings.yearFirst ? undefined : orders.get(separator);
     const { dayFirst, monthFirst, yearFirst } = readings;
     // Only Canada puts a two-digit year first.
     const inAnyOrder = [

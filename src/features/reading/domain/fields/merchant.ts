@@ -1,20 +1,19 @@
-import { brandAtHost, type Brand } from '../brands/brands';
+import { distance } from 'fastest-levenshtein';
+
+import { brandAtHost, brandWithKey } from '../brands/brands';
 import { nameKey } from '../brands/nameKey';
 import type { Country } from '../countries';
 import { decide, weigh, type Candidate } from '../evidence';
-import type { Term } from '../languages/Vocabulary';
-import { says, within, type Line } from '../layout/lines';
-import { looksLikeStreet } from '../parties/addresses';
-import { sharesName } from '../parties/links';
+import { says, type Line } from '../layout/lines';
+import { sharesName, type Link } from '../parties/links';
 import { findPrintedNames, type PrintedName } from '../parties/names';
 import type { Parties } from '../parties/parties';
-import { isNearly, matchBrand } from '../parties/recognition';
-import { sum } from '../statistics';
+import { chainOfBranch, isNearly, nearBrand, tradesIn } from '../parties/recognition';
 import type { Finding } from '../TextReader';
-import { countLetters, foldInPlace, squeeze } from '../tokens/letters';
+import { foldInPlace, squeeze } from '../tokens/letters';
 import { isParticle, polish } from '../wording';
 
-const WEIGHTS = {
+const NAME_WEIGHTS = {
   topOfPage: 3,
   largeType: 1.2,
   aboveSellersAddress: 1.8,
@@ -24,38 +23,22 @@ const WEIGHTS = {
   inWebAddress: 3,
   repeated: 1.2,
   brand: 3.5,
-  startsWithBrand: 2.5,
+  branchOfChain: 3,
   savedMerchant: 4,
   statedSeller: 8,
   sentence: -2.5,
+  isWebAddress: -3,
   strayDigits: -2,
   fragment: -1.5,
   poorlyRead: -1.5,
   laterPage: -1,
 };
-const WEB_ADDRESS = { ofBrand: 5, ofUnknownShop: 1.6 };
+const LINK_WEIGHTS = { printed: 1.6, ofBrand: 3.2, resemblesLogo: 2.5, savedMerchant: 3 };
 const THRESHOLDS = { least: 1.5, sure: 2.8, lead: 0.6 };
-/** Each name in the head of the page counts this much of the one above it. */
-const FALL_PER_RANK = 0.6;
-const MOST_NAMES = 30;
-const LINES_SEARCHED = 250;
-
-const NEVER_IN_A_NAME: Term[] = [
-  'phone',
-  'fax',
-  'register',
-  'provider',
-  'cardSlip',
-  'weekday',
-  'buyer',
-  'welcome',
-  'seller',
-  'creditNote',
-];
-const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm'];
-/** Chains of these kinds print their name before the branch's. */
-const CHAINS =
-  /supermarket|fuel|doityourself|electronics|chemist|department_store|fast_food|convenience|sports|furniture|variety_store/;
+/** Each row of names in the head of the page counts this much of the one above it. */
+const FALL_PER_ROW = 0.6;
+/** The shop is named at the start or the end of a long document. */
+const LINES_SEARCHED = { first: 200, last: 50 };
 
 interface Setting {
   lines: readonly Line[];
@@ -66,139 +49,109 @@ interface Setting {
   statedSeller?: string;
 }
 
-function couldBeName(
-  { text, cell, phrases, hasLegalForm, source }: PrintedName,
-  { buyerCells, buyerNames, sellers }: Parties,
-): boolean {
-  const key = squeeze(text);
-  if (buyerCells.has(cell) || buyerNames.some((name) => name.startsWith(key) && key.length > 4)) return false;
-  if (says({ phrases }, ...NEVER_IN_A_NAME) || /@|www|http|\d:\d\d|:\s*\S/i.test(text)) return false;
-  if (says({ phrases }, 'bank') && source !== 'head') return false;
-  if (hasLegalForm)
-    return (
-      phrases.length === 0 ||
-      countLetters(text) > sum(phrases.map(({ start, end }) => end - start)) ||
-      !says({ phrases }, 'firm', 'country')
-    );
-  const isAddress =
-    sellers.some(({ address }) => address.cells.includes(cell) && !address.lead) ||
-    looksLikeStreet(text, cell);
-  const formulaic = sum(
-    phrases
-      .filter((phrase) => !says({ phrases: [phrase] }, ...NAME_WORDS))
-      .map(({ start, end }) => end - start),
-  );
-  const isFormula =
-    formulaic > 0.6 * countLetters(text) &&
-    !(
-      matchBrand(text)?.fit === 'exact' &&
-      cell.line.row < 2 &&
-      !says({ phrases }, 'ticket', 'invoice', 'title')
-    );
-  return !isAddress && !isFormula && within(cell.line.dates, cell.start, cell.end).length === 0;
-}
-
-function tradesIn({ countries }: Brand, country?: Country): boolean {
-  return !country || countries.length === 0 || countries.includes(country.code.toLowerCase());
+interface Survey extends Setting {
+  headRows: Line[];
+  savedAs: (key: string) => string | undefined;
+  /** How many lines other than `own` hold a squeezed name. */
+  mentions: (key: string, own: Line) => number;
 }
 
 function weighName(
   name: PrintedName,
-  rank: number,
-  texts: ReadonlyMap<Line, string>,
-  { lines, parties, country, knownMerchants, statedSeller }: Setting,
+  { lines, parties, country, statedSeller, headRows, savedAs, mentions }: Survey,
 ): Candidate<string> {
-  const { cell, phrases } = name;
+  const { cell, hasLegalForm } = name;
   const text = polish(name.text);
-  const key = squeeze(text);
-  const words = foldInPlace(text).split(' ');
-  const mentions = (wanted: string): number =>
-    wanted.length < 4
-      ? 0
-      : [...texts].filter(([line, other]) => line !== cell.line && other.includes(wanted)).length;
+  const [key, letters, words] = [nameKey(text), squeeze(text), foldInPlace(text).split(' ')];
+  const repeats = mentions(letters, cell.line);
+  const inWebAddress = parties.links.some((link) => sharesName(link, letters));
 
-  const found = matchBrand(text);
-  const brandKey = squeeze(found?.brand.name ?? '');
-  const isConfirmed =
-    found !== undefined &&
-    (parties.links.some(
-      (link) => link.key === brandKey || brandAtHost(link.host)?.name === found.brand.name,
-    ) ||
-      mentions(brandKey) > mentions(key));
-  const isChain =
-    found !== undefined &&
-    tradesIn(found.brand, country) &&
-    CHAINS.test(found.brand.kind) &&
-    !name.hasLegalForm &&
-    !says({ phrases }, 'trade');
-  const isBrand =
-    found?.fit === 'exact' ||
-    (found?.fit === 'near' && tradesIn(found.brand, country) && mentions(key) === 0);
-  const startsWithBrand = found?.fit === 'start' && (isConfirmed || isChain) && !says({ phrases }, 'firm');
-  const brand = isBrand || startsWithBrand ? found?.brand : undefined;
-  const ownKey = nameKey(text);
-  const saved = knownMerchants.find(
-    (known) => isNearly(nameKey(known), ownKey) || (brand && nameKey(known) === nameKey(brand.name)),
-  );
-
+  // A spelling that the page confirms is no misread brand.
+  const brand =
+    brandWithKey(key) ?? (repeats > 0 || inWebAddress || hasLegalForm ? undefined : nearBrand(key, country));
+  const mayBeOwnName = hasLegalForm || says(name, 'trade') || mentions(letters.slice(0, -1), cell.line) > 0;
+  const chain =
+    brand || says(name, 'firm') ? undefined : chainOfBranch(text, mayBeOwnName, parties.links, country);
+  const known = (brand ?? chain)?.name;
+  const saved = savedAs(key) ?? (known && savedAs(nameKey(known)));
+  const rank = headRows.indexOf(cell.line);
   const seller = parties.sellers.findIndex(({ nameCell }) => nameCell === cell);
-  const score = weigh(WEIGHTS, {
-    topOfPage: rank < 0 ? 0 : FALL_PER_RANK ** rank,
+
+  const score = weigh(NAME_WEIGHTS, {
+    topOfPage: rank < 0 ? 0 : FALL_PER_ROW ** rank,
     largeType: rank < 0 ? 0 : Math.min(Math.max(cell.size - 1.15, 0) * 2, 1),
     aboveSellersAddress: seller < 0 ? 0 : seller === 0 ? 1 : 0.5,
     introduced: name.source === 'introduced',
-    legalForm: name.hasLegalForm,
-    tradeWord: says({ phrases }, 'trade') && words.length > 1,
-    inWebAddress: parties.links.some((link) => sharesName(link, key)),
-    repeated: Math.min(mentions(brand ? brandKey : key), 2) ** 0.5,
-    brand: isBrand && found ? (tradesIn(found.brand, country) ? 1 : 0.5) : 0,
-    startsWithBrand,
-    savedMerchant: saved !== undefined,
-    statedSeller: statedSeller !== undefined && nameKey(statedSeller) === ownKey,
+    legalForm: hasLegalForm,
+    tradeWord: says(name, 'trade') && words.length > 1,
+    inWebAddress,
+    repeated: Math.sqrt(Math.min(known ? mentions(squeeze(known), cell.line) : repeats, 2)),
+    brand: brand ? (tradesIn(brand, country) ? 1 : 0.5) : 0,
+    branchOfChain: chain !== undefined,
+    savedMerchant: Boolean(saved),
+    statedSeller: statedSeller !== undefined && nameKey(statedSeller) === key,
     sentence:
-      !isBrand &&
-      (words.filter(isParticle).length > 1 || words.length > 6 || says({ phrases }, 'courtesy', 'service')),
-    strayDigits: !brand && key.replace(/\D/g, '').length > key.length / 3,
-    fragment: !brand && (key.length < 4 || (words.length === 1 && says({ phrases }, 'trade'))),
-    poorlyRead: !brand && cell.confidence < 0.8,
+      !brand &&
+      (words.filter(isParticle).length > 1 || words.length > 6 || says(name, 'courtesy', 'service')),
+    isWebAddress: !brand && parties.links.some(({ host }) => host === text.toLowerCase()),
+    strayDigits: !known && letters.replace(/\D/g, '').length > letters.length / 3,
+    fragment: !known && (letters.length < 4 || (words.length === 1 && says(name, 'trade'))),
+    poorlyRead: !known && cell.confidence < 0.8,
     laterPage: cell.line.page > lines[0]!.page,
   });
-  return { value: saved ?? brand?.name ?? text, score, cell };
+  return { value: saved || (known ?? text), score, cell };
+}
+
+function weighLink({ host, label, key, cell }: Link, { headRows, savedAs }: Survey): Candidate<string> {
+  const brand = brandAtHost(host);
+  const saved = savedAs(key);
+  const logo = squeeze(headRows[0]?.text ?? '');
+  const score = weigh(LINK_WEIGHTS, {
+    printed: true,
+    ofBrand: brand !== undefined,
+    resemblesLogo: distance(logo, key) <= key.length / 3,
+    savedMerchant: saved !== undefined,
+  });
+  return { value: saved ?? brand?.name ?? polish(label.replace(/-/g, ' ').toUpperCase()), score, cell };
 }
 
 /** The shop: never the buyer, a slogan or the payment provider. */
 export function findMerchant(setting: Setting): Finding<string> | undefined {
-  const { parties } = setting;
-  const lines =
-    setting.lines.length > LINES_SEARCHED
-      ? [...setting.lines.slice(0, LINES_SEARCHED - 50), ...setting.lines.slice(-50)]
-      : setting.lines;
-  const texts = new Map(lines.map((line) => [line, line.folded.replace(/[^a-z\d]/g, '')]));
-  const names = findPrintedNames(lines, parties.sellers)
-    .filter((name) => couldBeName(name, parties))
-    .slice(0, MOST_NAMES);
-  const head = names.filter(({ source }) => source === 'head');
-
-  const printed = names.map((name) =>
-    weighName(
-      name,
-      head.findIndex(({ cell }) => cell === name.cell),
-      texts,
-      setting,
-    ),
+  const { lines, parties, country, knownMerchants } = setting;
+  const searched = lines.filter(
+    (_, index) => index < LINES_SEARCHED.first || index >= lines.length - LINES_SEARCHED.last,
   );
-  const fromLinks = parties.links.flatMap(({ host, label, key, cell }) => {
-    const brand = brandAtHost(host);
-    const value = brand?.name ?? polish(label.replace(/-/g, ' ').toUpperCase());
-    return key ? [{ value, score: brand ? WEB_ADDRESS.ofBrand : WEB_ADDRESS.ofUnknownShop, cell }] : [];
-  });
-
-  const finding = decide([...printed, ...fromLinks], THRESHOLDS);
+  const names = findPrintedNames(searched, parties, country);
+  const texts = searched.map(({ folded }) => folded.replace(/[^a-z\d]/g, ''));
+  const savedKeys = knownMerchants.map(nameKey);
+  const survey: Survey = {
+    ...setting,
+    headRows: [...new Set(names.filter(({ source }) => source === 'head').map(({ cell }) => cell.line))],
+    savedAs: (key) =>
+      knownMerchants[
+        savedKeys.includes(key)
+          ? savedKeys.indexOf(key)
+          : savedKeys.findIndex((saved) => isNearly(saved, key))
+      ],
+    mentions: (key, own) =>
+      key.length < 4
+        ? 0
+        : texts.filter((text, index) => searched[index] !== own && text.includes(key)).length,
+  };
+  const candidates = [
+    ...names.map((name) => weighName(name, survey)),
+    ...parties.links.filter(({ key }) => key).map((link) => weighLink(link, survey)),
+  ];
+  const finding = decide(candidates, THRESHOLDS);
   if (!finding) return undefined;
+
   // A longer or shorter form of the same name is no reason for doubt.
   const key = squeeze(finding.value);
-  const rivals = [...printed, ...fromLinks].filter(
-    ({ value }) => value === finding.value || !(squeeze(value).includes(key) || key.includes(squeeze(value))),
-  );
-  return { ...finding, doubtful: decide(rivals, THRESHOLDS)!.doubtful };
+  const isOtherForm = (value: string): boolean =>
+    value !== finding.value && (squeeze(value).includes(key) || key.includes(squeeze(value)));
+  const { doubtful } = decide(
+    candidates.filter(({ value }) => !isOtherForm(value)),
+    THRESHOLDS,
+  )!;
+  return { ...finding, doubtful };
 }

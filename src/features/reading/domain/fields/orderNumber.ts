@@ -1,98 +1,109 @@
 import { decide, weigh, type Candidate } from '../evidence';
-import { cellAt, extentOf, overlapOf, says, within, type Cell, type Line } from '../layout/lines';
+import { cellAt, extentOf, overlapOf, says, saysIn, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 import type { Finding } from '../TextReader';
+import { countLetters, type Span } from '../tokens/letters';
 import type { Phrase } from '../tokens/phrases';
 
 const KINDS = { order: 6, invoice: 5, ticket: 4, transaction: 1.6 };
 type Kind = keyof typeof KINDS;
 
-const WEIGHTS = { calledNumber: 1, underItsLabel: -0.5, onCardSlip: -2, short: -1.2, inProse: -1.5 };
-/** A number after a bare #. */
+const WEIGHTS = {
+  calledNumber: 1,
+  underItsLabel: -0.5,
+  onCardSlip: -2,
+  short: -1.2,
+  midSentence: -1,
+};
+/** A number after a bare "#" or "No.". */
 const UNNAMED = 2.2;
 const THRESHOLDS = { least: 2, sure: 3, lead: 0 };
 const CARD_SLIP_ROWS = 7;
-const PROSE_LENGTH = 70;
+const LONGEST_NUMBER = 32;
+/** In characters: how far before a label a word can still change its meaning. */
+const QUALIFIER_REACH = 14;
 
 export interface Reference extends Candidate<string> {
   kind?: Kind;
 }
 
-const FILLER = /^(?:[\s.:#°º—–=-]|\(\d+\))*/;
-const NUMBER = /^(?:[A-Z]{1,4} (?=\d{4}))?[A-Za-z\d]+(?:(?:[/_.:-]|- )[A-Z\d]+)*/;
-
-function numberAt(line: Line, from: number): { value: string; cell: Cell } | undefined {
-  const start = from + FILLER.exec(line.text.slice(from))![0].length;
-  const value = NUMBER.exec(line.text.slice(start))?.[0].replace('- ', '-');
-  if (!value || !/\d/.test(value) || /^\d\d?[:h]\d\d(?::\d\d)?$|[a-z]{3}/.test(value) || value.length > 32)
-    return undefined;
-  const end = start + value.length;
-  const isOtherToken = [...line.dates, ...line.amounts].some(
-    (token) => token.start <= start + 1 && token.end >= end,
-  );
-  const isQuantity = says(
-    { phrases: within(line.phrases, end, end + 2) },
-    'days',
-    'weeks',
-    'months',
-    'years',
-  );
-  return isOtherToken || isQuantity || line.text.charAt(end) === '%'
-    ? undefined
-    : { value, cell: cellAt(line, start) };
+interface PrintedNumber {
+  value: string;
+  cell: Cell;
 }
 
-function numberUnder(line: Line, label: Phrase): ReturnType<typeof numberAt> {
-  const below = line.next;
-  if (!below || below.y - line.y > 3.5) return undefined;
+const FILLER = /^(?:[\s.:#°—–="'*-]|\(\d+\))*/;
+const NUMBER = /^(?:[A-Z]{1,4} (?=\d{4}))?[A-Za-z\d]+(?:(?:[/_.-]|- |:(?=\d{3}))[A-Z\d]+)*/;
+
+function numberAt(line: Line, from: number): PrintedNumber | undefined {
+  const start = from + FILLER.exec(line.text.slice(from))![0].length;
+  const printed = NUMBER.exec(line.text.slice(start))?.[0] ?? '';
+  const end = start + printed.length;
+  const isWord = !/\d/.test(printed) || /[a-z]{4}|^[A-Z]+\d[A-Z]+$/.test(printed);
+  const isOtherToken = [...line.dates, ...line.amounts].some(
+    (token) => token.start <= start + 1 && token.end >= end - 1 && token.end > start,
+  );
+  const isMeasure =
+    /^(?: ?%|:\d\d)/.test(line.text.slice(end)) ||
+    saysIn(line, end, end + 2, 'days', 'weeks', 'months', 'years');
+  if (isWord || isOtherToken || isMeasure || printed.length > LONGEST_NUMBER) return undefined;
+  return { value: printed.replace('- ', '-'), cell: cellAt(line, start) };
+}
+
+function numberUnder(line: Line, label: Span): PrintedNumber | undefined {
   const extent = extentOf(line, label);
-  const words = [...below.text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-    start: index,
-    end: index + word.length,
-  }));
-  const isAlone = line.cells.length === 1 && words.length === 1;
-  const word = highest(words, (span) => overlapOf(extentOf(below, span), extent));
-  const isAligned = word && overlapOf(extentOf(below, word), extent) > -1;
-  return word &&
-    (isAlone || isAligned) &&
-    !below.dates.some(({ start, end }) => start < word.end && word.start < end)
-    ? numberAt(below, word.start)
-    : undefined;
+  for (let below = line.next; below && below.y - line.y < 3.5; below = below.next) {
+    const row = below;
+    const words = [...row.text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+      start: index,
+      end: index + word.length,
+    }));
+    const word = highest(words, (span) => overlapOf(extentOf(row, span), extent))!;
+    const isAlone = line.cells.length === 1 && words.length === 1;
+    if (!isAlone && overlapOf(extentOf(row, word), extent) < -1) continue;
+    const isInText = /[a-z]{3}/i.test(
+      cellAt(row, word.start).text.replace(row.text.slice(word.start, word.end), ''),
+    );
+    return isInText ? undefined : numberAt(row, word.start);
+  }
+  return undefined;
+}
+
+/** Where a label ends, taking in a following "No." unless that starts the number. */
+function endOfLabel(line: Line, label: Phrase): number {
+  const next = line.phrases[line.phrases.indexOf(label) + 1];
+  if (!next?.terms.includes('number') || /^[A-Z]+-?\d/.test(line.text.slice(next.start, next.start + 3)))
+    return label.end;
+  return /^[\s.:-]*(?:\(\d+\) )?$/.test(line.text.slice(label.end, next.start)) ? next.end : label.end;
 }
 
 function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Reference | undefined {
   const cell = cellAt(line, label.start);
-  const isBareHead =
+  const isBare =
     label.terms.includes('number') &&
-    cell.phrases.length === 1 &&
-    cell.text.length - (label.end - label.start) < 3;
-  const kind = (Object.keys(KINDS) as Kind[]).find((term) => label.terms.includes(term));
-  if (!kind && !(isBareHead && (line.cells[0] !== cell) === line.cells.length > 1)) return undefined;
-  if (
-    says(
-      { phrases: within(line.phrases, Math.max(cell.start, label.start - 12), label.start) },
-      'otherNumber',
-      'register',
-      'phone',
-    )
-  )
-    return undefined;
+    label.end - label.start > 1 &&
+    countLetters(cell.text) <= label.end - label.start;
+  // A bare "No." belongs to the title above it.
+  const titled = isBare
+    ? [line, line.previous, line.previous?.previous].flatMap(
+        (near) => near?.cells.filter(({ phrases }) => phrases.length === 1) ?? [],
+      )
+    : [];
+  const kind = (Object.keys(KINDS) as Kind[]).find(
+    (term) => label.terms.includes(term) || titled.some((title) => says(title, term)),
+  );
+  const qualifiers = [Math.max(cell.start, label.start - QUALIFIER_REACH), label.start] as const;
+  if (!kind || saysIn(line, ...qualifiers, 'otherNumber', 'register', 'phone', 'date')) return undefined;
 
-  const next = line.phrases[line.phrases.indexOf(label) + 1];
-  const isSuffixed =
-    next?.terms.includes('number') &&
-    next.start - label.end < 9 &&
-    !/\d/.test(line.text.slice(label.end, next.start)) &&
-    !/^N\d/.test(line.text.slice(next.start));
-  const end = isSuffixed && next ? next.end : label.end;
+  const end = endOfLabel(line, label);
   const calledNumber = says(cell, 'number') || /[#:]/.test(line.text.slice(cell.start, end + 2));
   // In "INV-204" the word is part of the number.
   const isPrefix = /^[A-Z]{2,3}[-/]?\d/.test(line.text.slice(label.start, label.end + 2));
   const beside = numberAt(line, isPrefix ? label.start : end);
-  const isHead = cell.end - end < 4 || line.cells.length > 2;
+  const isHead = line.cells.length > 2 || (calledNumber && cell.end - end < 4);
   const found =
     beside ??
-    (isHead && (calledNumber || line.cells.length > 2) ? numberUnder(line, { ...label, end }) : undefined);
+    (isHead && !says(line, 'description') ? numberUnder(line, { start: label.start, end }) : undefined);
   if (!found) return undefined;
 
   const signs = {
@@ -100,9 +111,16 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
     underItsLabel: !beside,
     onCardSlip,
     short: found.value.length < 3 ? (calledNumber ? 1 : 2) : 0,
-    inProse: cell.text.length > PROSE_LENGTH,
+    midSentence: countLetters(line.text.slice(cell.start, label.start)) > QUALIFIER_REACH,
   };
-  return { ...found, kind, score: (kind ? KINDS[kind] : UNNAMED - 0.5) + weigh(WEIGHTS, signs) };
+  return { ...found, kind, score: KINDS[kind] + weigh(WEIGHTS, signs) };
+}
+
+function unnamedIn(cell: Cell): Reference[] {
+  const mark = /(?:^|\s)# ?\d{4}|^n[or°]\W{0,3}\d{3}/i.exec(cell.text);
+  if (!mark || says(cell, 'service', 'register', 'otherNumber', 'tax', 'street', 'card', 'phone')) return [];
+  const found = numberAt(cell.line, cell.start + mark.index + mark[0].search(/\d/));
+  return found ? [{ ...found, score: UNNAMED }] : [];
 }
 
 /** Every number that a label calls that of an order, an invoice, a ticket or a transaction. */
@@ -110,12 +128,14 @@ export function findReferences(lines: readonly Line[]): Reference[] {
   let cardSlipEnd = -1;
   return lines.flatMap((line, index) => {
     if (says(line, 'cardSlip')) cardSlipEnd = index + CARD_SLIP_ROWS;
-    const labelled = line.phrases.flatMap((label) => referenceAfter(line, label, index < cardSlipEnd) ?? []);
-    const unnamed = line.cells.flatMap((cell) => {
-      const found = /^# ?\d{3}/.test(cell.text) ? numberAt(line, cell.start) : undefined;
-      return found ? [{ ...found, score: UNNAMED }] : [];
-    });
-    return [...labelled, ...unnamed];
+    const onCardSlip = index < cardSlipEnd;
+    const labels = line.phrases.filter(({ terms }) =>
+      terms.some((term) => term in KINDS || term === 'number'),
+    );
+    return [
+      ...labels.flatMap((label) => referenceAfter(line, label, onCardSlip) ?? []),
+      ...line.cells.flatMap(unnamedIn),
+    ];
   });
 }
 

@@ -1,5 +1,6 @@
 import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 
+import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
 import { cellAt, says, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
@@ -95,7 +96,11 @@ function countBefore(line: Line, end: number): { count: number; start: number } 
   return above && { count: above.count, start: 0 };
 }
 
-export function findPeriods(lines: readonly Line[], purchaseDate?: CalendarDate): Period[] {
+export function findPeriods(
+  lines: readonly Line[],
+  purchaseDate?: CalendarDate,
+  country?: Country,
+): Period[] {
   return lines.flatMap((line) => [
     ...line.phrases.flatMap(({ terms, start, end }) => {
       const unit = UNITS.find((term) => terms.includes(term));
@@ -106,12 +111,10 @@ export function findPeriods(lines: readonly Line[], purchaseDate?: CalendarDate)
     }),
     ...line.dates.flatMap((date) => {
       const isEnd = around(line, date, ['until']).some(({ distance }) => distance < LINE_BREAK + 4);
-      if (!purchaseDate || !isEnd) return [];
-      // Of two readings, the one that falls soonest after the purchase.
-      const spans = Object.values(date.readings).flatMap((day) =>
-        day && day > purchaseDate ? [daysBetween(purchaseDate, day)] : [],
-      );
-      return spans.length > 0 ? periodAt(line, date, Math.min(...spans), true) : [];
+      const { dayFirst, monthFirst, yearFirst } = date.readings;
+      const end =
+        (country?.dateOrder === 'monthFirst' ? monthFirst : dayFirst) ?? dayFirst ?? monthFirst ?? yearFirst;
+      return isEnd && purchaseDate && end ? periodAt(line, date, daysBetween(purchaseDate, end), true) : [];
     }),
   ]);
 }

@@ -14,6 +14,7 @@ const LINK_WEIGHTS = {
   withSellersAddress: 2,
   inHead: 1,
   startsWithWww: 1,
+  repeated: 1,
   businessMailbox: 1,
   laterPage: -0.5,
 };
@@ -40,6 +41,7 @@ function findLink(
         withSellersAddress: sellers.some(({ cells }) => cells.some(({ line }) => line === link.cell.line)),
         inHead: link.cell.line.row < HEAD_ROWS && kind === 'web',
         startsWithWww: link.text.startsWith('www.'),
+        repeated: kind === 'web' && links.some((other) => other !== link && other.host === link.host),
         businessMailbox: kind === 'mail' && BUSINESS_MAILBOX.test(link.text),
         laterPage: link.cell.line.page !== firstPage,
       }),

@@ -60,6 +60,7 @@ export type Term =
   | 'years'
   // Who is who
   | 'buyer'
+  | 'addressee' // names the buyer only as a caption of its own
   | 'salutation'
   | 'seller'
   | 'welcome' // is followed by the shop's name

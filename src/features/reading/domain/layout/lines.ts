@@ -31,6 +31,20 @@ export interface Line {
 }
 
 const MOST_CELLS = 40;
+const LABELS_OF_NUMBERS: Term[] = [
+  'phone',
+  'fax',
+  'register',
+  'number',
+  'otherNumber',
+  'service',
+  'street',
+  'date',
+  'itemDetail',
+  'quantity',
+  'price',
+  'ticket',
+];
 /** A head or a wrapped line stands at most this far from its value, in line heights. */
 const STACK_REACH = 3.2;
 
@@ -40,6 +54,10 @@ export function within<Token extends Span>(tokens: readonly Token[], start: numb
 
 export function says({ phrases }: { phrases: readonly Phrase[] }, ...terms: Term[]): boolean {
   return phrases.some((phrase) => phrase.terms.some((term) => terms.includes(term)));
+}
+
+export function saysIn(line: Line, start: number, end: number, ...terms: Term[]): boolean {
+  return says({ phrases: within(line.phrases, start, end) }, ...terms);
 }
 
 export function termsOf(phrases: readonly Phrase[]): Set<Term> {
@@ -65,7 +83,9 @@ function toLine(row: readonly Box[], page: number, index: number): Line {
     folded,
     cells: [],
     phrases,
-    amounts: findAmounts(undated),
+    amounts: findAmounts(undated).filter(
+      ({ blurred }) => !blurred || !says({ phrases }, ...LABELS_OF_NUMBERS),
+    ),
     dates,
   };
   let start = 0;

@@ -2,7 +2,8 @@ import { fold } from '@/src/utils/folding';
 
 import { POSTCODES } from '../countries';
 import { listOf, VOCABULARIES } from '../languages';
-import { says, stacked, within, type Cell, type Line } from '../layout/lines';
+import type { Term } from '../languages/Vocabulary';
+import { says, saysIn, stacked, within, type Cell, type Line } from '../layout/lines';
 import { countLetters } from '../tokens/letters';
 import { polish } from '../wording';
 
@@ -22,7 +23,19 @@ const STREET_ENDING = new RegExp(
 );
 const CONTINENTAL = /(?<![\d.:/#]|\d[ -])(?:\b(?:d|de|a|at|ch|f|b|l)[- ])?(\d[\do]{3,4}) ?[a-z][a-z.' -]{2}/g;
 const SEPARATOR = /\s[-–|/I]\s|\s?[,·•|]\s?/g;
+const LABELS: Term[] = [
+  'phone',
+  'fax',
+  'register',
+  'number',
+  'otherNumber',
+  'service',
+  'ticket',
+  'invoice',
+  'order',
+];
 const BLOCK_ROWS = 5;
+const HEAD_ROWS = 7;
 
 export function looksLikeStreet(text: string, cell: Cell): boolean {
   const start = cell.start + cell.text.indexOf(text);
@@ -53,14 +66,11 @@ function postcodeIn(cell: Cell): { start: number; end: number; certain: boolean 
   }
   for (const match of [...folded.matchAll(CONTINENTAL)].reverse()) {
     const town = cell.text.slice(match.index + match[0].length - 3);
-    const isLabelled = says(
-      { phrases: within(cell.phrases, cell.start + match.index - 9, cell.start + match.index) },
-      'phone',
-      'fax',
-      'register',
-      'number',
-      'otherNumber',
-      'service',
+    const isLabelled = saysIn(
+      cell.line,
+      Math.max(match.index - 9, 0) + cell.start,
+      cell.start + match.index,
+      ...LABELS,
     );
     if (
       !/^[A-ZÀ-Þ]/.test(town) ||
@@ -73,11 +83,11 @@ function postcodeIn(cell: Cell): { start: number; end: number; certain: boolean 
     return {
       start: match.index,
       end: match.index + match[0].length - 3 + name.length,
-      certain: match.index === 0 && match[1]!.length === 5 && !/\d/.test(name),
+      certain: match[1]!.length === 5 && !/\d/.test(name) && (match.index === 0 || cell.line.row < HEAD_ROWS),
     };
   }
   const trailing = /(?:^|[a-z],? )\d{5}$/.exec(folded);
-  return trailing && cell.phrases.every(({ terms }) => terms.includes('country'))
+  return trailing && !says(cell, ...LABELS)
     ? { start: trailing.index, end: folded.length, certain: false }
     : undefined;
 }

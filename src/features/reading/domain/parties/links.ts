@@ -18,7 +18,7 @@ export interface Link {
 const ENDINGS = 'com|net|org|eu|de|at|ch|fr|be|lu|nl|ie|ca|uk|us|au|my|io|co|biz|info|shop|store|example';
 const HOST = String.raw`(?:[a-z\d][a-z\d-]{0,40}\.){1,4}`;
 const LINK = new RegExp(
-  String.raw`(?<![\w.@äöü-])(?:([\wäöü.+-]{1,64}) ?@ ?(${HOST}[a-z]{2,12})|(?:https?:\/\/|(?=www\.))(${HOST}[a-z]{2,12})|(${HOST}(?:${ENDINGS})))(?![\w@-])`,
+  String.raw`(?<![\w.@äöü-])(?:([\wäöü.+-]{1,64}) ?@ ?(${HOST}[a-z]{2,12})|(?:https?:\/\/|(?=www\.))(${HOST}[a-z]{2,12})|(${HOST}(?:${ENDINGS})))(?![\w@-]|:\w)`,
   'gi',
 );
 const MAIL_SERVICES =

@@ -1,119 +1,172 @@
-import { says, within, type Cell, type Line } from '../layout/lines';
-import { sum } from '../statistics';
-import { countLetters } from '../tokens/letters';
-import type { Phrase } from '../tokens/phrases';
-import type { Party } from './parties';
+import { brandNamed, brandStarting } from '../brands/brands';
+import type { Country } from '../countries';
+import type { Term } from '../languages/Vocabulary';
+import { says, saysIn, within, type Cell, type Line } from '../layout/lines';
+import { countLetters, squeeze } from '../tokens/letters';
+import { lettersIn, type Phrase } from '../tokens/phrases';
+import { looksLikeStreet } from './addresses';
+import type { Parties } from './parties';
+import { isChain } from './recognition';
 
 /** Text that could be the shop's name, and why it was picked up. */
 export interface PrintedName {
   text: string;
   cell: Cell;
   phrases: Phrase[];
-  source: 'head' | 'legal' | 'introduced' | 'address';
+  source: 'head' | 'legal' | 'introduced' | 'address' | 'chain';
   hasLegalForm: boolean;
 }
 
 const HEAD_ROWS = 9;
 const LONGEST_NAME = 60;
-const CLAUSE_END = /[,;!|·•©<#]|\s[-–/]\s|\s\(?\d{4,}|\s\([A-Z]*\d/;
+const MOST_NAMES = 30;
+const LOGO_SIZE = 1.3;
+/** A dash or comma ends a name only before a figure or in a long line: "Salinen - Apotheke" is one name. */
+const CLAUSE_END =
+  /[;!|·•©<#]|, (?!Inc|LLC|Ltd)|\.\s(?=[A-Z][a-z]+ [a-z])|\s[-–/]\s(?=.*\d|.{22})|\s\(?\d{4,}|\s\([A-Z]*\d/;
+const FIRM_NAME = /(?:(?:[A-ZÀ-Þ\d(][^\s:;|·•=]*|&|and|und|et) )*[A-ZÀ-Þ\d(&][^\s:;|·•=]* ?$|$/;
 
-function isLegalForm(cell: Cell, { terms, start, end }: Phrase): boolean {
-  const printed = cell.line.text.slice(start, end);
-  // Two letters are a legal form only in capitals, or in the spelling of "e.K." and "Co".
+const NEVER_IN_A_NAME: Term[] = [
+  'phone',
+  'fax',
+  'register',
+  'provider',
+  'cardSlip',
+  'weekday',
+  'buyer',
+  'welcome',
+  'seller',
+  'creditNote',
+];
+/** Words of the vocabulary that are at home in a name. */
+const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm', 'country', 'street', 'addressee'];
+
+function isLegalForm({ text }: Line, { terms, start, end }: Phrase): boolean {
+  if (!terms.includes('legalForm')) return false;
+  const printed = text.slice(start, end);
+  const standsAlone = !/[A-Za-z\d-]/.test(text.charAt(start - 1) + text.charAt(end));
+  // A few letters are a legal form only in capitals or in their usual spelling.
   return (
-    terms.includes('legalForm') &&
-    (printed.length > 3 || /^(?:[A-Z. ]+|e\.? ?[A-Z]|Co|Ltd|Inc|Pty|plc|mbH|oHG)$/.test(printed))
+    countLetters(printed) > 3 ||
+    /^(?:mbH|oHG)$/.test(printed) ||
+    (standsAlone && /^(?:[A-Z. ]+|e\.? ?[A-Z]|Co|Ltd|Inc|Pty|plc)$/.test(printed))
   );
 }
 
 /** The name that starts at `from` in a cell, up to its legal form or the end of the clause. */
-function nameFrom(cell: Cell, from: number, source: PrintedName['source']): PrintedName | undefined {
+function nameFrom(cell: Cell, from: number, source: PrintedName['source']): PrintedName[] {
   const { line } = cell;
-  const forms = cell.phrases.filter((phrase) => phrase.start >= from && isLegalForm(cell, phrase));
+  const forms = cell.phrases.filter((phrase) => phrase.start >= from && isLegalForm(line, phrase));
   const prefix = forms.find(({ start }) => countLetters(line.text.slice(from, start)) === 0);
-  let start = prefix?.end ?? from;
-  start += /^[^A-Za-zÀ-ÿ\d]*(?:(?:19|20)\d\d )?/.exec(line.text.slice(start, cell.end))![0].length;
+  const rest = line.text
+    .slice(prefix?.end ?? from, cell.end)
+    .replace(/^[^A-Za-zÀ-ÿ\d]*(?:(?:19|20)\d\d )?/, '');
+  const start = cell.end - rest.length;
+  const end = start + rest.split(CLAUSE_END)[0]!.length;
 
-  const clause = line.text
-    .slice(start, cell.end)
-    .replace(/,(?= ?(?:Inc|LLC|Ltd))|,(?=-)/, ' ')
-    .split(CLAUSE_END)[0]!;
-  const keepsForm =
-    says({ phrases: within(cell.phrases, start, start + clause.length) }, 'firm') &&
-    forms.every(({ start: at, end }) => end - at < 3);
-  const suffix = keepsForm
-    ? undefined
-    : forms.find((form) => form.start > start && form.start < start + clause.length + 1);
-  const text = line.text
-    .slice(start, suffix?.start ?? start + clause.length)
-    .replace(/[^A-Za-zÀ-ÿ\d)+]+$/, '');
-  if (countLetters(text) < 2 || text.length > LONGEST_NAME) return undefined;
+  // "Popular Book Co. (M) Sdn Bhd" keeps its "Co.", since more of the name follows.
+  const suffix = forms.find(
+    (form) => form.start > start && form.start <= end && !saysIn(line, form.end, end, 'firm'),
+  );
+  const text = line.text.slice(start, suffix?.start ?? end).replace(/[^A-Za-zÀ-ÿ\d)+]+$/, '');
+  if (countLetters(text) < 2 || text.length > LONGEST_NAME) return [];
   const phrases = within(cell.phrases, start, start + text.length);
-  return {
-    text,
-    cell,
-    phrases,
-    source,
-    hasLegalForm: Boolean(prefix ?? suffix) || says({ phrases }, 'firm'),
-  };
+  return [
+    { text, cell, phrases, source, hasLegalForm: Boolean(prefix ?? suffix) || says({ phrases }, 'firm') },
+  ];
 }
 
 /** A name that is set over two lines, or whose legal form is. */
-function withNextLine(name: PrintedName): PrintedName[] {
+function withNextLine(name: PrintedName): PrintedName | undefined {
   const { cell } = name;
-  const below = cell.line.next?.cells.length === 1 ? cell.line.next.cells[0] : undefined;
-  if (!below || name.hasLegalForm || /\d/.test(below.text) || cell.line.cells.length > 1) return [];
-  const formal = below.phrases.filter(
-    (phrase) => isLegalForm(below, phrase) || phrase.terms.includes('firm'),
-  );
-  const isOnlyForm =
-    formal.length > 0 && countLetters(below.text) - sum(formal.map(({ start, end }) => end - start)) < 2;
-  if (isOnlyForm && !says(below, 'firm')) return [{ ...name, hasLegalForm: true }];
+  const [below, beside] = cell.line.next?.cells ?? [];
+  if (!below || beside || name.hasLegalForm || /\d/.test(below.text) || cell.line.cells.length > 1)
+    return undefined;
+  const formal = below.phrases.filter((phrase) => says({ phrases: [phrase] }, 'legalForm', 'firm'));
+  const isOnlyForm = formal.length > 0 && countLetters(below.text) - lettersIn(formal) < 2;
+  if (isOnlyForm && !says(below, 'firm')) return { ...name, hasLegalForm: true };
   const isLogo =
-    cell.size > 1.3 &&
-    Math.abs(below.size / cell.size - 1) < 0.2 &&
-    !`${cell.text}${below.text}`.includes(' ');
-  if (!isOnlyForm && !isLogo && !cell.text.endsWith('&')) return [];
-  return [{ ...name, text: `${cell.text} ${below.text}`, hasLegalForm: isOnlyForm }];
+    Math.min(cell.size, below.size) > LOGO_SIZE &&
+    !`${cell.text}${below.text}`.includes(' ') &&
+    !brandNamed(cell.text);
+  const runsOn = isOnlyForm || isLogo || /&$/.test(cell.text) || /^&/.test(below.text);
+  return runsOn ? { ...name, text: `${cell.text} ${below.text}`, hasLegalForm: isOnlyForm } : undefined;
 }
 
 function namesInHead(lines: readonly Line[]): PrintedName[] {
-  const firstPrice = lines.findIndex(({ amounts }, row) => row > 1 && amounts.length > 0);
-  const head = lines.slice(0, firstPrice < 0 ? HEAD_ROWS : Math.min(firstPrice, HEAD_ROWS));
-  return head
-    .flatMap(({ cells }) => cells.flatMap((cell) => nameFrom(cell, cell.start, 'head') ?? []))
-    .map((name) => withNextLine(name)[0] ?? name);
-}
-
-function namesIn(cell: Cell): PrintedName[] {
-  return cell.phrases.flatMap((phrase) => {
-    if (says({ phrases: [phrase] }, 'welcome', 'seller')) {
-      const holder =
-        cell.end - phrase.end > 2
-          ? cell
-          : (cell.line.cells[cell.line.cells.indexOf(cell) + 1] ?? cell.line.next?.cells[0]);
-      const isSentence = phrase.terms.includes('welcome') || phrase.start === cell.start;
-      return (
-        (isSentence &&
-          holder &&
-          nameFrom(holder, holder === cell ? phrase.end : holder.start, 'introduced')) ||
-        []
-      );
+  const firstPrice = lines.findIndex(
+    ({ amounts }, row) => row > 1 && amounts.some(({ blurred }) => !blurred),
+  );
+  const names: PrintedName[] = [];
+  for (let row = 0; row < Math.min(firstPrice < 0 ? lines.length : firstPrice, HEAD_ROWS); row++) {
+    for (const name of lines[row]!.cells.flatMap((cell) => nameFrom(cell, cell.start, 'head'))) {
+      const joined = withNextLine(name);
+      names.push(joined ?? name);
+      if (joined) row++;
     }
-    if (!isLegalForm(cell, phrase) && !phrase.terms.includes('firm')) return [];
-    // A firm's name is the capitalised words before its legal form.
-    const before = cell.line.text.slice(Math.max(cell.start, phrase.start - LONGEST_NAME), phrase.start);
-    const words = /(?:(?:[A-ZÀ-Þ\d(][^\s:;|·•=]*|&|and|und|et) ?)*,? ?$/.exec(before)![0];
-    return nameFrom(cell, phrase.start - words.length, 'legal') ?? [];
-  });
+  }
+  return names;
 }
 
-export function findPrintedNames(lines: readonly Line[], sellers: readonly Party[]): PrintedName[] {
+function nameAround(cell: Cell, phrase: Phrase): PrintedName[] {
+  const { line } = cell;
+  if (phrase.terms.includes('welcome') || (phrase.terms.includes('seller') && phrase.start === cell.start)) {
+    if (cell.end - phrase.end > 2) return nameFrom(cell, phrase.end, 'introduced');
+    const next = line.cells[line.cells.indexOf(cell) + 1] ?? line.next?.cells[0];
+    return next ? nameFrom(next, next.start, 'introduced') : [];
+  }
+  if (!isLegalForm(line, phrase) && !phrase.terms.includes('firm')) return [];
+  // A firm's name is the capitalised words before its legal form.
+  const before = line.text.slice(Math.max(cell.start, phrase.start - LONGEST_NAME), phrase.start);
+  return nameFrom(cell, phrase.start - FIRM_NAME.exec(before)![0].length, 'legal');
+}
+
+/** A chain's name at the start of any short line, for when the logo could not be read. */
+function chainIn(cell: Cell, country?: Country): PrintedName[] {
+  if (cell.text.length > 36 || !/^[A-Z][A-Za-z]{3}/.test(cell.text) || cell.phrases[0]?.start === cell.start)
+    return [];
+  const brand = brandStarting(cell.text)?.brand;
+  return brand && isChain(brand, country) ? nameFrom(cell, cell.start, 'chain') : [];
+}
+
+function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Parties): boolean {
+  const { text, cell, phrases } = name;
+  const key = squeeze(text);
+  if (buyerCells.has(cell) || (key.length > 4 && buyerNames.some((buyer) => buyer.startsWith(key))))
+    return false;
+  if (says(name, ...NEVER_IN_A_NAME) || /@|www|http|\d:\d\d|:\s*\S/i.test(text)) return false;
+  if (says(name, 'bank') && name.source !== 'head') return false;
+  if (
+    key.length -
+      lettersIn(phrases.filter((phrase) => says({ phrases: [phrase] }, 'firm', 'legalForm', 'country'))) <
+    2
+  )
+    return false;
+  if (name.hasLegalForm) return true;
+
+  const isAddress =
+    looksLikeStreet(text, cell) ||
+    sellers.some(({ address }) => !address.lead && address.cells.includes(cell));
+  const formulas = phrases.filter((phrase) => !says({ phrases: [phrase] }, ...NAME_WORDS) && !phrase.number);
+  // Netto and Total are shops too, where they head the page.
+  const isBrandLogo =
+    cell.line.row < 2 && !says(name, 'ticket', 'invoice', 'title') && brandNamed(text) !== undefined;
+  const isFormula = lettersIn(formulas) > 0.6 * countLetters(text) && !isBrandLogo;
+  return !isAddress && !isFormula && within(cell.line.dates, cell.start, cell.end).length === 0;
+}
+
+export function findPrintedNames(lines: readonly Line[], parties: Parties, country?: Country): PrintedName[] {
+  const cells = lines
+    .filter((line) => line.amounts.length === 0 || says(line, 'aside', 'register'))
+    .flatMap((line) => line.cells);
   return [
     ...namesInHead(lines),
-    ...lines
-      .filter((line) => line.amounts.length === 0 || says(line, 'aside', 'register'))
-      .flatMap(({ cells }) => cells.flatMap(namesIn)),
-    ...sellers.flatMap(({ nameCell }) => (nameCell && nameFrom(nameCell, nameCell.start, 'address')) || []),
-  ];
+    ...parties.sellers.flatMap(({ nameCell }) =>
+      nameCell ? nameFrom(nameCell, nameCell.start, 'address') : [],
+    ),
+    ...cells.flatMap((cell) => cell.phrases.flatMap((phrase) => nameAround(cell, phrase))),
+    ...cells.flatMap((cell) => chainIn(cell, country)),
+  ]
+    .filter((name) => couldBeName(name, parties))
+    .slice(0, MOST_NAMES);
 }

@@ -1,6 +1,6 @@
 import { weigh } from '../evidence';
 import { says, stacked, type Cell, type Line } from '../layout/lines';
-import { highest } from '../statistics';
+import { quantile } from '../statistics';
 import { countLetters, squeeze } from '../tokens/letters';
 import { findAddresses, type Address } from './addresses';
 import { findLinks, sharesName, type Link } from './links';
@@ -8,6 +8,7 @@ import { findLinks, sharesName, type Link } from './links';
 /** An address with the name and contact lines around it. */
 export interface Party {
   address: Address;
+  /** Squeezed. */
   name: string;
   nameCell?: Cell;
   cells: Cell[];
@@ -28,154 +29,159 @@ export interface Parties {
 const WEIGHTS = {
   sellerCaption: 5,
   nameInWebAddress: 3,
-  nameInMailAddress: 1.5,
+  nameInMailAddress: 2.5,
   registerDetails: 2,
   website: 1.5,
   phone: 0.7,
   legalForm: 1,
-  onOneLine: 1.5,
+  senderLine: 1.5,
   first: 1.2,
-  buyerCaption: -8,
+  headsSlip: 2.5,
+  buyerCaption: -9,
   salutation: -3.5,
 };
-/** In line heights. A till slip is narrower. */
-const LETTER_WIDTH = 38;
+/** In characters. Till slips and phone screens are narrower. */
+const LETTER_WIDTH = 62;
 const CAPTION_LENGTH = 32;
+const NAME_ROWS = 3;
 const MOST_ADDRESSES = 12;
+const CONTACT = /@|www|^\W*(?:[A-Z]:)?[\d\s()+./-]{8,}$/;
 
-const startsWith = (cell: Cell, term: 'buyer' | 'seller' | 'salutation'): boolean => {
+function isLetter(lines: readonly Line[]): boolean {
+  const cells = lines.slice(0, 100).flatMap((line) => line.cells);
+  const characterWidth = quantile(
+    cells.map(({ left, right, text }) => (right - left) / text.length),
+    0.5,
+  );
+  const width =
+    quantile(
+      cells.map(({ right }) => right),
+      1,
+    ) -
+    quantile(
+      cells.map(({ left }) => left),
+      0,
+    );
+  return (
+    width / characterWidth > LETTER_WIDTH &&
+    !lines.some((line) => says(line, 'change') && line.amounts.length > 0)
+  );
+}
+
+function opensWith(cell: Cell, term: 'buyer' | 'seller' | 'salutation' | 'addressee'): boolean {
   const [first] = cell.phrases;
   return first !== undefined && first.terms.includes(term) && first.start - cell.start < 14;
-};
+}
 
-const isCaption = (cell: Cell, term: 'buyer' | 'seller'): boolean =>
-  startsWith(cell, term) &&
-  (cell.text.includes(':') || (cell.text.length < CAPTION_LENGTH && !/\d/.test(cell.text))) &&
-  !says(cell, 'number');
+function captionOf(cell: Cell): 'buyer' | 'seller' | undefined {
+  if (opensWith(cell, 'addressee') && /^[^\s:]{1,2} ?(?::|$)/.test(cell.text)) return 'buyer';
+  const isShaped = cell.text.includes(':') || (cell.text.length < CAPTION_LENGTH && !/\d/.test(cell.text));
+  return isShaped && !says(cell, 'number')
+    ? (['buyer', 'seller'] as const).find((term) => opensWith(cell, term))
+    : undefined;
+}
 
-/** The part of a column up to where another block begins. */
-function until(cells: readonly Cell[], isEnd: (cell: Cell) => boolean): Cell[] {
+const greets = (cell: Cell): boolean => opensWith(cell, 'salutation') && /[,!]$/.test(cell.text);
+
+function upTo(cells: readonly Cell[], isEnd: (cell: Cell) => boolean): Cell[] {
   const end = cells.findIndex(isEnd);
   return cells.slice(0, end < 0 ? undefined : end);
 }
 
 function toParty(
   address: Address,
-  index: number,
   all: readonly Address[],
   links: readonly Link[],
-  isLetter: boolean,
+  inLetter: boolean,
 ): Party {
   const isForeign = (cell: Cell): boolean =>
     all.some((other) => other !== address && other.cells.includes(cell));
-  const above = until(address.above, isForeign);
-  const caption = [...address.cells, ...above].find(
-    (cell) => isCaption(cell, 'buyer') || isCaption(cell, 'seller'),
-  );
+  const isOtherText = (cell: Cell): boolean =>
+    isForeign(cell) ||
+    (!captionOf(cell) && (says(cell, 'invoice', 'title', 'date') || cell.line.amounts.length > 0));
+  const above = upTo(address.above, isOtherText).slice(0, address.lead ? 1 : undefined);
+  const caption = [...address.cells, ...above].map(captionOf).find(Boolean);
   const heading = address.lead
     ? []
-    : until(
-        above,
-        (cell) => cell === caption || says(cell, 'invoice', 'title') || cell.line.dates.length > 0,
-      ).slice(0, 3);
+    : upTo(above, (cell) => captionOf(cell) !== undefined).slice(0, NAME_ROWS);
   const isContact = (cell: Cell): boolean =>
-    says(cell, 'phone', 'fax', 'register', 'country', 'buyer') ||
-    /@|www|^\W*(?:[A-Z]:)?[\d\s()+./-]{8,}$/.test(cell.text) ||
+    says(cell, 'phone', 'fax', 'register', 'country') ||
+    CONTACT.test(cell.text) ||
+    (captionOf(cell) === 'buyer' && /\d/.test(cell.text)) ||
     links.some((link) => link.cell === cell);
-  const below = until(
-    address.below,
-    (cell) => !isContact(cell) || (isCaption(cell, 'buyer') && !/\d/.test(cell.text)) || isForeign(cell),
-  );
+  const below = upTo(address.below, (cell) => !isContact(cell) || isForeign(cell));
   const cells = [...heading, ...address.cells, ...below];
 
-  const names = heading.filter((cell) => countLetters(cell.text) > 1);
+  const names = heading.filter(({ text }) => countLetters(text) > 1);
   const nameCell = address.lead
     ? address.cells[0]
     : (names.find((cell) => says(cell, 'legalForm', 'firm')) ?? names[0]);
-  const name = address.lead || (nameCell?.text ?? '');
+  const keys = [address.lead, ...names.map(({ text }) => text)].map(squeeze);
   const isNamedIn = (kind: Link['kind']): boolean =>
-    links.some(
-      (link) =>
-        link.kind === kind &&
-        [address.lead, ...names.map(({ text }) => text)].some((text) => sharesName(link, squeeze(text))),
-    );
+    links.some((link) => link.kind === kind && keys.some((key) => sharesName(link, key)));
   const score = weigh(WEIGHTS, {
-    sellerCaption: caption !== undefined && isCaption(caption, 'seller'),
+    sellerCaption: caption === 'seller',
     nameInWebAddress: isNamedIn('web'),
     nameInMailAddress: isNamedIn('mail'),
     registerDetails: cells.some(({ line }) => says(line, 'register')),
     website: links.some((link) => link.kind === 'web' && cells.some(({ line }) => line === link.cell.line)),
     phone: cells.some(({ line }) => says(line, 'phone')),
     legalForm: nameCell !== undefined && says(nameCell, 'legalForm'),
-    onOneLine: isLetter && address.cells.length === 1 && address.lead !== '',
-    first: index === 0,
-    buyerCaption:
-      (caption !== undefined && isCaption(caption, 'buyer')) ||
-      below.some((cell) => isCaption(cell, 'buyer')),
-    salutation: isLetter && heading.some((cell) => startsWith(cell, 'salutation') || /^M\. /.test(cell.text)),
+    senderLine: inLetter && address.lead !== '',
+    first: address === all[0],
+    headsSlip: address === all[0] && !inLetter,
+    buyerCaption: caption === 'buyer' || below.some((cell) => captionOf(cell) === 'buyer'),
+    salutation:
+      inLetter && heading.some((cell) => opensWith(cell, 'salutation') || cell.text.startsWith('M. ')),
   });
-  return { address, name, nameCell, cells, score };
+  return { address, name: squeeze(address.lead || (nameCell?.text ?? '')), nameCell, cells, score };
 }
 
-function underBuyerCaptions(lines: readonly Line[]): Cell[] {
-  return lines.flatMap(({ cells }) =>
-    cells.flatMap((cell) => {
-      if (startsWith(cell, 'salutation') && cell.text.endsWith(',')) return [cell];
-      if (!isCaption(cell, 'buyer')) return [];
-      const isBare = cell.end - cell.phrases[0]!.end < 3;
-      return [cell, (isBare && stacked(cell, 'next')) || cell];
-    }),
-  );
+/** The buyer's captions and greetings, and the two cells under a caption that stands alone. */
+function captionedAsBuyer(cell: Cell): Cell[] {
+  if (greets(cell)) return [cell];
+  if (captionOf(cell) !== 'buyer') return [];
+  const name = cell.end - cell.phrases[0]!.end < 3 ? stacked(cell, 'next') : undefined;
+  const firm = name && stacked(name, 'next');
+  return [cell, ...(name ? [name] : []), ...(firm && says(firm, 'legalForm') ? [firm] : [])];
 }
 
 /** Tells the seller's blocks from the buyer's. */
 export function findParties(lines: readonly Line[]): Parties {
-  const allLinks = findLinks(lines);
+  const cells = lines.flatMap((line) => line.cells);
+  const inLetter = isLetter(lines);
+  const links = findLinks(lines);
   const addresses = findAddresses(lines).slice(0, MOST_ADDRESSES);
-  const left = -(
-    highest(
-      lines.map(({ cells }) => -cells[0]!.left),
-      (value) => value,
-    ) ?? 0
-  );
-  const isLetter =
-    lines.some(({ cells }) => cells.at(-1)!.right - left > LETTER_WIDTH) &&
-    !lines.some((line) => says(line, 'change', 'cardSlip') && line.amounts.length > 0);
   const parties = addresses
-    .map((address, index) => toParty(address, index, addresses, allLinks, isLetter))
+    .map((address) => toParty(address, addresses, links, inLetter))
     .sort((a, b) => b.score - a.score);
+  const captioned = cells.flatMap(captionedAsBuyer);
+  const captionedNames = captioned.map(({ text }) => squeeze(text));
 
-  // A letter is addressed to someone, so its least seller-like block is the buyer's, with or without a caption.
-  const [best] = parties;
-  const isAddressedLetter =
-    isLetter &&
-    lines.some((line) =>
-      line.cells.some((cell) => startsWith(cell, 'salutation') && cell.text.endsWith(',')),
-    );
   const isBuyer = (party: Party): boolean => {
-    if (party.score < 0) return true;
+    const best = parties[0]!;
+    if (party.score < 0 || (party.score < WEIGHTS.sellerCaption && captionedNames.includes(party.name)))
+      return true;
+    if (!inLetter) return false;
+    // A letter is addressed to someone, so a bare block is the buyer's even without a caption.
     if (party === best)
-      return parties.length === 1 && isAddressedLetter && party.score <= WEIGHTS.first + WEIGHTS.legalForm;
-    return (
-      isLetter &&
-      party.score < WEIGHTS.sellerCaption &&
-      party.address.lead === '' &&
-      squeeze(party.name).slice(0, 6) !== squeeze(best!.name).slice(0, 6) &&
-      party.address.text !== best!.address.text
-    );
+      return parties.length === 1 && cells.some(greets) && party.score <= WEIGHTS.first + WEIGHTS.legalForm;
+    const isSameFirm =
+      party.name.slice(0, 6) === best.name.slice(0, 6) || party.address.text === best.address.text;
+    return party.score < WEIGHTS.sellerCaption && party.address.lead === '' && !isSameFirm;
   };
   const buyers = parties.filter(isBuyer);
-  const captioned = underBuyerCaptions(lines);
-  const buyerCells = new Set([...buyers.flatMap(({ cells }) => cells), ...captioned]);
-  const buyerNames = buyers.map(({ name }) => squeeze(name)).filter((name) => name.length > 4);
+  const buyerCells = new Set([...buyers.flatMap((party) => party.cells), ...captioned]);
+  const buyerNames = buyers.map(({ name }) => name).filter((name) => name.length > 4);
   const isBuyers = (link: Link): boolean =>
     buyerCells.has(link.cell) ||
-    /^(?:to|an|a) ?:/.test(link.cell.line.folded) ||
-    buyerNames.some((name) => squeeze(link.text).includes(name) || sharesName(link, name));
+    (captionOf(link.cell.line.cells[0]!) === 'buyer' && link.cell.line.cells.length === 2) ||
+    (link.kind === 'mail' &&
+      buyerNames.some((name) => squeeze(link.text).includes(name) || sharesName(link, name)));
   return {
     sellers: parties.filter((party) => !isBuyer(party)),
     buyerCells,
     buyerNames,
-    links: allLinks.filter((link) => !isBuyers(link)),
+    links: links.filter((link) => !isBuyers(link)),
   };
 }

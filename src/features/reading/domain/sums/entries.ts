@@ -3,6 +3,7 @@ import { highest, sum } from '../statistics';
 import type { PrintedAmount } from '../tokens/amounts';
 import { countLetters, type Span } from '../tokens/letters';
 import { termsOfMisreadLabel } from '../tokens/phrases';
+import { isParticle } from '../wording';
 import { roleOf, TOTALS, type Role } from './roles';
 
 interface Label {
@@ -23,6 +24,7 @@ const CLARITY = { misread: 0.6, onOtherLine: 0.85, besideOtherAmounts: 0.55, lea
 /** Stray letters that do not cloud a label, such as a misread currency sign. */
 const STRAY_LETTERS = 2;
 const HEAD_REACH = 2;
+const SHORTEST_ITEM = 6;
 
 function labelIn(line: Line, { start, end }: Span): Label {
   const text = line.text.slice(start, end);
@@ -33,7 +35,8 @@ function labelIn(line: Line, { start, end }: Span): Label {
     return misread === 'item' ? UNLABELLED : { role: misread, clarity: CLARITY.misread };
   }
   const known = sum(phrases.map((phrase) => countLetters(line.text.slice(phrase.start, phrase.end))));
-  const share = (known + STRAY_LETTERS) / countLetters(text);
+  const particles = line.folded.slice(start, end).split(' ').filter(isParticle).join('');
+  const share = (known + particles.length + STRAY_LETTERS) / countLetters(text);
   return { role, clarity: Math.min(Math.max(share, CLARITY.least), 1) };
 }
 
@@ -92,23 +95,28 @@ function labelOf(line: Line, amount: PrintedAmount, index: number): Label {
   const { amounts } = line;
   const before = { start: amounts[index - 1]?.end ?? 0, end: amount.start };
   const after = { start: amount.end, end: amounts[index + 1]?.start ?? line.text.length };
-  const sharesLabel = index + 1 < amounts.length && !hasWords(line, after);
+  const lead = { start: 0, end: amounts[0]!.start };
+  const isItemRow =
+    index > 0 &&
+    countLetters(line.text.slice(0, lead.end)) > SHORTEST_ITEM &&
+    labelBefore(line, lead).clarity < 1;
 
   if (
     hasWords(line, before) ||
-    within(line.phrases, before.start, before.end).some(({ terms }) => terms.includes('card'))
+    says({ phrases: within(line.phrases, before.start, before.end) }, 'card', 'net')
   ) {
     const label = labelBefore(line, before);
+    if (isItemRow && label.role === 'tax') return UNLABELLED;
+    const sharesLabel = index + 1 < amounts.length && !hasWords(line, after);
     return sharesLabel ? weakened(label, CLARITY.besideOtherAmounts) : label;
   }
-  if (amounts.length === 1) {
-    if (hasWords(line, after)) return weakened(labelIn(line, after), CLARITY.besideOtherAmounts);
-    const head = line.cells.length > 1 ? columnHead(line, amount) : UNLABELLED;
-    return head.role === 'item' ? neighbouringLabel(line) : head;
-  }
-  const head = columnHead(line, amount);
-  if (head.role !== 'item' || index === 0) return head;
-  return weakened(labelBefore(line, { start: 0, end: amounts[0]!.start }), CLARITY.besideOtherAmounts);
+  if (amounts.length === 1 && hasWords(line, after))
+    return weakened(labelIn(line, after), CLARITY.besideOtherAmounts);
+  const head = isItemRow || line.cells.length + amounts.length === 2 ? UNLABELLED : columnHead(line, amount);
+  if (head.role !== 'item') return head;
+  return amounts.length === 1
+    ? neighbouringLabel(line)
+    : weakened(labelBefore(line, lead), CLARITY.besideOtherAmounts);
 }
 
 /** Every amount on the lines, in reading order. */

@@ -6,15 +6,15 @@ export interface PrintedAmount extends Span {
   /** Without its sign. */
   cents: Cents;
   negative: boolean;
-  /** The sign or code beside it, in lower case. */
-  currencyMark?: string;
   /** In "2 129,00" the 2 may be a quantity: this is the amount without it. */
   withoutQuantity?: Cents;
+  /** Its point was misread, or a tax code or currency sign ran into it as a digit. */
+  blurred?: boolean;
 }
 
 const MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥]|euros?|eur|chf|s?fr\.?|gbp|usd|cad|aud|rm`;
 const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3}){1,2}|\d{1,7}`;
-const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z])`;
+const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z]|$)`;
 const AMOUNT = new RegExp(
   String.raw`(?<!\d|\d[.,:/])(?:(${WHOLE})(?:(?: ?[.,] ?|€)(\d\d)|[.,](?:--?|–|—))|(?<![a-z.,])\.(\d\d)|(${WHOLE}))` +
     String.raw`(?!\d|[.,/:]\d|${UNIT})`,
@@ -24,6 +24,9 @@ const MARK_BEFORE = new RegExp(String.raw`(?<![a-z])(${MARK})\s?-?$`);
 const MARK_AFTER = new RegExp(String.raw`^-?\s?(${MARK})(?![a-z\d])`);
 const MINUS_BEFORE = new RegExp(String.raw`(?:(?<![\d-])[-–]|(?:^|\t)[-–] )(?:(?:${MARK}) ?)?$`);
 const CONTEXT = 8;
+/** At the end of a line: 4,421 for "4,42 1", 48:69, or 12 99. */
+const BLURRED =
+  /(?<=\t|[a-z:] )(?:(\d{1,4})[.,](\d\d)[1-9]\d?|(\d{1,4})[:;']([6-9]\d)|([1-9]\d{0,2}) (\d\d)(?= ?€|$))(?: ?[€e]| [a-d])?$/;
 
 const toCents = (whole: string, fraction: string): Cents => Number(whole.replace(/\D/g, '') + fraction);
 
@@ -48,9 +51,19 @@ export function findAmounts(folded: string): PrintedAmount[] {
       end,
       cents,
       negative: MINUS_BEFORE.test(before) || /^-(?![\d-])/.test(after),
-      currencyMark: printed.includes('€') ? '€' : mark?.[1],
       withoutQuantity: whole.includes(' ') ? toCents(whole.slice(whole.indexOf(' ')), hundredths) : undefined,
     });
   }
-  return amounts;
+  const blurred = amounts.length === 0 ? BLURRED.exec(folded) : null;
+  if (!blurred) return amounts;
+  const [whole = '', fraction = ''] = blurred.slice(1).filter(Boolean);
+  return [
+    {
+      start: blurred.index,
+      end: folded.length,
+      cents: toCents(whole, fraction),
+      negative: false,
+      blurred: true,
+    },
+  ];
 }

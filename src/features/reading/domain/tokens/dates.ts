@@ -31,7 +31,7 @@ const MONTH = `(${[...MONTHS_ALIKE.keys()]
   .replace(/o/g, '[o0]')})`;
 
 // OCR often loses the space between a date and its time.
-const END = String.raw`(?=\d?\d[:h]\d\d|(?!\d|[.,/]\d{1,2}(?![\d:])|:\d))`;
+const END = String.raw`(?=\d?\d[:h]\d\d|(?!\d|[.,/]\d{1,2}(?![\d:])|[./]\d{4}|:\d))`;
 const YEAR = String.raw`((?:19|20)\d\d|\d\d)${END}`;
 const DAY = String.raw`(\d\d?)(?:er|st|nd|rd|th)?`;
 
@@ -65,7 +65,9 @@ const SPELLINGS: Spelling[] = [
     }),
   ],
   [
-    spelled(String.raw`(?<!\d|\d[./-])(\d\d?) ?([.,/-]) ?(\d\d?) ?([.,/-]) ?${YEAR}(?!-\d+(?![\d:]))`),
+    spelled(
+      String.raw`(?<!\d|\d[./-])(\d\d?) ?([.,/-])[ -]{0,2}(\d\d?) ?([.,/·-]) ?${YEAR}(?!-\d+(?![\d:]))`,
+    ),
     ([first, separator = '', second, otherSeparator, third = '']) => ({
       readings: inAnyOrder(first, second, third),
       separator: separator.replace(',', '.'),

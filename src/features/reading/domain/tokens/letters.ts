@@ -39,19 +39,22 @@ export interface Skeleton {
 
 // prettier-ignore
 const LOOKALIKES: Record<string, string> = {
-  i: 'l', m: 'n', v: 'u', w: 'u', 0: 'o', 1: 'l', 5: 's', 8: 'b', ß: 'ss', œ: 'oe',
+  i: 'l', m: 'n', v: 'u', w: 'u', 0: 'o', 1: 'l', 5: 's', 8: 'b', ß: 'ss', œ: 'oe', '°': 'o',
 };
-// A word, a lone digit that may be a misread letter, or what no phrase runs across.
-const PART = /[A-ZÀ-Þ]*[a-zß-ÿœ]+|[A-ZÀ-ÞŒ]+|\d+|\t/g;
-const LETTER = /[A-Za-z]/;
+// A word, digits that may be misread letters, the ° of n°, or a tab, which no phrase runs across.
+const PART = /[A-ZÀ-Þ]*[a-zß-ÿœ]+|[A-ZÀ-ÞŒ]+|\d+|[°\t]/g;
+
+function mayBeLetters(text: string, part: string, index: number): boolean {
+  if (part >= 'A') return true;
+  const neighbours = countLetters(text.charAt(index - 1) + text.charAt(index + part.length));
+  return part !== '\t' && part.length <= neighbours;
+}
 
 export function skeletonOf(text: string, folded = foldInPlace(text)): Skeleton {
   const skeleton: Skeleton = { letters: '', positions: [], breaks: [] };
   for (const { 0: part, index } of text.matchAll(PART)) {
-    const isWall =
-      part < 'A' && !(part.length === 1 && LETTER.test(text.charAt(index - 1) + text.charAt(index + 1)));
-    const length = isWall ? 1 : part.length;
-    for (let at = index; at < index + length; at++) {
+    const isWall = !mayBeLetters(text, part, index);
+    for (let at = index; at < index + (isWall ? 1 : part.length); at++) {
       const plain = folded.charAt(at);
       const letters = isWall ? '#' : (LOOKALIKES[text.charAt(at)] ?? LOOKALIKES[plain] ?? plain);
       skeleton.letters += letters;

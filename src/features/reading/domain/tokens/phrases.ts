@@ -1,5 +1,6 @@
 import { listOf, VOCABULARIES } from '../languages';
 import type { Term, Vocabulary } from '../languages/Vocabulary';
+import { sum } from '../statistics';
 import { skeletonOf, type Skeleton, type Span } from './letters';
 
 interface Meaning {
@@ -88,19 +89,22 @@ function matchesAt({ letters }: Skeleton, from: number): Match[] {
   return matches;
 }
 
+function endsCompound(skeleton: Skeleton, from: number, to: number): boolean {
+  const completes = (rest: Match): boolean =>
+    rest.to - to > 1 && rest.to - from >= SHORTEST_COMPOUND && skeleton.breaks[rest.to] === true;
+  return to - from > 2 && matchesAt(skeleton, to).some(completes);
+}
+
 function phraseAt(skeleton: Skeleton, from: number, followsPhrase: boolean): Match | undefined {
-  const { breaks } = skeleton;
+  const { breaks, positions } = skeleton;
   return matchesAt(skeleton, from).find(({ to }) => {
-    const staysInWord = !breaks.slice(from + 1, to).includes(true);
-    if (to - from >= DISTINCTIVE && (staysInWord || (breaks[from] && to - from > DISTINCTIVE))) return true;
-    if (!breaks[from] && !followsPhrase) return false;
-    if (breaks[to]) return true;
-    return (
-      to - from > 2 &&
-      matchesAt(skeleton, to).some(
-        (rest) => rest.to - to > 1 && rest.to - from >= SHORTEST_COMPOUND && breaks[rest.to],
-      )
-    );
+    const lastWord = breaks.lastIndexOf(true, to - 1);
+    // "Bestellung S-12" does not say "Bestellungs".
+    const stealsLetter =
+      to - from > SHORTEST_COMPOUND && positions[to - 1]! - positions[to - 2]! > 1 && !breaks[to - 2];
+    if (stealsLetter) return false;
+    if (to - from >= DISTINCTIVE && (lastWord <= from || (breaks[from] && to - lastWord > 2))) return true;
+    return (breaks[from] || followsPhrase) && (breaks[to] || endsCompound(skeleton, from, to));
   });
 }
 
@@ -120,6 +124,10 @@ export function findPhrases(text: string, folded?: string): Phrase[] {
     from = match.to - 1;
   }
   return phrases;
+}
+
+export function lettersIn(phrases: readonly Phrase[]): number {
+  return sum(phrases.map(({ start, end }) => end - start));
 }
 
 /** What an amount's label means if one letter of it, or of its first or last word, was misread, lost or added. */

@@ -1,0 +1,75 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { create } from 'axios';
+
+export const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+export function pageOf(bytes) {
+  const sha256 = hashOf(bytes);
+  return {
+    kind: 'image',
+    mimeType: 'image/jpeg',
+    pageCount: 1,
+    bytes: bytes.length,
+    sha256,
+    sourceSha256: sha256,
+  };
+}
+
+export function receiptRecord(head = {}, content = {}) {
+  return {
+    kind: 'receipt',
+    id: randomUUID(),
+    updatedAt: 1_700_000_000_000,
+    updatedBy: 'phone',
+    deleted: false,
+    ...head,
+    content: {
+      merchantId: null,
+      product: 'Toaster',
+      amount: 4990,
+      currency: 'EUR',
+      purchaseDate: '2024-03-10',
+      orderNumber: null,
+      orderUrl: null,
+      categoryId: null,
+      mfrWarrantyMonths: 0,
+      returnDays: 14,
+      statutoryMonths: 24,
+      notes: '',
+      archived: false,
+      subTotals: [],
+      source: 'manual',
+      createdAt: 1_700_000_000_000,
+      pages: [],
+      ...content,
+    },
+  };
+}
+
+/** Plain HTTP calls, which resolve whatever the status. */
+export function callerOf(target, token?) {
+  const http = create({
+    ...target,
+    proxy: false,
+    validateStatus: null,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  return {
+    http,
+    join: (code) => http.post('/devices', { code, deviceName: 'Test phone' }),
+    push: (...records) => http.post('/sync/push', { records }),
+    upload: (bytes, sha256 = hashOf(bytes)) =>
+      http.put(`/media/${sha256}`, bytes, { headers: { 'Content-Type': 'application/octet-stream' } }),
+    download: (sha256) => http.get(`/media/${sha256}`, { responseType: 'arraybuffer' }),
+    async pullAll(since = 0) {
+      const changes = [];
+      for (let more = true; more;) {
+        const { data } = await http.get('/sync/pull', { params: { since: changes.at(-1)?.stamp ?? since } });
+        changes.push(...data.changes);
+        more = data.more;
+      }
+      return changes;
+    },
+  };
+}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { PreferencesScreen } from '@/src/features/settings/presentation/screens/PreferencesScreen';
+import { SyncGroup } from '@/src/features/sync/presentation/components/SyncGroup';
 import { UnlockGroup } from '@/src/features/unlock/presentation/components/UnlockGroup';
 
 export default function Preferences(): ReactElement {
   return (
     <PreferencesScreen>
+      <SyncGroup />
       <UnlockGroup />
     </PreferencesScreen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
+import { SyncService } from '@/src/features/sync/presentation/SyncService';
 
 /** The parts that work in the background for as long as the app is open. */
 export function AppServices(): ReactElement {
@@ -14,7 +15,7 @@ export function AppServices(): ReactElement {
 
       {/* intake */}
 
-      {/* sync */}
+      <SyncService />
     </>
   );
 }

@@ -35,7 +35,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
 
 // Stand-ins for links and shares
 
-// Stand-ins for sync
+jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 
 beforeEach(freshDevice);
 beforeEach(resetNotifications);

@@ -1,0 +1,96 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { FormLayout } from '@/components/form/FormLayout';
+import { TextField } from '@/components/form/TextField';
+import { FailureNotice } from '@/components/Notice';
+import { useAction } from '@/components/useAction';
+import { HttpError } from '@/src/infrastructure/api/httpCaller';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import type { TextKey } from '@/src/infrastructure/localization/texts';
+
+import { problemOf } from '../../data/syncApi';
+import { connectDevice } from '../../data/syncRunner';
+import { parseServerAddress } from '../../domain/serverAddress';
+
+type Errors = { address?: TextKey; code?: TextKey };
+
+/** Rethrows what is not the server's doing. */
+function errorsOf(error: unknown): Errors {
+  if (error instanceof HttpError && error.status === 429) return { code: 'sync.errors.too-many-tries' };
+  const problem = problemOf(error);
+  if (problem === 'signed-out') return { code: 'sync.errors.wrong-code' };
+  if (problem === 'unreachable' || problem === 'server-error') return { address: `sync.errors.${problem}` };
+  throw error;
+}
+
+type Props = {
+  knownAddress: string | null;
+  onConnected: () => void;
+  /** Shown above the fields. */
+  children: ReactNode;
+};
+
+export function ConnectForm({ knownAddress, onConnected, children }: Props): ReactElement {
+  const { t } = useLocale();
+  const { run, busy, failure } = useAction();
+  const [address, setAddress] = useState(knownAddress ?? '');
+  const [code, setCode] = useState('');
+  const [errors, setErrors] = useState<Errors>({});
+  const codeInput = useRef<TextInput>(null);
+
+  const connect = (): Promise<void> =>
+    run(async () => {
+      const typed = parseServerAddress(address);
+      const noCode = code.trim() === '';
+      setErrors({
+        address: 'problem' in typed ? `sync.errors.${typed.problem}` : undefined,
+        code: noCode ? 'sync.errors.no-code' : undefined,
+      });
+      if ('problem' in typed || noCode) return;
+      await connectDevice(typed.address, code).then(onConnected, (error) => setErrors(errorsOf(error)));
+    });
+
+  const footer = (
+    <>
+      <FailureNotice code={failure} />
+      <ActionButton label={t('sync.connect')} busy={busy} onPress={connect} />
+    </>
+  );
+  return (
+    <FormLayout footer={footer}>
+      {children}
+      <TextField
+        label={t('sync.address')}
+        hint={t('sync.addressHint')}
+        error={errors.address && t(errors.address)}
+        value={address}
+        onChangeText={setAddress}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => codeInput.current?.focus()}
+      />
+      <TextField
+        ref={codeInput}
+        label={t('sync.code')}
+        hint={t('sync.codeHint')}
+        error={errors.code && t(errors.code)}
+        value={code}
+        onChangeText={setCode}
+        maxLength={40}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={connect}
+      />
+      <AppText variant="caption" color="muted">
+        {t('sync.uploadsEverything')}
+      </AppText>
+    </FormLayout>
+  );
+}

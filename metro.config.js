@@ -4,8 +4,9 @@ const isolationHeaders = require('./scripts/isolation-headers');
 
 const config = getDefaultConfig(__dirname);
 
-// expo-sqlite's browser build loads SQLite as WebAssembly.
-config.resolver.assetExts.push('wasm');
+// The browser build loads SQLite, the OCR models and its workers as files. Files in public/ would also be
+// copied into the phone apps.
+config.resolver.assetExts.push('wasm', 'onnx', 'worker');
 
 config.server.enhanceMiddleware = (middleware) => (request, response, next) => {
   for (const [name, value] of Object.entries(isolationHeaders)) response.setHeader(name, value);

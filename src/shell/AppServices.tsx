@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PdfEngineMount } from '@/src/features/reading/presentation/PdfEngineMount';
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
 import { SyncService } from '@/src/features/sync/presentation/SyncService';
 
@@ -7,7 +8,7 @@ import { SyncService } from '@/src/features/sync/presentation/SyncService';
 export function AppServices(): ReactElement {
   return (
     <>
-      {/* reading */}
+      <PdfEngineMount />
 
       <ReminderService />
 

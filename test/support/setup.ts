@@ -21,7 +21,11 @@ jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () =
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
-// Stand-ins for reading
+jest.mock('expo-image-manipulator', () => require('./standIns/imageManipulator'));
+jest.mock('@/src/features/reading/data/ocr', () => require('./standIns/reading'));
+jest.mock('@/src/features/reading/data/pdf/pdfHost', () => require('./standIns/reading'));
+jest.mock('@/src/features/reading/presentation/PdfEngineView', () => 'PdfEngineView');
+afterEach(() => require('./standIns/reading').resetReading());
 
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 

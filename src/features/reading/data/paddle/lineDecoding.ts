@@ -1,0 +1,37 @@
+import type { LineReading } from './networks';
+
+/** One character, and the steps along the line at which the network saw it. */
+export interface Glyph {
+  character: string;
+  step: number;
+  certainty: number;
+}
+
+/** Undoes CTC: takes each step's likeliest entry, and drops repeats and the blank, which is entry 0. */
+export function glyphsOf(scores: Float32Array, alphabet: readonly string[]): Glyph[] {
+  const glyphs: Glyph[] = [];
+  let previous = 0;
+  for (let step = 0; step * alphabet.length < scores.length; step++) {
+    const row = scores.subarray(step * alphabet.length, (step + 1) * alphabet.length);
+    const certainty = Math.max(...row);
+    const best = row.indexOf(certainty);
+    const last = glyphs.at(-1);
+    if (best !== 0 && best !== previous) glyphs.push({ character: alphabet[best]!, step, certainty });
+    else if (best !== 0 && last && certainty > last.certainty) Object.assign(last, { step, certainty });
+    previous = best;
+  }
+  return glyphs;
+}
+
+export function readingOf(glyphs: readonly Glyph[]): LineReading {
+  const certainties = glyphs.filter(({ character }) => character !== ' ').map(({ certainty }) => certainty);
+  return {
+    text: glyphs
+      .map(({ character }) => character)
+      .join('')
+      .replace(/ +/g, ' ')
+      .trim(),
+    confidence: certainties.reduce((sum, certainty) => sum + certainty / certainties.length, 0),
+    weakest: certainties.length > 0 ? Math.min(...certainties) : 0,
+  };
+}

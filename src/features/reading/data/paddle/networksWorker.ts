@@ -1,0 +1,5 @@
+import { expose } from 'comlink';
+
+import { networkThread } from './networkThread';
+
+expose(networkThread);

@@ -1,0 +1,97 @@
+import { outlineOf } from './greyImage';
+import type { Patch } from './greyImage';
+import { fractionsOf, quarterTurnsFor, turned } from './placement';
+import type { PlacedText, Point, Size } from './placement';
+
+/** A line of text as it lies in the image; its angle is the direction of reading. */
+export interface ReadLine extends Patch {
+  text: string;
+  confidence?: number;
+}
+
+/** Only a line this many times longer than high tells its direction. */
+export const LONG_LINE = 3.5;
+
+const MAX_SLANT = 0.6;
+const MAX_WITNESSES = 300;
+
+export const isLong = ({ width, height }: Size): boolean => width > LONG_LINE * height;
+
+export function medianOf(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+}
+
+/** The mean direction of the long lines. With `period` π, opposite directions count as one. */
+export function mainAngleOf(lines: readonly Patch[], period = 2 * Math.PI): number {
+  const turns = (2 * Math.PI) / period;
+  const long = lines.filter(isLong);
+  let [x, y] = [0, 0];
+  for (const { angle, width } of long.length > 0 ? long : lines) {
+    x += width * Math.cos(turns * angle);
+    y += width * Math.sin(turns * angle);
+  }
+  return Math.atan2(y, x) / turns;
+}
+
+/**
+ * The slope of the rows at any point of a roughly upright page, from the long lines near it.
+ * It varies over a page that is curled or seen at an angle.
+ */
+export function slopeFieldOf(lines: readonly Patch[]): (point: Point) => number {
+  const long = lines
+    .filter((line) => isLong(line) && Math.cos(line.angle) > Math.cos(MAX_SLANT))
+    .sort((a, b) => b.width - a.width)
+    .slice(0, MAX_WITNESSES);
+  const lineHeight = medianOf(long.map(({ height }) => height));
+  const witnesses = long.flatMap(({ centre, angle, width, height, bend = 0 }) =>
+    [-width / 3, 0, width / 3].map((along) => ({
+      x: centre.x + along * Math.cos(angle),
+      y: centre.y + along * Math.sin(angle),
+      slope: Math.tan(angle) + 2 * bend * along,
+      weight: Math.min(width / height, 20) ** 2,
+    })),
+  );
+  return ({ x, y }) => {
+    let [sum, total] = [0, 0];
+    for (const witness of witnesses) {
+      const distance = ((witness.x - x) / (5 * lineHeight)) ** 2 + ((witness.y - y) / (4 * lineHeight)) ** 2;
+      const weight = witness.weight / ((1 + distance) * (1 + distance) * (1 + distance));
+      sum += weight * witness.slope;
+      total += weight;
+    }
+    return total > 0 ? sum / total : 0;
+  };
+}
+
+const STEPS_ALONG_ROW = 6;
+
+/** Gives each line the frame that it would have on the flat, upright page, so that a row shares one height. */
+export function flatten(lines: readonly ReadLine[], image: Size): PlacedText {
+  const angle = mainAngleOf(lines);
+  const upright = lines.map((line) => ({
+    ...line,
+    centre: turned(line.centre, -angle),
+    angle: line.angle - angle,
+  }));
+  const slopeAt = slopeFieldOf(upright);
+  const middle = medianOf(upright.map(({ centre }) => centre.x));
+  const frames = upright.map(({ centre, width, height }) => {
+    const step = (middle - centre.x) / STEPS_ALONG_ROW;
+    let { y } = centre;
+    for (let taken = 0.5; taken < STEPS_ALONG_ROW; taken++)
+      y += step * slopeAt({ x: centre.x + taken * step, y });
+    return { left: centre.x - width / 2, top: y - height / 2, width, height };
+  });
+  const left = Math.min(...frames.map((frame) => frame.left));
+  const top = Math.min(...frames.map((frame) => frame.top));
+  const blocks = lines.map((line, index) => {
+    const frame = frames[index]!;
+    return {
+      text: line.text,
+      confidence: line.confidence,
+      frame: { ...frame, left: frame.left - left, top: frame.top - top },
+      shown: fractionsOf(outlineOf(line), image),
+    };
+  });
+  return { blocks: blocks.sort((a, b) => a.frame.top - b.frame.top), quarterTurns: quarterTurnsFor(angle) };
+}

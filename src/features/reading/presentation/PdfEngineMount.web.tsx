@@ -1,0 +1,4 @@
+/** The browser runs pdf.js itself. */
+export function PdfEngineMount(): null {
+  return null;
+}

@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'image-dimensions',
   'make-plural',
   'i18n-js',
 ];
@@ -29,6 +30,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!image-dimensions)'],
       testMatch: PURE.map((pattern) => `<rootDir>/${pattern}`),
       moduleNameMapper: alias,
       modulePathIgnorePatterns,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CaptureService } from '@/src/features/capture/presentation/CaptureService';
 import { PdfEngineMount } from '@/src/features/reading/presentation/PdfEngineMount';
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
 import { SyncService } from '@/src/features/sync/presentation/SyncService';
@@ -12,7 +13,7 @@ export function AppServices(): ReactElement {
 
       <ReminderService />
 
-      {/* capture */}
+      <CaptureService />
 
       {/* intake */}
 

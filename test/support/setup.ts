@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { resetCapture } from './standIns/capture';
 import { freshDevice, wipeDevice } from './standIns/device';
 import { resetNotifications } from './standIns/notifications';
 import { resetSharing } from './standIns/sharing';
@@ -35,13 +36,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   require('./standIns/listLayout'),
 );
 
-// Stand-ins for the camera and the pickers
+jest.mock('expo-camera', () => require('./standIns/capture').expoCamera);
+jest.mock('expo-haptics', () => require('./standIns/capture').haptics);
+jest.mock('expo-image-picker', () => require('./standIns/capture').imagePicker);
+jest.mock('expo-document-picker', () => require('./standIns/capture').documentPicker);
+jest.mock('react-native-document-scanner-plugin', () => require('./standIns/capture').scanner);
+jest.mock('expo-file-system/legacy', () => require('./standIns/capture').contentResolver);
 
 // Stand-ins for links and shares
 
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 
 beforeEach(freshDevice);
+beforeEach(resetCapture);
 beforeEach(resetNotifications);
 beforeEach(resetSharing);
 

@@ -1,1 +1,42 @@
-export const capture = {};
+export const capture = {
+  title: 'Beleg hinzufügen',
+  routes: {
+    camera: { title: 'Foto aufnehmen', text: 'Ein Bild von Bon oder Rechnung' },
+    scan: { title: 'Dokument scannen', text: 'Mehrere Seiten oder langer Bon' },
+    photo: { title: 'Foto auswählen', text: 'Fotos und Screenshots' },
+    pdf: { title: 'PDF importieren', text: 'Aus deinen Dateien oder Mails' },
+  },
+  byHand: 'Selbst eingeben',
+  pasteLink: 'Link einfügen',
+  adding: 'Seiten werden hinzugefügt',
+  drop: 'PDF oder Foto hier ablegen',
+  duplicate: {
+    title: 'Bereits gespeichert',
+    text: 'Das hast du schon einmal als Beleg gespeichert.',
+    keep: 'Trotzdem speichern',
+  },
+  refused: { one: '1 Datei wurde nicht hinzugefügt', other: '%{count} Dateien wurden nicht hinzugefügt' },
+  notAdded: 'Nichts hinzugefügt',
+  pages: { one: '%{count} Seite', other: '%{count} Seiten' },
+  camera: {
+    title: 'Kamera',
+    hint: 'Bring den ganzen Beleg in den Rahmen',
+    hintNext: 'Nächste Seite. Überlappen ist erlaubt.',
+    shutter: 'Auslösen',
+    torch: 'Licht',
+    denied: 'Die Kamera ist für diese App gesperrt',
+    deniedText:
+      'Erlaube den Kamerazugriff in den Einstellungen, um Belege zu fotografieren. Die Fotos bleiben auf diesem Gerät.',
+    unavailable: 'Die Kamera lässt sich nicht starten',
+    unavailableText: 'Dieses Gerät hat keine Kamera, oder eine andere App verwendet sie gerade.',
+    browserSteps: 'Öffne die Website-Einstellungen neben der Adressleiste und erlaube die Kamera.',
+  },
+  unfinished: {
+    title: { one: 'Angefangener Beleg', other: 'Angefangene Belege' },
+    text: 'Noch nicht gespeichert. Mach weiter, wo du aufgehört hast.',
+    unnamed: 'Neuer Beleg',
+    goOn: 'Fortsetzen',
+    resume: '%{name} fortsetzen',
+    discard: '%{name} verwerfen',
+  },
+};

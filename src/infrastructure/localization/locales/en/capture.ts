@@ -1,1 +1,41 @@
-export const capture = {};
+export const capture = {
+  title: 'Add receipt',
+  routes: {
+    camera: { title: 'Camera photo', text: 'One shot of a slip or invoice' },
+    scan: { title: 'Scan document', text: 'Several pages or a long slip' },
+    photo: { title: 'Choose photo', text: 'Photos and screenshots' },
+    pdf: { title: 'Import PDF', text: 'From your files or mail' },
+  },
+  byHand: 'Enter by hand',
+  pasteLink: 'Paste a link',
+  adding: 'Adding pages',
+  drop: 'Drop a PDF or photo to add it',
+  duplicate: {
+    title: 'Already saved',
+    text: 'You have saved this as a receipt before.',
+    keep: 'Save anyway',
+  },
+  refused: { one: '1 file was not added', other: '%{count} files were not added' },
+  notAdded: 'Nothing was added',
+  pages: { one: '%{count} page', other: '%{count} pages' },
+  camera: {
+    title: 'Camera',
+    hint: 'Fit the whole receipt in the frame',
+    hintNext: 'Next page or part. Shots may overlap.',
+    shutter: 'Take photo',
+    torch: 'Torch',
+    denied: 'The camera is turned off for this app',
+    deniedText: 'Allow camera access in the settings to photograph receipts. Photos stay on this device.',
+    unavailable: "The camera can't be started",
+    unavailableText: 'This device has no camera, or another app is using it.',
+    browserSteps: 'Open the site settings beside the address bar and allow the camera.',
+  },
+  unfinished: {
+    title: { one: 'Unfinished receipt', other: 'Unfinished receipts' },
+    text: 'Not saved yet. Go on where you left off.',
+    unnamed: 'New receipt',
+    goOn: 'Continue',
+    resume: 'Continue %{name}',
+    discard: 'Discard %{name}',
+  },
+};

@@ -1,1 +1,42 @@
-export const capture = {};
+export const capture = {
+  title: 'Ajouter un reçu',
+  routes: {
+    camera: { title: 'Prendre une photo', text: 'Un ticket ou une facture' },
+    scan: { title: 'Scanner un document', text: 'Plusieurs pages ou un long ticket' },
+    photo: { title: 'Choisir une photo', text: 'Photos et captures d’écran' },
+    pdf: { title: 'Importer un PDF', text: 'Depuis vos fichiers ou e-mails' },
+  },
+  byHand: 'Saisir à la main',
+  pasteLink: 'Coller un lien',
+  adding: 'Ajout des pages',
+  drop: 'Déposez un PDF ou une photo',
+  duplicate: {
+    title: 'Déjà enregistré',
+    text: 'Vous avez déjà enregistré ceci comme reçu.',
+    keep: 'Enregistrer quand même',
+  },
+  refused: { one: '1 fichier n’a pas été ajouté', other: '%{count} fichiers n’ont pas été ajoutés' },
+  notAdded: 'Rien n’a été ajouté',
+  pages: { one: '%{count} page', other: '%{count} pages' },
+  camera: {
+    title: 'Appareil photo',
+    hint: 'Placez tout le reçu dans le cadre',
+    hintNext: 'Page suivante. Les photos peuvent se chevaucher.',
+    shutter: 'Déclencher',
+    torch: 'Lampe',
+    denied: 'L’app n’a pas accès à l’appareil photo',
+    deniedText:
+      'Autorisez l’appareil photo dans les réglages pour photographier vos reçus. Les photos restent sur cet appareil.',
+    unavailable: 'Impossible de démarrer l’appareil photo',
+    unavailableText: 'Cet appareil n’en a pas, ou une autre app l’utilise.',
+    browserSteps: 'Ouvrez les paramètres du site près de la barre d’adresse et autorisez la caméra.',
+  },
+  unfinished: {
+    title: { one: 'Reçu en cours', other: 'Reçus en cours' },
+    text: 'Reprenez là où vous en étiez pour enregistrer.',
+    unnamed: 'Nouveau reçu',
+    goOn: 'Reprendre',
+    resume: 'Reprendre %{name}',
+    discard: 'Abandonner %{name}',
+  },
+};

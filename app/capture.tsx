@@ -1,0 +1,1 @@
+export { CaptureSheetScreen as default } from '@/src/features/capture/presentation/screens/CaptureSheetScreen';

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { IncomingFile } from '../domain/fileKind';
+
+/** Empty if the user cancels. */
+export async function pickDocuments(type: string[]): Promise<IncomingFile[]> {
+  // Nothing is copied before its size has been checked.
+  const { assets } = await getDocumentAsync({
+    type,
+    multiple: true,
+    copyToCacheDirectory: false,
+    base64: false,
+  });
+  return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size }));
+}
+
+/** Also takes images, since a shop's invoice in Files or mail is sometimes one. */
+export function pickPdfs(): Promise<IncomingFile[]> {
+  return pickDocuments(['application/pdf', 'image/*']);
+}

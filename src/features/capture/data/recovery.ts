@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+
+import { readDb } from '@/src/infrastructure/database/database';
+
+import { strandedScans } from './documentScanner';
+import { addFiles } from './draftPages';
+import { listDrafts, tidyStorage } from './draftStore';
+import { strandedPhotos } from './photoPicker';
+
+/** Picks up what the last run left behind. Returns the ids of the drafts that come from it. */
+export async function recoverCaptures(): Promise<string[]> {
+  const ids = (await readDb(listDrafts)).map(({ draft }) => draft.id);
+  // First, since it may free the room that the rest needs.
+  await tidyStorage();
+  const stranded = [
+    { source: 'scan' as const, files: strandedScans() },
+    { source: undefined, files: await strandedPhotos() },
+  ];
+  for (const { source, files } of stranded.filter(({ files }) => files.length > 0)) {
+    const draftId = randomUUID();
+    await addFiles({ draftId, source }, files);
+    ids.push(draftId);
+  }
+  return ids;
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+
+import { Touchable } from '@/components/Touchable';
+import type { PagePlace } from '@/src/features/reading/domain/TextReader';
+import type { ShownPage } from '@/src/features/receipts/domain/pages';
+import { PageImage, type Size } from '@/src/features/receipts/presentation/components/PageImage';
+import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { radius } from '@/src/infrastructure/theme/tokens';
+
+import { layOutExcerpt } from '../../../domain/excerpt';
+import { Highlight } from './Highlight';
+
+type Props = { page: ShownPage; place: PagePlace; label: string; onPress: () => void };
+
+/** The strip of a page that a value was read from, with the value highlighted. Key it by its page. */
+export function PageExcerpt({ page, place, label, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const [box, setBox] = useState<Size>();
+  const [image, setImage] = useState<Size>();
+  const layout = box && image && layOutExcerpt(place, image, box);
+
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
+      style={styles.strip}
+    >
+      <PageImage
+        page={page}
+        detail="full"
+        // The first size is enough: a phone reports a new one each time that it decodes the image larger.
+        onSize={(size) => setImage((known) => known ?? size)}
+        style={
+          layout
+            ? [styles.placed, layout.page, { transform: [{ rotate: `${layout.degrees}deg` }] }]
+            : styles.measuring
+        }
+      />
+      {layout && <Highlight frame={layout.highlight} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  strip: {
+    height: 76,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.paper,
+  },
+  measuring: { position: 'absolute', width: 600, height: 600, opacity: 0 },
+  placed: { position: 'absolute' },
+}));

@@ -1,0 +1,80 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { pagesOf } from '@/src/features/receipts/domain/pages';
+import { PageImage } from '@/src/features/receipts/presentation/components/PageImage';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
+import { radius, space } from '@/src/infrastructure/theme/tokens';
+
+import { readDraft } from '../../../data/draftReading';
+import type { Draft } from '../../../domain/draft';
+
+type Props = {
+  draft: Draft;
+  /** Called when the user cancels, or when the result cannot be stored. Must keep its identity. */
+  onStop: () => void;
+};
+
+/** Reads the draft for as long as it is shown. Key it by the draft's pages. */
+export function ReadingStage({ draft, onStop }: Props): ReactElement {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const [toRead] = useState(draft);
+  const [page, setPage] = useState(1);
+  const pages = pagesOf(toRead.pages);
+  // A long PDF's text is read faster than its pages can be drawn, so each file shows its first page.
+  const shown = pages.find(({ attachmentId }) => attachmentId === pages[page - 1]?.attachmentId);
+
+  useEffect(() => {
+    const reading = new AbortController();
+    readDraft(toRead, { signal: reading.signal, onProgress: setPage }).catch(onStop);
+    return () => reading.abort();
+  }, [toRead, onStop]);
+
+  return (
+    <View role="main" style={styles.stage}>
+      <StatusBar style="light" />
+      {shown && <PageImage page={shown} style={StyleSheet.absoluteFill} />}
+      <View style={styles.scrim}>
+        <View style={styles.panel}>
+          <ActivityIndicator aria-hidden size="large" color={usePalette().accent} />
+          <AppText role="heading" aria-live="polite" variant="section" color="onStage" centered>
+            {t('review.reading.progress', { page, pages: pages.length })}
+          </AppText>
+          <AppText variant="caption" color="onStage" centered>
+            {t('review.reading.onDevice')}
+          </AppText>
+          <ActionButton
+            kind="tinted"
+            label={t('common.cancel')}
+            onPress={() => onStop()}
+            style={styles.cancel}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { flex: 1, backgroundColor: palette.stage },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: palette.scrim,
+  },
+  panel: {
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.stageScrim,
+  },
+  cancel: { marginTop: space.sm, paddingHorizontal: space.xxl },
+}));

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useAction, type Action } from '@/components/useAction';
+import { textReader } from '@/src/features/reading/data/textReader';
+
+import { pickPdfs } from '../data/documentPicker';
+import { scanPages } from '../data/documentScanner';
+import type { PageTarget } from '../data/draftPages';
+import { pickPhotos } from '../data/photoPicker';
+import { cameraHref, receiptHref, reviewHref } from './captureLinks';
+import { importFiles } from './importFiles';
+import { useOpenInPlace } from './stackNavigation';
+
+export type CaptureRoute = 'camera' | 'scan' | 'photo' | 'pdf';
+
+const PICKERS = { camera: async () => null, scan: scanPages, photo: pickPhotos, pdf: pickPdfs };
+
+export interface CaptureRoutes extends Action {
+  start: (route: CaptureRoute) => void;
+  /** True from the picker's answer until the files are stored. */
+  importing: boolean;
+}
+
+/** The four ways to a page. With `backToReview` they add to the draft that is open; without, they open Review. */
+export function useCaptureRoutes(
+  target: Omit<PageTarget, 'source'>,
+  backToReview?: () => void,
+): CaptureRoutes {
+  const action = useAction();
+  const openInPlace = useOpenInPlace();
+  const [importing, setImporting] = useState(false);
+
+  useEffect(() => textReader.warmUp(), []);
+
+  function leaveFor(href: string): void {
+    if (!backToReview) return openInPlace(href);
+    backToReview();
+    router.push(href);
+  }
+
+  async function follow(route: CaptureRoute): Promise<void> {
+    const source = route === 'camera' || route === 'scan' ? route : undefined;
+    const files = await PICKERS[route]();
+    if (!files) return leaveFor(cameraHref({ ...target, source }));
+
+    setImporting(true);
+    const outcome = await importFiles({ ...target, source }, files).finally(() => setImporting(false));
+    if (outcome === 'dropped') return;
+    if (outcome !== 'added') leaveFor(receiptHref(outcome.savedId));
+    else if (backToReview) backToReview();
+    else openInPlace(reviewHref(target.draftId));
+  }
+
+  return { ...action, importing, start: (route) => void action.run(() => follow(route)) };
+}

@@ -19,7 +19,8 @@ export type SeededReceipt = Partial<typeof receipts.$inferInsert> & {
 };
 
 // expo-sqlite keeps each database in a pooled file, behind a header that starts with its name.
-const POOL = { folder: 'expo-sqlite', headerBytes: 4096, name: '/receipts.db\0' };
+const POOL = { folder: 'expo-sqlite', headerBytes: 4096 };
+const DATABASE = 'receipts.db';
 const BLANK_PAGE = '/seeding';
 const MIME_TYPES: Record<string, string> = { '.pdf': 'application/pdf', '.png': 'image/png' };
 
@@ -36,41 +37,57 @@ async function writeOriginFile(page: Page, path: string, bytes: Buffer): Promise
   );
 }
 
-async function readDatabaseFile(page: Page): Promise<{ path: string; bytes: Buffer }> {
-  const [name = '', dataUrl = ''] = await page.evaluate(async (pool) => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool.folder);
-    for await (const name of folder.keys()) {
-      const handle = await folder.getFileHandle(name);
-      if (!(await (await handle.getFile()).slice(0, 512).text()).includes(pool.name)) continue;
-      // The app's worker lets go of the file a moment after its page has gone.
-      while (
-        !(await handle.createWritable().then(
-          (stream) => stream.abort().then(() => true),
-          () => false,
-        ))
-      ) {
-        await new Promise((resolve) => setTimeout(resolve, 50));
+/** Undefined where the pool has no file of that name. */
+async function readPooledFile(
+  page: Page,
+  name: string,
+): Promise<{ path: string; bytes: Buffer } | undefined> {
+  const found = await page.evaluate(
+    async ([folderName, header]) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
+      for await (const slot of folder.keys()) {
+        const handle = await folder.getFileHandle(slot);
+        // The app's worker lets go of its files a moment after its page has gone.
+        while (
+          !(await handle.createWritable().then(
+            (stream) => stream.abort().then(() => true),
+            () => false,
+          ))
+        ) {
+          await new Promise((resolve) => setTimeout(resolve, 50));
+        }
+        const file = await handle.getFile();
+        if (!(await file.slice(0, 512).text()).includes(header)) continue;
+        const reader = new FileReader();
+        reader.readAsDataURL(file);
+        await new Promise((resolve) => reader.addEventListener('load', resolve));
+        return { slot, base64: String(reader.result).split(',')[1] ?? '' };
       }
-      const reader = new FileReader();
-      reader.readAsDataURL(await handle.getFile());
-      await new Promise((resolve) => reader.addEventListener('load', resolve));
-      return [name, reader.result as string];
-    }
-    throw new Error('The app has not made its database.');
-  }, POOL);
-  return { path: `${POOL.folder}/${name}`, bytes: Buffer.from(dataUrl.split(',')[1] ?? '', 'base64') };
+    },
+    [POOL.folder, `/${name}\0`] as const,
+  );
+  return found && { path: `${POOL.folder}/${found.slot}`, bytes: Buffer.from(found.base64, 'base64') };
 }
 
-/** Starts the app once, leaves it and runs `edit` on its database. Open the app again afterwards. */
-export async function editDatabase(page: Page, edit: (db: BetterSQLite3Database) => void): Promise<void> {
+/** A write that is cut off leaves a journal, whose rollback would undo the seeding. Then the app gets longer. */
+async function startAndLeave(page: Page, stayMs = 50): Promise<void> {
   await page.goto('/');
   await page.getByRole('tablist').waitFor();
+  await page.waitForTimeout(stayMs);
   await page.route(BLANK_PAGE, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
     times: 1,
   });
   await page.goto(BLANK_PAGE);
+  if (await readPooledFile(page, `${DATABASE}-journal`)) await startAndLeave(page, stayMs * 3);
+}
 
-  const { path, bytes } = await readDatabaseFile(page);
+/** Starts the app once, leaves it and runs `edit` on its database. Open the app again afterwards. */
+export async function editDatabase(page: Page, edit: (db: BetterSQLite3Database) => void): Promise<void> {
+  await startAndLeave(page);
+  const file = await readPooledFile(page, DATABASE);
+  if (!file) throw new Error('The app has not made its database.');
+
+  const { path, bytes } = file;
   const connection = new Database(bytes.subarray(POOL.headerBytes));
   connection.transaction(() => edit(drizzle(connection)))();
   await writeOriginFile(

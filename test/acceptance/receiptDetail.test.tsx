@@ -6,7 +6,9 @@ import { Gallery } from 'react-native-zoom-toolkit';
 
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { launchApp, press } from '@/test/support/app';
+import { fixtureBytes } from '@/test/support/fixtures';
 import { seedMerchant, seedPage, seedReceipt } from '@/test/support/seed';
+import { unreleased } from '@/test/support/standIns/imageManipulator';
 import { sharedFiles } from '@/test/support/standIns/sharing';
 
 async function openDetail(content) {
@@ -128,6 +130,17 @@ test('the summary holds the facts as text, and not the order link or the notes',
     expect(content).toContain(text);
   }
   expect(content).not.toMatch(/<b>|<i>|private/);
+});
+
+test.each([
+  ['slip.jpg', 'image/jpeg', 1],
+  ['two-invoices.pdf', 'application/pdf', 2],
+])('the summary of %s has its first page inlined', async (fixture, mimeType, pageCount) => {
+  await openDetail({ pages: [await seedPage(fixtureBytes(fixture), mimeType, pageCount)] });
+  const { content } = await share('Share summary PDF');
+  expect(content).toContain(`Page 1 of ${pageCount}`);
+  expect(content).toMatch(/<img alt="" src="data:image\/jpeg;base64,[\w+/]{20}/);
+  expect(unreleased.size).toBe(0);
 });
 
 test('the viewer opens at the chosen page, and follows buttons and swipes', async () => {

@@ -38,7 +38,11 @@ export async function seedReceipt(content = {}, id = randomUUID()) {
 }
 
 /** Stores a file and returns it as a page for `seedReceipt`. */
-export async function seedPage(content: string | Buffer = 'page', mimeType = 'image/jpeg', pageCount = 1) {
+export async function seedPage(
+  content: string | Uint8Array = 'page',
+  mimeType = 'image/jpeg',
+  pageCount = 1,
+) {
   const bytes = new Uint8Array(Buffer.from(content));
   const sha256 = await sha256Of(bytes);
   return {

@@ -1,11 +1,12 @@
+import { pdfPageImageUri } from '@/src/features/reading/data/pdfDocuments';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
 import type { ShownPage } from '../domain/pages';
 
 /** An image of the page. A PDF's page is drawn `width` pixels wide; a photo comes as it is. */
 export function pageImageUri(
-  { localPath }: Pick<ShownPage, 'kind' | 'localPath' | 'pageIndex'>,
-  _width: number,
+  { kind, localPath, pageIndex }: Pick<ShownPage, 'kind' | 'localPath' | 'pageIndex'>,
+  width: number,
 ): Promise<string> {
-  return documentFiles.uriOf(localPath);
+  return kind === 'pdf' ? pdfPageImageUri(localPath, pageIndex, width) : documentFiles.uriOf(localPath);
 }

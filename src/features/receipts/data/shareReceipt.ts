@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { deadlinesOf } from '@/src/features/reminders/domain/deadlines';
 import { readDb } from '@/src/infrastructure/database/database';
@@ -12,6 +11,7 @@ import type { Locale } from '@/src/infrastructure/localization/locale';
 import { fileNameOf } from '../domain/fileName';
 import type { Attachment, Receipt } from '../domain/receipt';
 import { summaryHtml } from '../domain/summaryHtml';
+import { inlineImage } from './inlineImage';
 import { pageImageUri } from './pageImages';
 import { sharePrinted } from './sharePrinted';
 
@@ -20,17 +20,10 @@ const PDF_PAGE_WIDTH = 1600;
 const MAX_IMAGE_PIXELS = 4_000_000;
 
 async function firstPageDataUri({ kind, localPath, mimeType }: Attachment): Promise<string> {
-  const context = ImageManipulator.manipulate(
-    await pageImageUri({ kind, localPath, pageIndex: 0 }, PDF_PAGE_WIDTH),
-  );
-  const whole = await context.renderAsync();
-  const scale = Math.min(1, Math.sqrt(MAX_IMAGE_PIXELS / (whole.width * whole.height)));
-  const fitted = await context.resize({ width: Math.ceil(whole.width * scale) }).renderAsync();
+  const uri = await pageImageUri({ kind, localPath, pageIndex: 0 }, PDF_PAGE_WIDTH);
   // As a JPEG, the transparent ground of a PNG would turn black.
-  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const { base64 } = await fitted.saveAsync({ format, compress: 0.85, base64: true });
-  for (const held of [whole, fitted, context]) held.release();
-  return `data:image/${format};base64,${base64}`;
+  const format = mimeType === 'image/png' ? 'png' : 'jpeg';
+  return inlineImage(uri, { format, quality: 0.85, maxPixels: MAX_IMAGE_PIXELS });
 }
 
 async function contactLinesOf(merchantId: string | null): Promise<string[]> {

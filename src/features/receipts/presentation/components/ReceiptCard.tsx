@@ -34,12 +34,13 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
   const { formatDate, formatMoney } = useLocale();
   const pill = useStatusPill(receipt);
   const { id, merchantName, product, amount, currency } = receipt;
+  const [title, subtitle] = merchantName === null ? [product, ''] : [merchantName, product];
   const price = amount === null ? null : formatMoney(amount, currency);
   const date = formatDate(receipt.purchaseDate);
 
   return (
     <TouchableCard
-      label={[merchantName, product, price, date, pill?.text].filter(Boolean).join(', ')}
+      label={[title, price, subtitle, date, pill?.text].filter(Boolean).join(', ')}
       onPress={() => router.navigate({ pathname: '/receipt', params: { id } })}
       style={styles.card}
     >
@@ -47,7 +48,7 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
       <View style={styles.texts}>
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={1} style={styles.name}>
-            {merchantName ?? product}
+            {title}
           </AppText>
           {price && (
             <AppText variant="strong" color="primary">
@@ -56,9 +57,9 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
           )}
         </View>
         <View style={styles.line}>
-          {merchantName !== null && product !== '' && (
+          {subtitle !== '' && (
             <AppText variant="caption" numberOfLines={1} style={styles.name}>
-              {product}
+              {subtitle}
             </AppText>
           )}
           <AppText variant="caption" color="muted">

@@ -49,7 +49,7 @@ export function ReceiptListScreen(): ReactElement {
       actions={
         <Chip
           icon="inventory-2"
-          label={t('receipts.archived')}
+          label={t('receipts.list.archiveView')}
           selected={archiveView}
           onPress={() => choose({ archiveView: !archiveView })}
         />

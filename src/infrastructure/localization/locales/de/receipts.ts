@@ -13,7 +13,8 @@ export const receipts = {
     },
   },
   list: {
-    search: 'Händler, Produkt oder Betrag suchen',
+    archiveView: 'Archiv',
+    search: 'Händler, Produkt oder Betrag',
     all: 'Alle',
     includeArchived: 'Archivierte einbeziehen',
     empty: 'Noch keine Belege',

@@ -5,6 +5,7 @@ export const receipts = {
     warranty: { ahead: 'Warranty ends in %{days} d', today: 'Warranty ends today', ended: 'Warranty ended' },
   },
   list: {
+    archiveView: 'Archived',
     search: 'Search merchant, product or amount',
     all: 'All',
     includeArchived: 'Include archived',

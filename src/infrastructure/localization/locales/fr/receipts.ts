@@ -13,7 +13,8 @@ export const receipts = {
     },
   },
   list: {
-    search: 'Chercher magasin, produit ou montant',
+    archiveView: 'Archivés',
+    search: 'Magasin, produit ou montant',
     all: 'Tous',
     includeArchived: 'Inclure les archivés',
     empty: 'Aucun reçu pour l’instant',

@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginVertical: -space.xs,
+    paddingVertical: space.sm,
+    marginVertical: -6,
   },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   total: {

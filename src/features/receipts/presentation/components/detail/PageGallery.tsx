@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useLocale } from '@/src/infrastructure/localization/locale';
@@ -37,11 +36,6 @@ export function PageGallery({ files }: { files: Attachment[] }): ReactElement | 
       >
         <PageImage page={page} contentFit="cover" contentPosition="top" style={StyleSheet.absoluteFill} />
         <View style={styles.corner}>
-          {pages.length > 1 && (
-            <AppText variant="small" color="onStage">
-              {current + 1} / {pages.length}
-            </AppText>
-          )}
           <Icon name="open-in-full" size={16} color="onStage" />
         </View>
       </Touchable>
@@ -92,9 +86,6 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     right: space.md,
     bottom: space.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     padding: space.sm,
     borderRadius: radius.small,
     backgroundColor: palette.stageScrim,

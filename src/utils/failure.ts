@@ -11,6 +11,7 @@ export type FailureCode =
   | 'name-taken'
   | 'merchant-in-use'
   | 'not-found'
+  | 'page-missing'
   | 'open-elsewhere'
   | 'newer-data'
   | 'unexpected';

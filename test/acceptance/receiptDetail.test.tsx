@@ -55,6 +55,16 @@ test('a receipt from a link opens its order and takes its invoice later', async 
   expect(app.getSearchParams()).toMatchObject({ receipt: id });
 });
 
+test('Edit changes the receipt on Detail and in the list', async () => {
+  await openDetail({});
+  await press('Edit');
+  fireEvent.changeText(await screen.findByDisplayValue('Toaster'), 'Kettle');
+  await press('Save');
+  expect(await screen.findByText('Kettle')).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByRole('button', { name: /^Kettle, €49.90/ })).toBeOnTheScreen();
+});
+
 test('Archive takes the receipt out of the list, and Unarchive brings it back', async () => {
   await openDetail({});
   await press('Archive');
@@ -103,6 +113,13 @@ test('each original can be shared unchanged, under a readable name', async () =>
     mimeType: 'application/pdf',
     content: 'invoice',
   });
+});
+
+test.each(['Share original', 'Share summary PDF'])('"%s" names a page that is not here', async (button) => {
+  await openDetail({ pages: [{ ...(await seedPage()), localPath: 'attachments/elsewhere.jpg' }] });
+  await press(button);
+  expect(await screen.findByText(/^This page isn't on this device/)).toBeOnTheScreen();
+  expect(sharedFiles).toEqual([]);
 });
 
 test('the summary holds the facts as text, and not the order link or the notes', async () => {

@@ -7,6 +7,7 @@ import { extensionOf } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { shareFile } from '@/src/infrastructure/files/shareFile';
 import type { Locale } from '@/src/infrastructure/localization/locale';
+import { Failure } from '@/src/utils/failure';
 
 import { fileNameOf } from '../domain/fileName';
 import type { Attachment, Receipt } from '../domain/receipt';
@@ -19,7 +20,13 @@ import { sharePrinted } from './sharePrinted';
 const PDF_PAGE_WIDTH = 1600;
 const MAX_IMAGE_PIXELS = 4_000_000;
 
+/** A receipt can arrive through sync before its files do. */
+async function requireFile(localPath: string): Promise<void> {
+  if (!(await documentFiles.exists(localPath))) throw new Failure('page-missing');
+}
+
 async function firstPageDataUri({ kind, localPath, mimeType }: Attachment): Promise<string> {
+  await requireFile(localPath);
   const uri = await pageImageUri({ kind, localPath, pageIndex: 0 }, PDF_PAGE_WIDTH);
   // As a JPEG, the transparent ground of a PNG would turn black.
   const format = mimeType === 'image/png' ? 'png' : 'jpeg';
@@ -71,6 +78,7 @@ export async function shareSummary(receipt: Receipt, locale: Locale): Promise<vo
 
 /** `part` tells the files of one receipt apart, as in "Page 2". */
 export async function shareOriginal(receipt: Receipt, file: Attachment, part?: string): Promise<void> {
+  await requireFile(file.localPath);
   await shareFile({
     name: `${fileNameOf(receipt, part)}.${extensionOf(file.mimeType)}`,
     mimeType: file.mimeType,

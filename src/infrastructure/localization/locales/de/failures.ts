@@ -10,6 +10,8 @@ export const failures = {
   'name-taken': 'Dieser Name ist schon vergeben.',
   'merchant-in-use': 'Dieser Händler hat noch Belege. Verschiebe oder lösche sie zuerst.',
   'not-found': 'Diesen Eintrag gibt es nicht mehr.',
+  'page-missing':
+    'Diese Seite ist nicht auf diesem Gerät. Wenn sie von einem anderen stammt, synchronisiere und versuche es erneut.',
   'open-elsewhere': 'Die App ist in einem anderen Tab geöffnet. Schließe ihn und versuche es erneut.',
   'newer-data': 'Deine Belege stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen.',
   unexpected: 'Etwas ist schiefgegangen. Bitte versuche es erneut.',

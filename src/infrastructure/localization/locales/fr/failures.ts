@@ -10,6 +10,8 @@ export const failures = {
   'name-taken': 'Ce nom est déjà utilisé.',
   'merchant-in-use': 'Ce magasin a encore des reçus. Déplacez-les ou supprimez-les d’abord.',
   'not-found': 'Cet élément n’existe plus.',
+  'page-missing':
+    'Cette page n’est pas sur cet appareil. Si elle vient d’un autre, synchronisez puis réessayez.',
   'open-elsewhere': 'L’app est ouverte dans un autre onglet. Fermez-le, puis réessayez.',
   'newer-data': 'Vos reçus proviennent d’une version plus récente. Mettez l’app à jour pour les ouvrir.',
   unexpected: 'Une erreur est survenue. Veuillez réessayer.',

@@ -10,10 +10,14 @@ export interface ReadLine extends Patch {
 }
 
 /** Only a line this many times longer than high tells its direction. */
-export const LONG_LINE = 3.5;
+const LONG_LINE = 3.5;
 
 const MAX_SLANT = 0.6;
 const MAX_WITNESSES = 300;
+/** How far a line's slope tells, in line heights. */
+const REACH = { along: 14, across: 4 };
+/** Keeps a few lines close together from bending the whole row. */
+const STIFFNESS = 6;
 
 export const isLong = ({ width, height }: Size): boolean => width > LONG_LINE * height;
 
@@ -51,15 +55,23 @@ export function slopeFieldOf(lines: readonly Patch[]): (point: Point) => number 
       weight: Math.min(width / height, 20) ** 2,
     })),
   );
+  // A straight fit along the row carries a curl across the gap between a label and its amount.
   return ({ x, y }) => {
-    let [sum, total] = [0, 0];
+    let [total, sumX, sumSlope, sumXX, sumXSlope] = [0, 0, 0, 0, 0];
     for (const witness of witnesses) {
-      const distance = ((witness.x - x) / (5 * lineHeight)) ** 2 + ((witness.y - y) / (4 * lineHeight)) ** 2;
-      const weight = witness.weight / ((1 + distance) * (1 + distance) * (1 + distance));
-      sum += weight * witness.slope;
+      const [dx, dy] = [(witness.x - x) / lineHeight, (witness.y - y) / lineHeight];
+      const distance = 1 + (dx / REACH.along) ** 2 + (dy / REACH.across) ** 2;
+      const weight = witness.weight / (distance * distance * distance);
       total += weight;
+      sumX += weight * dx;
+      sumSlope += weight * witness.slope;
+      sumXX += weight * dx * dx;
+      sumXSlope += weight * dx * witness.slope;
     }
-    return total > 0 ? sum / total : 0;
+    if (total === 0) return 0;
+    const [meanX, meanSlope] = [sumX / total, sumSlope / total];
+    const change = (sumXSlope / total - meanX * meanSlope) / (sumXX / total - meanX * meanX + STIFFNESS);
+    return meanSlope - change * meanX;
   };
 }
 

@@ -1,7 +1,7 @@
 import { weigh } from './evidence';
 import type { Vocabulary } from './languages/Vocabulary';
 import type { Line } from './layout/lines';
-import { grouped, highest } from './statistics';
+import { highest } from './statistics';
 
 export interface Country {
   code: string;
@@ -10,6 +10,8 @@ export interface Country {
   dateOrder: 'dayFirst' | 'monthFirst' | 'either';
   /** Dialling code, domain, tax number, postcode, currency and the like, in folded text. */
   signs: RegExp[];
+  /** Set where a country with another order of dates fits the page nearly as well. */
+  isOrderInDoubt?: boolean;
 }
 
 const US_STATES =
@@ -34,6 +36,7 @@ const country = (
   signs,
 });
 
+const NORTH_AMERICAN_PHONE = /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/;
 const EURO = /€|\beur(?![a-z])/;
 
 // prettier-ignore
@@ -45,39 +48,28 @@ const COUNTRIES: readonly Country[] = [
   country('FR', 'EUR', 'dayFirst', EURO, /\+33/, /[a-z]\.fr\b/, /\bsire[tn]|\brcs\b/, /\bfr ?\d\d(?: ?\d{3}){3}\b/),
   country('BE', 'EUR', 'dayFirst', EURO, /\+32/, /[a-z]\.be\b/, /\bbe ?0\d{3}/, /\bbtw\b|\btvac\b|bancontact/),
   country('GB', 'GBP', 'dayFirst', /£|\bgbp/, /\+44/, /\.uk\b/, /\bgb ?\d{3}/, POSTCODES.british, /\bvat\b/,
-    /\bvat\b[a-z .:#]*\d{3} ?\d{2}(?: ?\d){4}\b/, /\b(?:london|england|scotland|wales)\b/),
+    /\bvat\b[a-z .:#]*\d{3} ?\d{2}(?: ?\d){4}\b/, /\b0[12]\d{1,3} \d{3,4} ?\d{3,4}\b|\b(?:london|england|scotland|wales)\b/),
   country('IE', 'EUR', 'dayFirst', EURO, /\+353/, /[a-z]\.ie\b/, /\bireland\b|\bdublin\b/, /\bvat\b/,
     /\b(?:ie ?)?\d{7}[a-w][a-i]?\b/),
   country('US', 'USD', 'monthFirst', /\$|\busd/, POSTCODES.american, /sales tax/, /^tax\b[^a-z\n]*\d\.\d\d/m,
-    /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/),
-  country('CA', 'CAD', 'either', POSTCODES.canadian, /[a-z]\.ca\b/, /\$|\bcad\b/, /\b\d{3}[).-] ?\d{3}[.-]\d{4}\b/,
-    /\bt\.?p\.?s\b|\bt\.?[vu]\.?q\b|\b[hpq]st\b/, /\brt ?0001|\binterac\b/, /\b(?:canada|quebec|montreal|toronto|qc)\b/),
-  country('AU', 'AUD', 'dayFirst', /\+61/, /\.au\b/, /\babn\b/, /\$|\baud\b/, POSTCODES.australian),
-  country('MY', 'MYR', 'dayFirst', /\+60/, /\bsdn\.? ?bhd/, /\brm\b|\brm\d/, /\bjalan\b|\bjln\b/),
+    NORTH_AMERICAN_PHONE, /\bunited states\b|\busa\b|\d\/\d\d.{0,6}\d:\d\d(?::\d\d)? ?[ap]m\b/),
+  country('CA', 'CAD', 'either', POSTCODES.canadian, /[a-z]\.ca\b/, /\$|\bcad\b/, NORTH_AMERICAN_PHONE,
+    /\bt\.?p\.?s\b|\bt\.?[vu]\.?q\b|\b[ghpq]st\b/, /\brt ?0001|\binterac\b/, /\b(?:canada|quebec|montreal|toronto|qc)\b/),
+  country('AU', 'AUD', 'dayFirst', /\+61/, /\.au\b/, /\babn\b/, /\bgst\b/, /\$|\baud\b/, POSTCODES.australian),
+  country('MY', 'MYR', 'dayFirst', /\+60/, /\bsdn\.? ?bhd/, /\brm\b|\brm\d/, /\bjalan\b|\bjln\b/, /\bgst\b/),
 ];
 
 /** Signs repeat, so the start and the end of a long document are enough. */
 const CHARACTERS_SEARCHED = 4000;
 
-const WEIGHTS = { sign: 1, speaksTheLanguage: 0.9, homeOfTheLanguage: 0.2 };
+const WEIGHTS = { sign: 1, speaksTheLanguage: 1.6, homeOfTheLanguage: 0.2 };
 
-function languageOf(lines: readonly Line[]): Vocabulary | undefined {
-  const telling = lines
-    .flatMap(({ phrases }) => phrases)
-    .filter(({ languages, start, end }) => languages.length === 1 && end - start > 2);
-  return highest(
-    grouped(telling, ({ languages }) => languages[0]),
-    ([, phrases]) => phrases.length,
-  )?.[0];
-}
-
-export function findCountry(lines: readonly Line[]): Country | undefined {
+export function findCountry(lines: readonly Line[], language?: Vocabulary): Country | undefined {
   const whole = lines.map(({ folded }) => folded).join('\n');
   const text =
     whole.length > 2 * CHARACTERS_SEARCHED
       ? whole.slice(0, CHARACTERS_SEARCHED) + whole.slice(-CHARACTERS_SEARCHED)
       : whole;
-  const language = languageOf(lines);
   const scored = COUNTRIES.map((country) => ({
     country,
     score: weigh(WEIGHTS, {
@@ -87,5 +79,11 @@ export function findCountry(lines: readonly Line[]): Country | undefined {
     }),
   }));
   const best = highest(scored, ({ score }) => score);
-  return best && best.score >= WEIGHTS.sign ? best.country : undefined;
+  // English alone points to no country.
+  if (!best || best.score === 0 || best.score === WEIGHTS.speaksTheLanguage) return undefined;
+  const isRival = ({ country, score }: typeof best): boolean =>
+    country.dateOrder !== best.country.dateOrder &&
+    country.dateOrder !== 'either' &&
+    best.score - score < WEIGHTS.sign / 2;
+  return { ...best.country, isOrderInDoubt: scored.some(isRival) };
 }

@@ -6,7 +6,7 @@ import type { Cents } from '@/src/utils/money';
 import { placeOf, cellAt, type Cell, type Line } from './layout/lines';
 import { highest } from './statistics';
 import type { Finding, FoundFields } from './TextReader';
-import { squeeze } from './tokens/letters';
+import { countLetters, squeeze } from './tokens/letters';
 
 /** What a PDF's embedded ZUGFeRD or Factur-X data states. */
 export interface EInvoice {
@@ -52,7 +52,9 @@ export function parseEInvoice(xml: string): EInvoice | undefined {
       /^(\d{4})(\d\d)(\d\d)$/,
       '$1-$2-$3',
     ),
-    dearestItem: textAt(dearest, /^SpecifiedTradeProduct$/, /^Name$/),
+    dearestItem: textAt(dearest, /^SpecifiedTradeProduct$/, /^Name$/)
+      ?.split('\n')[0]
+      ?.trim(),
   };
 }
 
@@ -83,9 +85,10 @@ export function withEInvoice(
     ({ dates }) => dates.find(({ readings }) => Object.values(readings).includes(stated.date))?.start,
   );
   const firstWord = squeeze(stated.dearestItem?.split(' ')[0] ?? '');
-  const itemCell = firstWord
-    ? lines.flatMap(({ cells }) => cells).find(({ text }) => squeeze(text).includes(firstWord))
-    : undefined;
+  const itemCell =
+    countLetters(stated.dearestItem ?? '') > 2
+      ? lines.flatMap(({ cells }) => cells).find(({ text }) => squeeze(text).includes(firstWord))
+      : undefined;
   return {
     ...fields,
     amount: confirmed(fields.amount, stated.total, totalCell),

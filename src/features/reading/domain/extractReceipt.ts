@@ -12,6 +12,7 @@ import { findReturnDays } from './fields/returnDays';
 import { findSeller } from './fields/seller';
 import { findWarranty } from './fields/warranty';
 import { splitIntoInvoices, type Invoice } from './invoices';
+import { findLanguage } from './languages/detection';
 import { linesOf } from './layout/lines';
 import { findParties } from './parties/parties';
 import { sum } from './statistics';
@@ -55,18 +56,28 @@ export function extractReceipt(
 
   const { lines } = first;
   const stated = invoices.length === 1 ? embeddedXml.map(parseEInvoice).find(Boolean) : undefined;
-  const country = findCountry(lines);
+  const language = findLanguage(lines);
+  const country = findCountry(lines, language);
   const currencies = invoices.map((invoice) => findCurrency(invoice.lines, invoice.total?.entry, country));
   const summed = invoices.filter((_, index) => currencies[index]?.value === currencies[0]?.value);
-  const parties = findParties(lines);
-  const merchant = findMerchant({ lines, parties, country, knownMerchants, statedSeller: stated?.seller });
-  const date = findDate(lines, today, country);
   const items = dearest(invoices.flatMap((invoice) => findItems(invoice.lines, invoice.entries)));
+  const itemCells = items.map(({ cell }) => cell);
+  const parties = findParties(lines);
+  const merchant = findMerchant({
+    lines,
+    parties,
+    language,
+    country,
+    knownMerchants,
+    itemCells,
+    statedSeller: stated?.seller,
+  });
+  const date = findDate(lines, today, country);
   const periods = invoices.flatMap((invoice) => findPeriods(invoice.lines, date?.value, country));
 
   const read: FoundFields = {
     merchant,
-    product: findProduct(items),
+    product: findProduct(items, language),
     amount: sumOf(summed, summed.length === invoices.length),
     currency: currencies[0],
     date,
@@ -83,7 +94,7 @@ export function extractReceipt(
   });
   return {
     fields: withoutGaps(fields),
-    seller: withoutGaps(findSeller(lines, parties, merchant?.value, country)),
+    seller: withoutGaps(findSeller({ lines, parties, language, country }, merchant?.value)),
     invoices: totals,
     invoiceCount: totals.length,
   };

@@ -89,7 +89,9 @@ function startsAnother(page: Invoice, before: readonly Invoice[]): boolean {
     return page.isCreditNote || !continuesByItsOwnWord(page);
   const number = before.find((other) => other.number)?.number;
   if (page.number && number) {
-    if (squeeze(page.number) === squeeze(number)) return false;
+    const repeatsTotal = before.some(({ total }) => total?.value === page.total?.value);
+    if (squeeze(page.number) === squeeze(number) || (repeatsTotal && continuesByItsOwnWord(page)))
+      return false;
     if (page.entries.length > 0 && !page.lines.some((line) => says(line, 'cardSlip') && line.row < 8))
       return true;
   }

@@ -2,20 +2,16 @@ import { distance } from 'fastest-levenshtein';
 
 import type { Cents } from '@/src/utils/money';
 
-import { decide, weigh, type Candidate } from '../evidence';
+import { decide, weigh } from '../evidence';
 import { says } from '../layout/lines';
-import { grouped, highest } from '../statistics';
-import {
-  adjustments,
-  settlements,
-  sumsOfItems,
-  totalsFromChange,
-  totalsFromSplitPayment,
-  totalsFromTax,
-} from '../sums/arithmetic';
+import { highest } from '../statistics';
+import { adjustments, expectedTotal, settlements, type Step } from '../sums/arithmetic';
 import { plays, type Entry } from '../sums/entries';
+import { claimsOf, PROOF, type Claim } from '../sums/proofs';
 import { PAYMENTS, TOTALS, type Role } from '../sums/roles';
 import type { Finding } from '../TextReader';
+
+// An amount's score is that of its best label, plus its proofs, plus these circumstances.
 
 const LABEL: Partial<Record<Role, number>> = {
   grandTotal: 5,
@@ -26,32 +22,24 @@ const LABEL: Partial<Record<Role, number>> = {
   subtotal: 1,
 };
 
-/** Each of these arrives at the amount without its label. */
-const PROOF = {
-  paidInFull: 2,
-  paidInParts: 1.5,
-  handedLessChange: 3,
-  netPlusTax: 2.5,
-  sumOfItems: 2.5,
-  adjustedSubtotal: 2.5,
-};
-
 const CIRCUMSTANCE = {
   repeated: 0.4,
   largeType: 0.6,
   largestTotal: 1,
   firstTotal: 0.6,
   largestOnPage: 0.5,
+  onlyAmount: 2,
   endOfTheSums: 3,
-  blurred: -1.5,
+  provenTwinOfTotal: 2.5,
+  twinOfProvenAmount: -2.5,
   adjustedFurther: -5,
   leftAfterPayment: -5,
   handedOver: -2,
+  blurred: -1.5,
   negative: -1.5,
-  misreadOfProvenAmount: -2.5,
 };
 
-const THRESHOLDS = { least: 0.3, sure: 4.4, lead: 2 };
+const THRESHOLDS = { least: 0.3, sure: 4, lead: 2 };
 const MOST_REPEATS = 3;
 const LARGE_TYPE = 1.3;
 /** Below this confidence of the engine, an amount that nothing confirms is doubtful. */
@@ -62,80 +50,67 @@ export interface Total extends Finding<Cents> {
 }
 
 const labelWeight = ({ role, clarity }: Entry): number => (LABEL[role] ?? 0) * clarity;
-const isPartOfPurchase = ({ role }: Entry): boolean => role === 'item' || role in LABEL || role === 'card';
+const isPartOfPurchase = ({ role }: Entry): boolean => role === 'item' || role === 'card' || role in LABEL;
+/** One misread, lost or added digit apart. */
+const areTwins = (a: Cents, b: Cents | undefined): boolean => distance(String(a), String(b)) === 1;
 
-function prover(entries: readonly Entry[]): {
-  implied: Cents[];
-  proofOf: (cents: Cents, printed: Entry[]) => number;
-} {
-  const afterChange = totalsFromChange(entries);
-  const inParts = totalsFromSplitPayment(entries);
-  const withTax = totalsFromTax(entries);
-  const ofItems = new Set(sumsOfItems(entries).map(({ cents }) => cents));
-  const adjusted = new Set(adjustments(entries).map(({ to }) => to.cents));
-  return {
-    implied: [...afterChange, ...withTax],
-    proofOf: (cents, printed) =>
-      weigh(PROOF, {
-        paidInFull: printed.some(
-          ({ role, clarity }) =>
-            clarity > 0.5 &&
-            (role === 'card' || (PAYMENTS.includes(role) && role !== 'prepaid' && afterChange.size === 0)),
-        ),
-        paidInParts: inParts.has(cents),
-        handedLessChange: afterChange.has(cents),
-        netPlusTax: withTax.has(cents),
-        sumOfItems: ofItems.has(cents),
-        adjustedSubtotal: adjusted.has(cents),
-      }),
-  };
+/** The sums that tax, a discount or rounding turns into another sum that is to be paid. */
+function supersededSums(entries: readonly Entry[], steps: readonly Step[], lastSum?: Entry): Set<Cents> {
+  const payable = new Set(
+    entries.filter((entry) => plays(entry, ...TOTALS, ...PAYMENTS)).map(({ cents }) => cents),
+  );
+  const isRounded = ({ role, line: { previous } }: Entry): boolean =>
+    role === 'item' && previous !== undefined && says(previous, 'rounding');
+  const final = steps.filter(
+    ({ to }) => to === lastSum || isRounded(to) || (payable.has(to.cents) && !plays(to, 'net', 'subtotal')),
+  );
+  return new Set(final.map(({ from }) => from.cents));
+}
+
+function isShaky({ cents, printed, proof }: Claim, bestProof: number, entries: readonly Entry[]): boolean {
+  if (proof > 0 || printed.length > 1) return false;
+  return (
+    bestProof > 0 || printed[0]!.cell.confidence < CLEARLY_READ || areTwins(cents, expectedTotal(entries))
+  );
 }
 
 /** The purchase's gross total. */
 export function findTotal(entries: readonly Entry[]): Total | undefined {
-  const { implied, proofOf } = prover(entries);
-  const byValue = grouped(
-    entries.filter(({ cents }) => cents > 0),
-    ({ cents }) => cents,
-  );
-  for (const cents of implied) if (cents > 0 && !byValue.has(cents)) byValue.set(cents, []);
-  const proofs = new Map([...byValue].map(([cents, printed]) => [cents, proofOf(cents, printed)]));
-  const [bestProven = 0, bestProof = 0] = highest(proofs, ([, proof]) => proof) ?? [];
+  const steps = adjustments(entries);
+  const claims = claimsOf(entries, steps);
+  const bestProven = highest(claims, ({ proof }) => proof);
+  if (!bestProven) return undefined;
 
   const totals = entries.filter((entry) => entry.cents > 0 && plays(entry, ...TOTALS));
-  const steps = adjustments(entries);
   // Where no line is called the total, the last result of the sums is it, even if it is called "net".
   const lastSum = totals.length === 0 ? steps.at(-1)?.to : undefined;
-  const isPayable = (entry: Entry): boolean =>
-    entry === lastSum ||
-    (entry.role === 'item' &&
-      entry.line.previous?.amounts.length === 1 &&
-      says(entry.line.previous, 'rounding')) ||
-    (!plays(entry, 'net', 'subtotal') &&
-      byValue.get(entry.cents)!.some((same) => plays(same, ...TOTALS, ...PAYMENTS)));
-  const superseded = new Set(steps.filter(({ to }) => isPayable(to)).map(({ from }) => from.cents));
+  const superseded = supersededSums(entries, steps, lastSum);
   const remainders = new Set(settlements(entries).map(({ to }) => to.cents));
   const largestTotal = highest(totals, ({ cents }) => cents)?.cents;
   const largestOnPage = highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents;
   const hasChange = entries.some(({ role, cents }) => role === 'change' && cents > 0);
+  const unprovenTotal = claims.find(
+    ({ proof, printed }) => proof === 0 && printed.includes(totals[0]!),
+  )?.cents;
 
-  const candidates = [...byValue].map(([cents, printed]): Candidate<Cents> => {
+  const candidates = claims.map(({ cents, printed, proof }) => {
     const entry = highest(printed, labelWeight);
-    const proof = proofs.get(cents)!;
+    const ofPurchase = printed.filter(isPartOfPurchase);
     const circumstances = weigh(CIRCUMSTANCE, {
-      repeated: Math.min(Math.max(printed.filter(isPartOfPurchase).length - 1, 0), MOST_REPEATS),
-      largeType: printed.some((one) => isPartOfPurchase(one) && one.cell.size > LARGE_TYPE),
+      repeated: Math.min(Math.max(ofPurchase.length - 1, 0), MOST_REPEATS),
+      largeType: ofPurchase.some(({ cell }) => cell.size > LARGE_TYPE),
       largestTotal: cents === largestTotal,
       firstTotal: cents === totals[0]?.cents,
       largestOnPage: cents === largestOnPage,
-      endOfTheSums: lastSum?.cents === cents,
-      blurred: printed.length > 0 && printed.every(({ blurred }) => blurred),
+      onlyAmount: claims.length === 1,
+      endOfTheSums: cents === lastSum?.cents,
+      provenTwinOfTotal: proof > PROOF.paidInFull && areTwins(cents, unprovenTotal),
+      twinOfProvenAmount: proof === 0 && bestProven.proof > 0 && areTwins(cents, bestProven.cents),
       adjustedFurther: superseded.has(cents),
       leftAfterPayment: remainders.has(cents) && cents !== totals[0]?.cents,
       handedOver: hasChange && printed.some(({ role }) => role === 'cash'),
+      blurred: entry !== undefined && printed.every(({ blurred }) => blurred),
       negative: entry?.negative ?? false,
-      misreadOfProvenAmount:
-        proof === 0 && bestProof > 0 && distance(String(cents), String(bestProven)) === 1,
     });
     return {
       value: cents,
@@ -146,8 +121,8 @@ export function findTotal(entries: readonly Entry[]): Total | undefined {
 
   const finding = decide(candidates, THRESHOLDS);
   if (!finding) return undefined;
-  const entry = highest(byValue.get(finding.value)!, labelWeight);
-  const isUnconfirmed = proofs.get(finding.value) === 0 && byValue.get(finding.value)!.length < 2;
-  const isShaky = isUnconfirmed && (bestProof > 0 || (entry?.cell.confidence ?? 0) < CLEARLY_READ);
-  return { ...finding, doubtful: finding.doubtful || isShaky, entry };
+  const winner = claims.find(({ cents }) => cents === finding.value)!;
+  const doubtful =
+    finding.doubtful || winner.printed.length === 0 || isShaky(winner, bestProven.proof, entries);
+  return { ...finding, doubtful, entry: highest(winner.printed, labelWeight) };
 }

@@ -1,4 +1,6 @@
-import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
+import { distance } from 'fastest-levenshtein';
+
+import type { CalendarDate } from '@/src/utils/calendar';
 
 import type { Country } from '../countries';
 import { decide, weigh, type Candidate } from '../evidence';
@@ -6,99 +8,70 @@ import type { Term } from '../languages/Vocabulary';
 import { cellAt, says, stacked, termsOf, within, type Line } from '../layout/lines';
 import { grouped, highest } from '../statistics';
 import type { Finding } from '../TextReader';
-import type { DateOrder, PrintedDate } from '../tokens/dates';
+import type { PrintedDate } from '../tokens/dates';
+import { dateReader } from './dateOrder';
 
-const WEIGHTS = {
+const SIGHTING = {
   printed: 2,
   issueLabel: 4,
+  afterDocumentNumber: 2.5,
   orderLabel: 2,
   plainLabel: 2,
-  afterDocumentNumber: 2.5,
   withTime: 2,
   first: 0.5,
   otherLabel: -3.5,
   inRange: -2.5,
-  inProse: -1,
-  inItemRow: -1,
+  inList: -2.5,
   laterPage: -1.8,
+  inProse: -1,
+  besideAmount: -1,
   looseSpelling: -1,
-  unusualOrder: -1.5,
 };
-const REPEATED = 1;
-const MOST_REPEATS = 2;
-/** A misread year lands far from the dates around it. */
-const YEARS_BEFORE_THE_OTHERS = -1.5;
+const DAY = { repeated: 1, yearsBeforeOthers: -1.5 };
 const THRESHOLDS = { least: -1.6, sure: 1.2, lead: 0.9 };
-const TIME = /(?:[01]?\d|2[0-3]) ?[:h] ?[0-5]\d/;
+const MOST_REPEATS = 2;
 const PROSE_LENGTH = 60;
-const LABELS: Term[] = ['date', 'issueDate', 'orderDate', 'otherDate', 'until', 'warranty', 'returns'];
+/** Below this confidence of the engine, a date that is printed only once is doubtful. */
+const CLEARLY_READ = 0.85;
+const TIME = /(?:[01]?\d|2[0-3]) ?[:h] ?[0-5]\d/;
+const OTHER_LABELS: Term[] = ['otherDate', 'until', 'warranty', 'returns'];
+const LABELS: Term[] = [...OTHER_LABELS, 'date', 'issueDate', 'orderDate', 'invoice', 'order'];
 
-interface Sighting {
-  line: Line;
-  date: PrintedDate;
-}
-
-function labelOf({ line, date }: Sighting): Set<Term> {
+/** The words before a date in its cell, else in the cell before, else in the one above. */
+function labelOf(line: Line, date: PrintedDate): Set<Term> {
   const cell = cellAt(line, date.start);
-  const previousDate = line.dates[line.dates.indexOf(date) - 1];
-  const cellBefore = line.cells[line.cells.indexOf(cell) - 1];
-  for (const start of [cell.start, cellBefore?.start ?? cell.start]) {
-    const phrases = within(
-      line.phrases,
-      Math.max(start, previousDate?.end ?? 0, date.start - PROSE_LENGTH),
-      date.start,
-    );
-    if (says({ phrases }, ...LABELS, 'invoice', 'order')) return termsOf(phrases);
+  const earliest = Math.max(line.dates[line.dates.indexOf(date) - 1]?.end ?? 0, date.start - PROSE_LENGTH);
+  for (const { start } of [cell, line.cells[line.cells.indexOf(cell) - 1] ?? cell]) {
+    const phrases = within(line.phrases, Math.max(start, earliest), date.start);
+    if (says({ phrases }, ...LABELS)) return termsOf(phrases);
   }
   const head = date.start - cell.start < 3 ? stacked(cell, 'previous') : undefined;
-  return termsOf(head && head.line.dates.length === 0 ? head.phrases : []);
+  return termsOf(head && !/\d/.test(head.text) ? head.phrases : []);
 }
 
-/** The order that the page's own dates prove, else the one of its country. Unsettled if neither tells. */
-function orderOf(
-  sightings: readonly Sighting[],
-  separator: string,
-  country?: Country,
-): DateOrder | undefined {
-  const proofs = sightings
-    .filter(({ date }) => date.separator === separator && !date.loose)
-    .flatMap(({ date: { readings } }): DateOrder[] =>
-      readings.dayFirst && !readings.monthFirst
-        ? ['dayFirst']
-        : readings.monthFirst && !readings.dayFirst
-          ? ['monthFirst']
-          : [],
-    );
-  if (new Set(proofs).size === 1) return proofs[0];
-  if (separator === '.' && country?.dateOrder !== 'monthFirst') return 'dayFirst';
-  return country?.dateOrder === 'either' ? undefined : country?.dateOrder;
-}
-
-function weighSighting(sighting: Sighting, index: number, firstPage: number, unusualOrder: boolean): number {
-  const { line, date } = sighting;
-  const label = labelOf(sighting);
-  const isOther =
-    !label.has('issueDate') &&
-    (['otherDate', 'until', 'warranty', 'returns'] as const).some((term) => label.has(term));
-  const neighbour = line.dates.find(
-    (other) =>
-      other !== date && Math.min(Math.abs(other.start - date.end), Math.abs(date.start - other.end)) < 6,
-  );
-  return weigh(WEIGHTS, {
+function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPage: number): number {
+  const cell = cellAt(line, date.start);
+  const label = labelOf(line, date);
+  const isIssue = label.has('issueDate');
+  const isOther = !isIssue && OTHER_LABELS.some((term) => label.has(term));
+  const adjoins = (other: PrintedDate): boolean =>
+    Math.min(Math.abs(other.start - date.end), Math.abs(date.start - other.end)) < 6;
+  const startsWithDate = (other?: Line): boolean => other?.dates[0]?.start === 0;
+  return weigh(SIGHTING, {
     printed: true,
-    issueLabel: label.has('issueDate'),
-    orderLabel: label.has('orderDate') && !label.has('issueDate'),
-    plainLabel: label.has('date') && !isOther && !label.has('issueDate') && !label.has('orderDate'),
-    afterDocumentNumber: !isOther && (label.has('invoice') || label.has('ticket')),
+    issueLabel: isIssue,
+    afterDocumentNumber: !isOther && !isIssue && (label.has('invoice') || label.has('ticket')),
+    orderLabel: !isIssue && label.has('orderDate'),
+    plainLabel: label.has('date') && !isOther && !isIssue && !label.has('orderDate'),
     withTime: TIME.test(line.folded.slice(0, date.start)) || TIME.test(line.folded.slice(date.end)),
-    first: index === 0,
+    first: isFirst,
     otherLabel: isOther,
-    inRange: neighbour !== undefined && cellAt(line, neighbour.start) === cellAt(line, date.start),
-    inProse: cellAt(line, date.start).text.length > PROSE_LENGTH,
-    inItemRow: line.amounts.length > 0,
+    inRange: within(line.dates, cell.start, cell.end).some(adjoins),
+    inList: date.start === 0 && [line.previous, line.next, line.next?.next].filter(startsWithDate).length > 1,
     laterPage: line.page > firstPage,
+    inProse: cell.text.length > PROSE_LENGTH,
+    besideAmount: line.amounts.length > 0,
     looseSpelling: date.loose,
-    unusualOrder,
   });
 }
 
@@ -109,44 +82,40 @@ export function findDate(
   country?: Country,
 ): Finding<CalendarDate> | undefined {
   const sightings = lines.flatMap((line) => line.dates.map((date) => ({ line, date })));
-  const separators = new Set(sightings.map(({ date }) => date.separator));
-  const orders = new Map(
-    [...separators].map((separator) => [separator, orderOf(sightings, separator, country)]),
+  const read = dateReader(
+    sightings.map(({ date }) => date),
+    country,
   );
+  const guesses = new Set<CalendarDate>();
 
-  const readings = sightings.flatMap((sighting, index): Candidate<CalendarDate>[] => {
-    const { readings, separator, start } = sighting.date;
-    const order = country?.dateOrder === 'either' && readings.yearFirst ? undefined : orders.get(separator);
-    const { dayFirst, monthFirst, yearFirst } = readings;
-    // Only Canada puts a two-digit year first.
-    const inAnyOrder = [
-      dayFirst,
-      monthFirst,
-      country?.dateOrder === 'either' || !(dayFirst ?? monthFirst) ? yearFirst : undefined,
-    ];
-    const usual = order && readings[order];
-    const days = usual && usual <= today ? [usual] : inAnyOrder;
-    const isGuess = usual !== undefined && usual > today;
-    if (isGuess && separator === '.') return [];
-    const score = weighSighting(sighting, index, lines[0]!.page, isGuess);
-    if (isGuess && score < WEIGHTS.printed) return [];
-    return [...new Set(days)].flatMap((day) =>
-      day && day <= today ? [{ value: day, score, cell: cellAt(sighting.line, start) }] : [],
-    );
+  const readings = sightings.flatMap(({ line, date }, index): Candidate<CalendarDate>[] => {
+    const score = weighSighting(line, date, index === 0, sightings[0]!.line.page);
+    const { likely, unlikely } = read(date);
+    const days = likely.filter((day) => day <= today);
+    // A purchase that would lie in the future was perhaps printed in the other order.
+    const swapped =
+      days.length === 0 && score > SIGHTING.printed ? unlikely.filter((day) => day <= today) : [];
+    swapped.forEach((day) => guesses.add(day));
+    return [...days, ...swapped].map((value) => ({ value, score, cell: cellAt(line, date.start) }));
   });
 
-  const latest = highest(
-    readings.filter(({ score }) => score > WEIGHTS.printed),
-    ({ value }) => Number(value.replace(/-/g, '')),
-  )?.value;
-  const candidates = [...grouped(readings, ({ value }) => value).values()].map((same) => {
+  const yearOf = ({ value }: Candidate<CalendarDate>): number => Number(value.slice(0, 4));
+  const strong = readings.filter(({ score }) => score > SIGHTING.printed + SIGHTING.first);
+  const latest = highest(strong, yearOf);
+  const byDay = grouped(readings, ({ value }) => value);
+  const candidates = [...byDay.values()].map((same) => {
     const best = highest(same, ({ score }) => score)!;
-    const repeats = Math.min(same.filter(({ score }) => score > 0).length - 1, MOST_REPEATS);
-    const isStale = latest !== undefined && daysBetween(best.value, latest) > 700;
-    return {
-      ...best,
-      score: best.score + REPEATED * Math.max(repeats, 0) + (isStale ? YEARS_BEFORE_THE_OTHERS : 0),
-    };
+    const repeated = Math.min(Math.max(same.filter(({ score }) => score > 0).length - 1, 0), MOST_REPEATS);
+    const yearsBeforeOthers = latest !== undefined && yearOf(latest) - yearOf(best) > 1;
+    return { ...best, score: best.score + weigh(DAY, { repeated, yearsBeforeOthers }) };
   });
-  return decide(candidates, THRESHOLDS);
+
+  const finding = decide(candidates, THRESHOLDS);
+  if (!finding) return undefined;
+  const [printed, again] = byDay.get(finding.value)!;
+  const hasTwin = strong.some(
+    ({ value, cell }) => distance(value, finding.value) === 1 && TIME.test(cell!.line.folded),
+  );
+  const isShaky = !again && (hasTwin || printed!.cell!.confidence < CLEARLY_READ);
+  return { ...finding, doubtful: finding.doubtful || isShaky || guesses.has(finding.value) };
 }

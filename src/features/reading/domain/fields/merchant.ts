@@ -2,32 +2,33 @@ import { distance } from 'fastest-levenshtein';
 
 import { brandAtHost, brandWithKey } from '../brands/brands';
 import { nameKey } from '../brands/nameKey';
-import type { Country } from '../countries';
 import { decide, weigh, type Candidate } from '../evidence';
-import { says, type Line } from '../layout/lines';
+import { says, type Cell, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
 import { findPrintedNames, type PrintedName } from '../parties/names';
-import type { Parties } from '../parties/parties';
+import type { Setting } from '../parties/parties';
 import { chainOfBranch, isNearly, nearBrand, tradesIn } from '../parties/recognition';
 import type { Finding } from '../TextReader';
 import { foldInPlace, squeeze } from '../tokens/letters';
+import { lettersIn } from '../tokens/phrases';
 import { isParticle, polish } from '../wording';
 
 const NAME_WEIGHTS = {
   topOfPage: 3,
   largeType: 1.2,
-  aboveSellersAddress: 1.8,
+  inSellersBlock: 1,
+  namesSellersBlock: 0.8,
   introduced: 2.5,
   legalForm: 2.2,
   tradeWord: 1,
   inWebAddress: 3,
   repeated: 1.2,
   brand: 3.5,
-  branchOfChain: 3,
+  branchOfChain: 3.5,
   savedMerchant: 4,
   statedSeller: 8,
   sentence: -2.5,
-  isWebAddress: -3,
+  isWebAddress: -1.5,
   strayDigits: -2,
   fragment: -1.5,
   poorlyRead: -1.5,
@@ -37,19 +38,21 @@ const LINK_WEIGHTS = { printed: 1.6, ofBrand: 3.2, resemblesLogo: 2.5, savedMerc
 const THRESHOLDS = { least: 1.5, sure: 2.8, lead: 0.6 };
 /** Each row of names in the head of the page counts this much of the one above it. */
 const FALL_PER_ROW = 0.6;
+/** From this length a name that is one letter off a brand is no coincidence. */
+const LONG_NAME = 10;
+/** A logo is often read in pieces: "express" of "U express". */
+const PIECE_OF_KNOWN_NAME = -4;
 /** The shop is named at the start or the end of a long document. */
 const LINES_SEARCHED = { first: 200, last: 50 };
 
-interface Setting {
-  lines: readonly Line[];
-  parties: Parties;
-  country?: Country;
+interface Clues extends Setting {
   knownMerchants: readonly string[];
+  itemCells: readonly Cell[];
   /** The seller that embedded invoice data names. */
   statedSeller?: string;
 }
 
-interface Survey extends Setting {
+interface Survey extends Clues {
   headRows: Line[];
   savedAs: (key: string) => string | undefined;
   /** How many lines other than `own` hold a squeezed name. */
@@ -58,32 +61,41 @@ interface Survey extends Setting {
 
 function weighName(
   name: PrintedName,
-  { lines, parties, country, statedSeller, headRows, savedAs, mentions }: Survey,
-): Candidate<string> {
+  { lines, parties, language, country, statedSeller, headRows, savedAs, mentions }: Survey,
+): Candidate<string> & { isKnown: boolean } {
   const { cell, hasLegalForm } = name;
-  const text = polish(name.text);
+  const text = polish(name.text, language);
   const [key, letters, words] = [nameKey(text), squeeze(text), foldInPlace(text).split(' ')];
   const repeats = mentions(letters, cell.line);
-  const inWebAddress = parties.links.some((link) => sharesName(link, letters));
+  const isWebAddress = parties.links.some(({ host }) => host === text.toLowerCase());
+  const inWebAddress = !isWebAddress && parties.links.some((link) => sharesName(link, letters));
 
   // A spelling that the page confirms is no misread brand.
   const brand =
-    brandWithKey(key) ?? (repeats > 0 || inWebAddress || hasLegalForm ? undefined : nearBrand(key, country));
-  const mayBeOwnName = hasLegalForm || says(name, 'trade') || mentions(letters.slice(0, -1), cell.line) > 0;
+    brandWithKey(key) ??
+    ((repeats > 0 && key.length < LONG_NAME) || inWebAddress || hasLegalForm
+      ? undefined
+      : nearBrand(key, country));
+  const mayBeOwnName =
+    (hasLegalForm && !says(name, 'country')) ||
+    text.includes(' & ') ||
+    says(name, 'trade') ||
+    mentions(letters.slice(0, -1), cell.line) > 0;
   const chain =
     brand || says(name, 'firm') ? undefined : chainOfBranch(text, mayBeOwnName, parties.links, country);
   const known = (brand ?? chain)?.name;
   const saved = savedAs(key) ?? (known && savedAs(nameKey(known)));
+  const isOnlyTrade = says(name, 'trade') && letters.length - lettersIn(name.phrases) < 2;
   const rank = headRows.indexOf(cell.line);
-  const seller = parties.sellers.findIndex(({ nameCell }) => nameCell === cell);
 
   const score = weigh(NAME_WEIGHTS, {
     topOfPage: rank < 0 ? 0 : FALL_PER_ROW ** rank,
     largeType: rank < 0 ? 0 : Math.min(Math.max(cell.size - 1.15, 0) * 2, 1),
-    aboveSellersAddress: seller < 0 ? 0 : seller === 0 ? 1 : 0.5,
+    inSellersBlock: parties.sellers.some(({ cells }) => cells.includes(cell)),
+    namesSellersBlock: parties.sellers[0]?.nameCell === cell,
     introduced: name.source === 'introduced',
     legalForm: hasLegalForm,
-    tradeWord: says(name, 'trade') && words.length > 1,
+    tradeWord: says(name, 'trade') && !isOnlyTrade,
     inWebAddress,
     repeated: Math.sqrt(Math.min(known ? mentions(squeeze(known), cell.line) : repeats, 2)),
     brand: brand ? (tradesIn(brand, country) ? 1 : 0.5) : 0,
@@ -92,14 +104,23 @@ function weighName(
     statedSeller: statedSeller !== undefined && nameKey(statedSeller) === key,
     sentence:
       !brand &&
-      (words.filter(isParticle).length > 1 || words.length > 6 || says(name, 'courtesy', 'service')),
-    isWebAddress: !brand && parties.links.some(({ host }) => host === text.toLowerCase()),
+      (words.filter(isParticle).length > 1 ||
+        words.length > 6 ||
+        says(name, 'courtesy', 'service', 'provider', 'bank', 'weekday')),
+    isWebAddress,
     strayDigits: !known && letters.replace(/\D/g, '').length > letters.length / 3,
-    fragment: !known && (letters.length < 4 || (words.length === 1 && says(name, 'trade'))),
+    fragment: !known && (letters.length < 4 || isOnlyTrade),
     poorlyRead: !known && cell.confidence < 0.8,
     laterPage: cell.line.page > lines[0]!.page,
   });
-  return { value: saved || (known ?? text), score, cell };
+  const spelling =
+    known?.toLowerCase() === name.text.toLowerCase() && /^[A-Z][a-z]/.test(name.text) ? text : known;
+  return {
+    value: saved || (spelling ?? text),
+    score,
+    cell,
+    isKnown: known !== undefined || parties.links.some((link) => link.key === letters),
+  };
 }
 
 function weighLink({ host, label, key, cell }: Link, { headRows, savedAs }: Survey): Candidate<string> {
@@ -116,16 +137,18 @@ function weighLink({ host, label, key, cell }: Link, { headRows, savedAs }: Surv
 }
 
 /** The shop: never the buyer, a slogan or the payment provider. */
-export function findMerchant(setting: Setting): Finding<string> | undefined {
-  const { lines, parties, country, knownMerchants } = setting;
+export function findMerchant(clues: Clues): Finding<string> | undefined {
+  const { lines, parties, country, knownMerchants, itemCells } = clues;
   const searched = lines.filter(
     (_, index) => index < LINES_SEARCHED.first || index >= lines.length - LINES_SEARCHED.last,
   );
-  const names = findPrintedNames(searched, parties, country);
+  const names = findPrintedNames(searched, parties, country).filter(
+    ({ cell }) => !itemCells.includes(cell) || cell.line.row < 2,
+  );
   const texts = searched.map(({ folded }) => folded.replace(/[^a-z\d]/g, ''));
   const savedKeys = knownMerchants.map(nameKey);
   const survey: Survey = {
-    ...setting,
+    ...clues,
     headRows: [...new Set(names.filter(({ source }) => source === 'head').map(({ cell }) => cell.line))],
     savedAs: (key) =>
       knownMerchants[
@@ -138,8 +161,16 @@ export function findMerchant(setting: Setting): Finding<string> | undefined {
         ? 0
         : texts.filter((text, index) => searched[index] !== own && text.includes(key)).length,
   };
+  const weighed = names.map((name) => weighName(name, survey));
+  const wholes = weighed
+    .filter(({ isKnown, score }) => isKnown && score > THRESHOLDS.sure)
+    .map(({ value }) => squeeze(value));
+  const isPiece = (piece: string): boolean =>
+    wholes.some((whole) => whole !== piece && whole.includes(piece));
   const candidates = [
-    ...names.map((name) => weighName(name, survey)),
+    ...weighed.map((one) =>
+      isPiece(squeeze(one.value)) ? { ...one, score: one.score + PIECE_OF_KNOWN_NAME } : one,
+    ),
     ...parties.links.filter(({ key }) => key).map((link) => weighLink(link, survey)),
   ];
   const finding = decide(candidates, THRESHOLDS);

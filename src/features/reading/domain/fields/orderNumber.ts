@@ -50,6 +50,9 @@ function numberAt(line: Line, from: number): PrintedNumber | undefined {
   return { value: printed.replace('- ', '-'), cell: cellAt(line, start) };
 }
 
+const isRowOfHeads = (line: Line): boolean =>
+  line.cells.length > 2 || (line.phrases.length > 2 && says(line, 'date') && !/\d/.test(line.text));
+
 function numberUnder(line: Line, label: Span): PrintedNumber | undefined {
   const extent = extentOf(line, label);
   for (let below = line.next; below && below.y - line.y < 3.5; below = below.next) {
@@ -58,9 +61,11 @@ function numberUnder(line: Line, label: Span): PrintedNumber | undefined {
       start: index,
       end: index + word.length,
     }));
-    const word = highest(words, (span) => overlapOf(extentOf(row, span), extent))!;
+    const endsBoth =
+      row === line.next && label.end >= line.text.length - 1 && says(line, 'date') && row.dates.length > 0;
+    const word = endsBoth ? words.at(-1)! : highest(words, (span) => overlapOf(extentOf(row, span), extent))!;
     const isAlone = line.cells.length === 1 && words.length === 1;
-    if (!isAlone && overlapOf(extentOf(row, word), extent) < -1) continue;
+    if (!isAlone && !endsBoth && overlapOf(extentOf(row, word), extent) < -1) continue;
     const isInText = /[a-z]{3}/i.test(
       cellAt(row, word.start).text.replace(row.text.slice(word.start, word.end), ''),
     );
@@ -93,17 +98,17 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
     (term) => label.terms.includes(term) || titled.some((title) => says(title, term)),
   );
   const qualifiers = [Math.max(cell.start, label.start - QUALIFIER_REACH), label.start] as const;
-  if (!kind || saysIn(line, ...qualifiers, 'otherNumber', 'register', 'phone', 'date')) return undefined;
+  if (!kind || saysIn(line, ...qualifiers, 'otherNumber', 'register', 'phone')) return undefined;
 
   const end = endOfLabel(line, label);
   const calledNumber = says(cell, 'number') || /[#:]/.test(line.text.slice(cell.start, end + 2));
   // In "INV-204" the word is part of the number.
   const isPrefix = /^[A-Z]{2,3}[-/]?\d/.test(line.text.slice(label.start, label.end + 2));
   const beside = numberAt(line, isPrefix ? label.start : end);
-  const isHead = line.cells.length > 2 || (calledNumber && cell.end - end < 4);
+  const isHead = isRowOfHeads(line) || (calledNumber && cell.end - end < 4);
   const found =
     beside ??
-    (isHead && !says(line, 'description') ? numberUnder(line, { start: label.start, end }) : undefined);
+    (isHead && !says(line, 'price', 'quantity') ? numberUnder(line, { start: label.start, end }) : undefined);
   if (!found) return undefined;
 
   const signs = {

@@ -25,11 +25,12 @@ const TOPICS: Term[] = ['warranty', 'returns', 'statutory', 'otherPeriod'];
 // In characters.
 const REACH = 90;
 const LINE_BREAK = 12;
+const CLAUSE_BREAK = 18;
 const SENTENCE_BREAK = 60;
 
 const breaksIn = (text: string): number =>
   (text.match(/[a-zà-ÿ]{3}[.!;](?:\s|$)|[,·•]\s/g) ?? []).reduce(
-    (cost, mark) => cost + (mark.length > 2 ? SENTENCE_BREAK : LINE_BREAK / 2),
+    (cost, mark) => cost + (mark.length > 2 ? SENTENCE_BREAK : CLAUSE_BREAK),
     0,
   );
 

@@ -22,7 +22,8 @@ const LEAST = 2.5;
 const HEAD_ROWS = 10;
 const MOST_NUMBERS = 12;
 const LABEL_REACH = 22;
-const NUMBER = /(?<![\d/*#-]|\d[.,: ])\(?\+?\(?\d(?:[ ./()-]{0,3}\d){6,14}(?![\d/*]|[a-z]{2}\d|[,:]\d)/g;
+const NUMBER =
+  /(?<![\d/*#-]|\d[., ]|\d\d:|te(?=1\D))\(?\+?\(?\d(?:[ ./()-]{0,3}\d){6,14}(?![\d/*]|[a-z]{2}\d|[,:]\d)/g;
 const DIALLABLE = /^\(?[+0]|^(?:1[ -])?\(?\d{3}\)?[ .-]{1,2}\d{3}[ .-]\d{4}$|^1 ?800 /;
 /** "T:" and a misread "Tel.". */
 const SHORT_LABEL = /(?:(?:^|\s)t ?[:.]|[it]e[l1][.:]*) *$/;

@@ -3,7 +3,7 @@ import type { Finding } from '../TextReader';
 import type { Period } from './periods';
 
 const WEIGHTS = { closeness: 2, fromDate: -0.3 };
-const THRESHOLDS = { least: 0.3, sure: 0.8, lead: 0.8 };
+const THRESHOLDS = { least: 0.3, sure: 0.5, lead: 0.8 };
 const LONGEST_DAYS = 365;
 
 /** The period for returns that the receipt prints, in days. */

@@ -1,11 +1,11 @@
-import type { Country } from '../countries';
 import { weigh } from '../evidence';
 import { says, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
-import type { Parties } from '../parties/parties';
+import type { Parties, Setting } from '../parties/parties';
 import { highest } from '../statistics';
 import type { SellerDetails } from '../TextReader';
 import { squeeze } from '../tokens/letters';
+import { polish } from '../wording';
 import { findPhone } from './phone';
 
 const LINK_WEIGHTS = {
@@ -41,7 +41,10 @@ function findLink(
         withSellersAddress: sellers.some(({ cells }) => cells.some(({ line }) => line === link.cell.line)),
         inHead: link.cell.line.row < HEAD_ROWS && kind === 'web',
         startsWithWww: link.text.startsWith('www.'),
-        repeated: kind === 'web' && links.some((other) => other !== link && other.host === link.host),
+        repeated:
+          kind === 'web' &&
+          link.cell.line.page === firstPage &&
+          links.some((other) => other !== link && other.host === link.host),
         businessMailbox: kind === 'mail' && BUSINESS_MAILBOX.test(link.text),
         laterPage: link.cell.line.page !== firstPage,
       }),
@@ -58,15 +61,14 @@ function findVatNumber(lines: readonly Line[], { buyerCells }: Parties): string 
   return VAT_NUMBER.exec(cell?.text ?? '')?.[0].replace(/[ .-]/g, '');
 }
 
-export function findSeller(
-  lines: readonly Line[],
-  parties: Parties,
-  merchant = '',
-  country?: Country,
-): SellerDetails {
+export function findSeller({ lines, parties, language, country }: Setting, merchant = ''): SellerDetails {
   const key = squeeze(merchant);
   return {
-    address: parties.sellers[0]?.address.text,
+    address: (
+      parties.sellers.find(({ name }) => key.length > 3 && name.includes(key)) ?? parties.sellers[0]
+    )?.address.parts
+      .map((part) => polish(part, language))
+      .join(', '),
     phone: findPhone(lines, parties, country),
     email: findLink('mail', parties, key, lines[0]?.page),
     website: findLink('web', parties, key, lines[0]?.page),

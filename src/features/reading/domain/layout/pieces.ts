@@ -25,10 +25,11 @@ function tidy(text: string): string {
 }
 
 function isDrawable({ left, top, width, height }: Frame): boolean {
-  return Number.isFinite(left + top + width + height) && width >= 0 && height > 0;
+  return [left, top, width, height].every((measure) => Math.abs(measure) < 1e9) && width > 0 && height > 1e-9;
 }
 
-function cut({ text, frame, slope, confidence = 1 }: TextBlock): Piece[] {
+function cut({ text, frame, slope: reported, confidence = 1 }: TextBlock): Piece[] {
+  const slope = Math.abs(reported ?? NaN) < 1 ? reported : undefined;
   const lines = tidy(text).split('\n');
   const drop = Math.min(Math.abs(slope ?? 0) * frame.width, frame.height * 0.9);
   const lineHeight = (frame.height - drop) / lines.length;

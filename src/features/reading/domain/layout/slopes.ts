@@ -1,20 +1,25 @@
 import { quantile } from '../statistics';
 import type { Piece } from './pieces';
+import { runsOf } from './runs';
 
 // Perspective and curled paper make the slope of the rows change down the page. The page is cut into bands,
 // the pieces of each band vote for slopes, and the smoothest path through the votes wins.
 
 const STEP = 0.005;
-const STEEPEST = 0.3;
+const STEEPEST = 0.5;
 /** How far rows may slope beyond what the pieces themselves show. */
-const LEEWAY = 0.05;
+const LEEWAY = 0.1;
+/** In line heights. The shape of a shorter piece says little about its slope. */
+const SHORTEST_TELLING = 4;
 const BAND_IN_LINES = 3;
 const MOST_BANDS = 80;
-const NEIGHBOURS = 24;
+const NEIGHBOURS = 16;
 /** Two pieces on one row have centres this close, in line heights. */
 const ROW_TOLERANCE = 0.4;
 
-const VOTE = { alignedPair: 1, reportedSlope: 0.12, tallFrame: 0.06 };
+const MARGIN_SPREAD = 0.06;
+
+const VOTE = { alignedPair: 1, alignedMargin: 0.2, reportedSlope: 0.12, tallFrame: 0.06 };
 const COST = { changePerStep: 0.22, tiltPerStep: 0.004 };
 
 /** A wide piece's frame grows with its tilt, so the narrow ones show the height of the text. */
@@ -86,15 +91,19 @@ class Ballot {
   }
 }
 
-function voteByShape(ballot: Ballot, { frame, slope, y }: Piece, textHeight: number): void {
-  const length = Math.min(frame.width / textHeight, 20);
-  if (length < 4) return;
-  const spread = 0.015 + 0.25 / length;
-  if (slope !== undefined) return ballot.vote(y, slope, spread, VOTE.reportedSlope * length);
+/** A frame's surplus height tells how steep its text is, but not which way. */
+function steepnessOf({ frame, slope }: Piece, textHeight: number): number {
+  return Math.abs(slope ?? Math.max(frame.height - textHeight, 0) / frame.width);
+}
 
-  // A frame's surplus height tells how steep the text is, but not which way.
-  const steepness = Math.max(frame.height - textHeight, 0) / frame.width;
-  for (const sign of [-1, 1]) ballot.vote(y, sign * steepness, spread, VOTE.tallFrame * length);
+function voteByShape(ballot: Ballot, piece: Piece, textHeight: number): void {
+  const length = Math.min(piece.frame.width / textHeight, 20);
+  if (length < SHORTEST_TELLING) return;
+  const spread = 0.015 + 0.25 / length;
+  if (piece.slope !== undefined)
+    return ballot.vote(piece.y, piece.slope, spread, VOTE.reportedSlope * length);
+  for (const sign of [-1, 1])
+    ballot.vote(piece.y, sign * steepnessOf(piece, textHeight), spread, VOTE.tallFrame * length);
 }
 
 function voteByNeighbours(ballot: Ballot, piece: Piece, below: readonly Piece[], textHeight: number): void {
@@ -106,24 +115,38 @@ function voteByNeighbours(ballot: Ballot, piece: Piece, below: readonly Piece[],
   }
 }
 
-/** Returns the slope of the rows at each height of the page. `pieces` run from top to bottom. */
-export function findSlopes(pieces: readonly Piece[]): (y: number) => number {
-  const [first, last] = [pieces[0], pieces.at(-1)];
-  if (!first || !last || pieces.every(({ slope }) => slope === 0)) return () => 0;
+/** A margin leans as the rows do, which tells the direction of a tilt. */
+function voteByMargin(ballot: Ballot, piece: Piece, below: readonly Piece[], textHeight: number): void {
+  for (const other of below) {
+    const [shift, drop] = [piece.frame.left - other.frame.left, other.y - piece.y];
+    if (drop < textHeight || Math.abs(shift) > textHeight / 2) continue;
+    // An upright margin proves nothing, since perspective can tilt the rows alone.
+    if (Math.abs(shift / drop) > STEP) ballot.vote(piece.y, shift / drop, MARGIN_SPREAD, VOTE.alignedMargin);
+    return;
+  }
+}
 
+/** Returns the slope of the rows at each height of the page. `words` run from top to bottom. */
+export function findSlopes(words: readonly Piece[]): (y: number) => number {
+  if (words.every(({ slope }) => slope === 0)) return () => 0;
+  const pieces = runsOf(words);
+  const [first, last] = [pieces[0]!, pieces.at(-1)!];
   const textHeight = textHeightOf(pieces);
   const bandHeight = Math.max(BAND_IN_LINES * textHeight, (last.y - first.y) / MOST_BANDS);
   const bandCount = Math.round((last.y - first.y) / bandHeight) + 1;
+  const long = pieces.filter(({ frame }) => frame.width > SHORTEST_TELLING * textHeight);
   const steepest =
     quantile(
-      pieces.map(({ slope = STEEPEST }) => Math.abs(slope)),
+      long.map((piece) => steepnessOf(piece, textHeight)),
       0.9,
     ) + LEEWAY;
-  const ballot = new Ballot(first.y, bandHeight, bandCount, Math.min(steepest, 2 * STEEPEST));
+  const ballot = new Ballot(first.y, bandHeight, bandCount, Math.min(steepest, STEEPEST));
 
   pieces.forEach((piece, index) => {
     voteByShape(ballot, piece, textHeight);
-    voteByNeighbours(ballot, piece, pieces.slice(index + 1, index + 1 + NEIGHBOURS), textHeight);
+    const below = pieces.slice(index + 1, index + 1 + NEIGHBOURS);
+    voteByNeighbours(ballot, piece, below, textHeight);
+    if (piece.slope === undefined) voteByMargin(ballot, piece, below, textHeight);
   });
 
   const path = ballot.smoothestPath();

@@ -4,12 +4,11 @@ import { POSTCODES } from '../countries';
 import { listOf, VOCABULARIES } from '../languages';
 import type { Term } from '../languages/Vocabulary';
 import { says, saysIn, stacked, within, type Cell, type Line } from '../layout/lines';
-import { countLetters } from '../tokens/letters';
-import { polish } from '../wording';
+import { countLetters, type Span } from '../tokens/letters';
 
 export interface Address {
-  text: string;
-  /** The cells from the street to the postcode. */
+  /** From the street to the town. */
+  parts: string[];
   cells: Cell[];
   /** The cells above it, nearest first, where the name and a caption stand. */
   above: Cell[];
@@ -18,11 +17,21 @@ export interface Address {
   lead: string;
 }
 
-const STREET_ENDING = new RegExp(
-  `[a-z](?:${VOCABULARIES.flatMap(({ streetEndings }) => listOf(streetEndings).map(fold)).join('|')})(?:\\.|\\b|(?=\\d))`,
-);
-const CONTINENTAL = /(?<![\d.:/#]|\d[ -])(?:\b(?:d|de|a|at|ch|f|b|l)[- ])?(\d[\do]{3,4}) ?[a-z][a-z.' -]{2}/g;
-const SEPARATOR = /\s[-–|/I]\s|\s?[,·•|]\s?/g;
+/** A postcode with its town, as a span of the cell's text. */
+interface Locality extends Span {
+  /** Its shape alone proves it one, with no street beside it. */
+  certain: boolean;
+}
+
+const STREET_ENDINGS = VOCABULARIES.flatMap(({ streetEndings }) => listOf(streetEndings).map(fold));
+const STREET_ENDING = new RegExp(String.raw`[a-z](?:${STREET_ENDINGS.join('|')})(?:\.|\b|(?=\d))`);
+const NUMBER_FIRST = /^\d{1,5}[a-z]?,? ?[A-Za-zÀ-ÿ]{2}/;
+const NUMBER_LAST = /[A-Za-zß.] ?\d{1,4} ?[a-z]?(?: ?[-/] ?\d{1,4})?$/;
+const POSTCODE_FIRST =
+  /(?<![\d.:/#]|\d[ -])(?:\b(?:d|de|a|at|ch|f|b|l)[- ])?(\d[\do]{3,4}) ?(?=[a-z][a-z.' -]{2})/g;
+const POSTCODE_LAST = /(?<=^|[a-z],? )\d{5}$/;
+const TOWN = /^[A-ZÀ-Þ][A-Za-zÀ-ÿ\d.' ()/-]+?(?=\s[-–|/I]\s|\s?[,·•|*]|\s\d{3}|\sTel|\.?$)/;
+const SEPARATOR = /\s[-–|/I]\s|\s?[,·•|]\s?/;
 const LABELS: Term[] = [
   'phone',
   'fax',
@@ -37,59 +46,37 @@ const LABELS: Term[] = [
 const BLOCK_ROWS = 5;
 const HEAD_ROWS = 7;
 
+/** `text` is the cell's, or a part of it. */
 export function looksLikeStreet(text: string, cell: Cell): boolean {
   const start = cell.start + cell.text.indexOf(text);
   const folded = cell.line.folded.slice(start, start + text.length);
-  const named = says({ phrases: within(cell.phrases, start, start + text.length) }, 'street');
-  return STREET_ENDING.test(folded)
-    ? /\d|str/.test(folded)
-    : named && (/\d/.test(folded) || cell.phrases[0]?.start === start);
+  if (STREET_ENDING.test(folded)) return /\d|str/.test(folded);
+  return (
+    saysIn(cell.line, start, start + text.length, 'street') &&
+    (/\d/.test(folded) || saysIn(cell.line, start, start + 1, 'street'))
+  );
 }
 
 const hasHouseNumber = (text: string): boolean =>
-  /^\d{1,5}[a-z]?,? ?[A-Za-zÀ-ÿ]{2}|[a-zA-Zß.] ?\d{1,4} ?[a-z]?(?: ?[-/] ?\d{1,4})?$/.test(text) &&
-  countLetters(text) > 3;
+  (NUMBER_FIRST.test(text) || NUMBER_LAST.test(text)) && countLetters(text) > 3;
 
-/** Where the postcode stands in a cell, and whether its shape alone proves it one. */
-function postcodeIn(cell: Cell): { start: number; end: number; certain: boolean } | undefined {
-  const folded = cell.line.folded.slice(cell.start, cell.end);
-  if (!/\d/.test(folded)) return undefined;
+function localityIn({ line, text, start, end }: Cell): Locality | undefined {
+  const folded = line.folded.slice(start, end);
   for (const pattern of Object.values(POSTCODES)) {
     const match = pattern.exec(folded);
-    const isCapitals = match && /[A-Z]/.test(cell.text.slice(match.index + 1, match.index + match[0].length));
-    if (isCapitals)
-      return {
-        start: match.index,
-        end: match.index + match[0].length,
-        certain: pattern === POSTCODES.american || /[ ,]/.test(folded),
-      };
+    const span = match && { start: match.index, end: match.index + match[0].length };
+    if (span && /[A-Z]/.test(text.slice(span.start + 1, span.end)))
+      return { ...span, certain: /[ ,]/.test(folded) };
   }
-  for (const match of [...folded.matchAll(CONTINENTAL)].reverse()) {
-    const town = cell.text.slice(match.index + match[0].length - 3);
-    const isLabelled = saysIn(
-      cell.line,
-      Math.max(match.index - 9, 0) + cell.start,
-      cell.start + match.index,
-      ...LABELS,
-    );
-    if (
-      !/^[A-ZÀ-Þ]/.test(town) ||
-      isLabelled ||
-      within(cell.line.dates, cell.start + match.index - 14, cell.start + match.index + 1).length > 0
-    )
-      continue;
-    const name =
-      /^[A-Za-zÀ-ÿ\d.' ()/-]+?(?=\s[-–|/I]\s|\s?[,·•|]|\s\d{3}|\.?$)/.exec(town)?.[0] ?? town.split(' ')[0]!;
-    return {
-      start: match.index,
-      end: match.index + match[0].length - 3 + name.length,
-      certain: match[1]!.length === 5 && !/\d/.test(name) && (match.index === 0 || cell.line.row < HEAD_ROWS),
-    };
+  for (const { 0: code, 1: digits, index } of [...folded.matchAll(POSTCODE_FIRST)].reverse()) {
+    const town = TOWN.exec(text.slice(index + code.length))?.[0];
+    const isLabelled = saysIn(line, start + Math.max(index - 9, 0), start + index, ...LABELS);
+    if (!town || isLabelled || within(line.dates, start + index - 14, start + index + 1).length > 0) continue;
+    const certain = digits!.length === 5 && !/\d/.test(town) && (index === 0 || line.row < HEAD_ROWS);
+    return { start: index, end: index + code.length + town.length, certain };
   }
-  const trailing = /(?:^|[a-z],? )\d{5}$/.exec(folded);
-  return trailing && !says(cell, ...LABELS)
-    ? { start: trailing.index, end: folded.length, certain: false }
-    : undefined;
+  const last = saysIn(line, start, end, ...LABELS) ? null : POSTCODE_LAST.exec(folded);
+  return last ? { start: 0, end: text.length, certain: false } : undefined;
 }
 
 function column(from: Cell, direction: 'previous' | 'next'): Cell[] {
@@ -104,63 +91,83 @@ function column(from: Cell, direction: 'previous' | 'next'): Cell[] {
   return cells;
 }
 
-const tidy = (parts: readonly string[]): string =>
-  parts
-    .map((part) => part.replace(/^[^A-Za-zÀ-ÿ\d]+|^[A-Za-z]+\W*:\s*|[\s*,.]+$/g, ''))
+/** Drops labels and ornaments, and puts back the spaces that OCR loses around numbers. */
+function tidy(parts: readonly string[]): string[] {
+  return parts
     .map((part) =>
-      polish(part.replace(/([a-z]\.?)(\d+)$/, '$1 $2').replace(/^(\d[\doO]{3,4}?\d?)(?=[A-Z][a-z])/, '$1 ')),
+      part
+        .replace(/^[^A-Za-zÀ-ÿ\d]+|^[A-Za-z]+\W*:\s*|[\s*,.]+$/g, '')
+        .replace(/([a-z]{2}\.?)(\d+)$/, '$1 $2')
+        .replace(/^(\d[\doO]{3}\d?|\d{1,3})(?=[A-Z][a-z]|[a-z]{3})/, '$1 '),
     )
-    .filter(Boolean)
-    .join(', ');
+    .filter(Boolean);
+}
 
-function addressEndingIn(cell: Cell): Address | undefined {
-  const postcode =
-    within(cell.line.amounts, cell.start, cell.end).length > 0 && cell.text.length < 50
-      ? undefined
-      : postcodeIn(cell);
-  if (!postcode) return undefined;
-  const isStreet = (text: string, where: Cell): boolean =>
-    looksLikeStreet(text, where) || hasHouseNumber(text);
-  const below = column(cell, 'next');
-  const above = column(cell, 'previous');
-
-  const parts = cell.text
-    .slice(0, postcode.end)
+function onOneLine(cell: Cell, locality: Locality): Address | undefined {
+  const parts = cell.text.slice(0, locality.end).split(SEPARATOR);
+  const leading = cell.text
+    .slice(0, locality.start)
     .split(SEPARATOR)
     .map((part) => part.trim());
-  const last = parts.at(-1)!;
-  const beforePostcode = last.slice(0, Math.max(last.length - (postcode.end - postcode.start), 0)).trim();
-  const leading = [...parts.slice(0, -1), beforePostcode];
-  const street = leading.findLastIndex((part) => isStreet(part, cell));
-  if (street >= 0) {
-    const first = /^\d{1,4}$/.test(parts[street - 1] ?? '') ? street - 1 : street;
-    return {
-      text: tidy(parts.slice(first)),
-      cells: [cell],
-      above,
-      below,
-      lead: parts.slice(0, first).join(', '),
-    };
-  }
-  if (postcode.start > 30) return undefined;
+  const street = leading.findLastIndex((part) => looksLikeStreet(part, cell) || hasHouseNumber(part));
+  if (street < 0) return undefined;
+  // "18, rue des Carmes"
+  const first = /^\d{1,4}$/.test(parts[street - 1] ?? '') ? street - 1 : street;
+  const [above, below] = [column(cell, 'previous'), column(cell, 'next')];
+  return {
+    parts: tidy(parts.slice(first)),
+    cells: [cell],
+    above,
+    below,
+    lead: parts.slice(0, first).join(', '),
+  };
+}
 
+function asBlock(cell: Cell, locality: Locality): Address | undefined {
+  const [above, below] = [column(cell, 'previous'), column(cell, 'next')];
   const near = above
     .slice(0, 3)
-    .filter((other) => !says(other, 'phone', 'fax', 'register') && other.line.amounts.length === 0);
-  const streetCell =
+    .filter(
+      (other) =>
+        !says(other, 'phone', 'fax', 'register') &&
+        within(other.line.amounts, other.start, other.end).length === 0,
+    );
+  const street =
     near.find((other) => looksLikeStreet(other.text, other)) ??
-    near.slice(0, 1).find((other) => hasHouseNumber(other.text));
-  if (!streetCell && (!postcode.certain || cell.line.amounts.length > 0)) return undefined;
-  const count = streetCell ? above.indexOf(streetCell) + 1 : 0;
-  const cells = [...above.slice(0, count).reverse(), cell];
-  const text = tidy([...cells.slice(0, -1).map((part) => part.text), ...parts]);
-  return { text, cells, above: streetCell ? column(streetCell, 'previous') : above, below, lead: '' };
+    near.slice(0, 1).find(({ text }) => hasHouseNumber(text)) ??
+    below
+      .slice(0, locality.start === 0 && cell.line.row < HEAD_ROWS ? 1 : 0)
+      .find((other) => looksLikeStreet(other.text, other));
+  if (!street && (!locality.certain || cell.line.amounts.length > 0)) return undefined;
+
+  const isTownFirst = street !== undefined && street === below[0];
+  const upper = isTownFirst ? [street] : above.slice(0, above.indexOf(street!) + 1).reverse();
+  const parts = tidy([
+    ...upper.map(({ text }) => text),
+    ...cell.text.slice(0, locality.end).split(SEPARATOR),
+  ]);
+  const top = isTownFirst ? cell : (street ?? cell);
+  return {
+    parts,
+    cells: [...upper, cell],
+    above: column(top, 'previous'),
+    below: below.slice(isTownFirst ? 1 : 0),
+    lead: '',
+  };
+}
+
+function addressEndingIn(cell: Cell): Address | undefined {
+  const isPrice = cell.text.length < 50 && within(cell.line.amounts, cell.start, cell.end).length > 0;
+  const locality = /\d/.test(cell.text) && !isPrice ? localityIn(cell) : undefined;
+  return (
+    locality && (onOneLine(cell, locality) ?? (locality.start < 30 ? asBlock(cell, locality) : undefined))
+  );
 }
 
 /** Every postal address that has a postcode. */
 export function findAddresses(lines: readonly Line[]): Address[] {
   const addresses = lines.flatMap(({ cells }) => cells.flatMap((cell) => addressEndingIn(cell) ?? []));
   // "4557 De Silva St" is the street of the address under it, not a postcode and a town.
-  const streets = new Set(addresses.flatMap(({ cells }) => cells.slice(0, 1).filter(() => cells.length > 1)));
-  return addresses.filter(({ cells }) => !streets.has(cells.at(-1)!));
+  const streets = new Set(addresses.flatMap(({ cells }) => (cells.length > 1 ? [cells[0]] : [])));
+  return addresses.filter(({ cells }) => !streets.has(cells.at(-1)));
 }

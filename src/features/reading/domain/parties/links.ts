@@ -23,11 +23,15 @@ const LINK = new RegExp(
 );
 const MAIL_SERVICES =
   /^(?:g(?:oogle)?mail|gmx|web|t-online|outlook|hotmail|yahoo|icloud|aol|orange|wanadoo|laposte|sfr|bluewin)$/;
+const SHORTEST_PART = 4;
 const SURVEY = /survey|feedback|listens|sondage|umfrage|views|^tell/;
 
 /** OCR puts spaces beside the dots of an address. */
 const closeGaps = (text: string): string =>
-  text.replace(/\bw{2,3} ?[.,] ?([\w-]+) ?[.,] ?(?=[a-z]{2})/gi, 'www.$1.');
+  text
+    .replace(/\bw ?w{1,2} ?[.,] ?([\w-]+) ?[.,] ?(?=[a-z]{2})/gi, 'www.$1.')
+    .replace(/\.con\b/, '.com')
+    .replace(/@ (?=\w+\.)/, '@');
 
 export function findLinks(lines: readonly Line[]): Link[] {
   return lines
@@ -62,9 +66,12 @@ export function findLinks(lines: readonly Line[]): Link[] {
 }
 
 /** Whether a squeezed name and a domain belong together: "zweiradstadler" and "stadler". */
-export function sharesName({ key }: Link, name: string): boolean {
+export function sharesName({ key, label }: Link, name: string): boolean {
+  const words = key ? label.split('-') : [];
   const [shorter, longer] = key.length < name.length ? [key, name] : [name, key];
-  return shorter.length > 3
-    ? longer.includes(shorter)
-    : shorter.length > 1 && (key === name || (longer.startsWith(shorter) && shorter === key));
+  if (shorter.length < SHORTEST_PART) return key.length > 1 && name.startsWith(key);
+  return (
+    longer.includes(shorter) ||
+    (words[0] !== undefined && words[0].length > SHORTEST_PART && name.includes(words[0]))
+  );
 }

@@ -24,27 +24,29 @@ const LOGO_SIZE = 1.3;
 /** A dash or comma ends a name only before a figure or in a long line: "Salinen - Apotheke" is one name. */
 const CLAUSE_END =
   /[;!|·•©<#]|, (?!Inc|LLC|Ltd)|\.\s(?=[A-Z][a-z]+ [a-z])|\s[-–/]\s(?=.*\d|.{22})|\s\(?\d{4,}|\s\([A-Z]*\d/;
+const LETTER_SPACED = /^(?:[A-ZÀ-Þ&] ){3,}[A-ZÀ-Þ]$/;
 const FIRM_NAME = /(?:(?:[A-ZÀ-Þ\d(][^\s:;|·•=]*|&|and|und|et) )*[A-ZÀ-Þ\d(&][^\s:;|·•=]* ?$|$/;
 
-const NEVER_IN_A_NAME: Term[] = [
+/** With a figure or a colon, these make a line a detail of the receipt. Alone they also occur in names: T-Mobile. */
+const DETAIL_WORDS: Term[] = [
   'phone',
   'fax',
   'register',
-  'provider',
-  'cardSlip',
   'weekday',
-  'buyer',
-  'welcome',
-  'seller',
-  'creditNote',
+  'bank',
+  'page',
+  'service',
+  'number',
+  'otherNumber',
 ];
+const NEVER_IN_A_NAME: Term[] = ['cardSlip', 'buyer', 'welcome', 'creditNote'];
 /** Words of the vocabulary that are at home in a name. */
 const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm', 'country', 'street', 'addressee'];
 
 function isLegalForm({ text }: Line, { terms, start, end }: Phrase): boolean {
   if (!terms.includes('legalForm')) return false;
   const printed = text.slice(start, end);
-  const standsAlone = !/[A-Za-z\d-]/.test(text.charAt(start - 1) + text.charAt(end));
+  const standsAlone = !/[A-Z\d-]/.test(text.charAt(start - 1)) && !/[A-Za-z\d-]/.test(text.charAt(end));
   // A few letters are a legal form only in capitals or in their usual spelling.
   return (
     countLetters(printed) > 3 ||
@@ -56,6 +58,18 @@ function isLegalForm({ text }: Line, { terms, start, end }: Phrase): boolean {
 /** The name that starts at `from` in a cell, up to its legal form or the end of the clause. */
 function nameFrom(cell: Cell, from: number, source: PrintedName['source']): PrintedName[] {
   const { line } = cell;
+  if (from === cell.start && LETTER_SPACED.test(cell.text)) {
+    const text = cell.text.replace(/ /g, '');
+    return [
+      {
+        text,
+        cell,
+        phrases: cell.phrases.filter(({ start, end }) => end - start > text.length),
+        source,
+        hasLegalForm: false,
+      },
+    ];
+  }
   const forms = cell.phrases.filter((phrase) => phrase.start >= from && isLegalForm(line, phrase));
   const prefix = forms.find(({ start }) => countLetters(line.text.slice(from, start)) === 0);
   const rest = line.text
@@ -134,8 +148,15 @@ function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Par
   const key = squeeze(text);
   if (buyerCells.has(cell) || (key.length > 4 && buyerNames.some((buyer) => buyer.startsWith(key))))
     return false;
-  if (says(name, ...NEVER_IN_A_NAME) || /@|www|http|\d:\d\d|:\s*\S/i.test(text)) return false;
-  if (says(name, 'bank') && name.source !== 'head') return false;
+  if (says(name, ...NEVER_IN_A_NAME) || /@|www|http|\d:\d\d|:\s*\S/i.test(text) || cell.text === `${text}:`)
+    return false;
+  const isDetail =
+    says(name, ...DETAIL_WORDS) &&
+    /\d{3}|:|\d$/.test(cell.text) &&
+    !says(name, 'trade') &&
+    !name.hasLegalForm;
+  if (isDetail || (says(name, 'bank', 'register', 'provider') && name.source !== 'head' && cell.line.row > 2))
+    return false;
   if (
     key.length -
       lettersIn(phrases.filter((phrase) => says({ phrases: [phrase] }, 'firm', 'legalForm', 'country'))) <
@@ -145,7 +166,7 @@ function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Par
   if (name.hasLegalForm) return true;
 
   const isAddress =
-    looksLikeStreet(text, cell) ||
+    (looksLikeStreet(text, cell) && (cell.line.row > 0 || /\d/.test(text))) ||
     sellers.some(({ address }) => !address.lead && address.cells.includes(cell));
   const formulas = phrases.filter((phrase) => !says({ phrases: [phrase] }, ...NAME_WORDS) && !phrase.number);
   // Netto and Total are shops too, where they head the page.

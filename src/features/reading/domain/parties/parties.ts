@@ -1,4 +1,6 @@
+import type { Country } from '../countries';
 import { weigh } from '../evidence';
+import type { Vocabulary } from '../languages/Vocabulary';
 import { says, stacked, type Cell, type Line } from '../layout/lines';
 import { quantile } from '../statistics';
 import { countLetters, squeeze } from '../tokens/letters';
@@ -24,6 +26,14 @@ export interface Parties {
   buyerNames: string[];
   /** Without the buyer's own. */
   links: Link[];
+}
+
+/** What the fields about the seller are read from. */
+export interface Setting {
+  lines: readonly Line[];
+  parties: Parties;
+  language?: Vocabulary;
+  country?: Country;
 }
 
 const WEIGHTS = {
@@ -167,7 +177,7 @@ export function findParties(lines: readonly Line[]): Parties {
     if (party === best)
       return parties.length === 1 && cells.some(greets) && party.score <= WEIGHTS.first + WEIGHTS.legalForm;
     const isSameFirm =
-      party.name.slice(0, 6) === best.name.slice(0, 6) || party.address.text === best.address.text;
+      party.name.slice(0, 6) === best.name.slice(0, 6) || party.address.parts[0] === best.address.parts[0];
     return party.score < WEIGHTS.sellerCaption && party.address.lead === '' && !isSameFirm;
   };
   const buyers = parties.filter(isBuyer);

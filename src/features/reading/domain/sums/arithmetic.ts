@@ -121,6 +121,20 @@ export function sumsOfItems(entries: readonly Entry[]): Entry[] {
   return sums;
 }
 
+/** What the lines since the last subtotal, or else all lines, add up to where the first total stands. */
+export function expectedTotal(entries: readonly Entry[]): Cents | undefined {
+  const column = entries.filter((entry) => entry.endsLine && !isUnitPrice(entry));
+  const above = column.slice(
+    0,
+    Math.max(
+      column.findIndex((entry) => plays(entry, ...TOTALS)),
+      0,
+    ),
+  );
+  const start = above.findLastIndex((entry) => plays(entry, 'subtotal', 'net'));
+  return above.length > 0 ? sum(above.slice(Math.max(start, 0)).map(signed)) : undefined;
+}
+
 export interface Step {
   from: Entry;
   to: Entry;
@@ -158,6 +172,7 @@ export function adjustments(entries: readonly Entry[]): Step[] {
     entries,
     ({ role }) => TOTALS.includes(role) || role === 'subtotal' || role === 'net' || role === 'amount',
     (entry, from) => {
+      if (entry.role === 'tip' && from.role !== 'subtotal') return [];
       if (entry.role === 'rounding') return [entry.cents, -entry.cents];
       const isUnreadLabel = entry.role === 'item' && (from.role === 'subtotal' || entry.negative);
       return ADJUSTMENTS.includes(entry.role) || isUnreadLabel ? [signed(entry)] : [];
@@ -165,12 +180,16 @@ export function adjustments(entries: readonly Entry[]): Step[] {
   );
 }
 
-/** From the total to what is left after a down payment, or owed with an old debt or cash drawn on top. */
+/** From the total to what is left after a down payment, or paid with a tip, an old debt or drawn cash on top. */
 export function settlements(entries: readonly Entry[]): Step[] {
   return steps(
     entries,
     (entry) => plays(entry, ...TOTALS, 'amount'),
     ({ role, cents }) =>
-      PAYMENTS.includes(role) ? [-cents] : role === 'aside' || role === 'change' ? [cents] : [],
+      PAYMENTS.includes(role)
+        ? [-cents]
+        : role === 'aside' || role === 'change' || role === 'tip'
+          ? [cents]
+          : [],
   ).filter(({ to }) => to.role !== 'change');
 }

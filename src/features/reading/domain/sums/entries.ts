@@ -3,7 +3,7 @@ import { highest, sum } from '../statistics';
 import type { PrintedAmount } from '../tokens/amounts';
 import { countLetters, type Span } from '../tokens/letters';
 import { termsOfMisreadLabel } from '../tokens/phrases';
-import { isParticle } from '../wording';
+import { withoutParticles } from '../wording';
 import { roleOf, TOTALS, type Role } from './roles';
 
 interface Label {
@@ -35,8 +35,7 @@ function labelIn(line: Line, { start, end }: Span): Label {
     return misread === 'item' ? UNLABELLED : { role: misread, clarity: CLARITY.misread };
   }
   const known = sum(phrases.map((phrase) => countLetters(line.text.slice(phrase.start, phrase.end))));
-  const particles = line.folded.slice(start, end).split(' ').filter(isParticle).join('');
-  const share = (known + particles.length + STRAY_LETTERS) / countLetters(text);
+  const share = (known + STRAY_LETTERS) / Math.max(countLetters(withoutParticles(text)), 1);
   return { role, clarity: Math.min(Math.max(share, CLARITY.least), 1) };
 }
 

@@ -2,7 +2,7 @@ import { says, within, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 import { countLetters } from '../tokens/letters';
 import { lettersIn } from '../tokens/phrases';
-import { isParticle } from '../wording';
+import { isParticle, withoutParticles } from '../wording';
 
 export interface ItemName {
   text: string;
@@ -25,7 +25,7 @@ const AFTER_NAME = new RegExp(
     /[\s*#€£$:,=(-]/,
     /\s(?:\d{6,}|\(\d+\))/, // article numbers
     /\s(?:[x×] ?\d{1,2}|\d{1,2} ?[x×]|[aà@])/, // quantities
-    /\s(?:\d+[.,]\d+ ?%|EUR|CHF)/,
+    /\s(?:\d+[.,]\d+ ?%|EUR|CHF|<\w>)/, // tax rates and codes
   )}+$`,
 );
 /** "0,792 kg" or "26.06 litre Pump 2". */
@@ -52,7 +52,7 @@ function nameIn(cell: Cell, end: number): ItemName | undefined {
     /[\d:]/.test(printed);
   const isFormula =
     says({ phrases }, 'description', 'quantity', 'currency', 'itemDetail', 'price', 'tax', 'number') &&
-    countLetters(text) - lettersIn(phrases) < 3;
+    countLetters(withoutParticles(text)) - lettersIn(phrases) < 3;
   const isWord = /[A-Za-zÀ-ÿ]{3}/.test(text) || (/^[A-Z]{2}$/.test(text) && cell.start === 0);
   return isWord && !isDetail && !isFormula && !MEASURE.test(text) ? { text, cell } : undefined;
 }
@@ -87,6 +87,9 @@ export function isFreeText(line: Line | undefined): line is Line {
     'order',
     'title',
     'grandTotal',
+    'seller',
+    'returns',
+    'otherDate',
   );
 }
 
@@ -98,8 +101,8 @@ export function nameNear(
   let other = line[direction];
   for (let step = 0; other && step < NAME_REACH && !isTableHead(other); step++, other = other[direction]) {
     const name = isFreeText(other) ? nameOn(other, description) : undefined;
-    if (name) return name;
-    if (other.amounts.length > 0 && nameOn(other)) break;
+    if (name && name.text.length > 3) return name;
+    if (other.amounts.length > 0 && nameOn(other) && !says(other, 'aside', 'discount')) break;
   }
   return undefined;
 }

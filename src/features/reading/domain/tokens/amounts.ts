@@ -12,7 +12,7 @@ export interface PrintedAmount extends Span {
   blurred?: boolean;
 }
 
-const MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥]|euros?|eur|chf|s?fr\.?|gbp|usd|cad|aud|rm`;
+const MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥₹]|euros?|eur|chf|s?fr\.?|gbp|usd|cad|aud|rm`;
 const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3}){1,2}|\d{1,7}`;
 const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z]|$)`;
 const AMOUNT = new RegExp(

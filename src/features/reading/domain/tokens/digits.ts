@@ -5,7 +5,7 @@ const DIGITS: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' 
 /** Turns the letters that OCR puts into amounts and dates back into digits: 55,OO and l2.O3.2O24. */
 export function repairDigits(folded: string): string {
   return folded.replace(NUMBER_LIKE, (number) =>
-    /\d.*\d|^\d[.,]oo$/.test(number)
+    /\d.*\d|\d.?[.,]oo$/.test(number)
       ? // A last l, S or B is more likely litres or a tax code.
         number.replace(/o|[ilsb](?=[\do.,/-])/g, (letter) => DIGITS[letter] ?? letter)
       : number,

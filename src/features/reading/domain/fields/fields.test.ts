@@ -1,0 +1,170 @@
+import { extractReceipt } from '../extractReceipt';
+import { pagesFromPlainText } from '../plainText';
+import { readText, TODAY } from '../testing/read';
+
+const slip = (...lines) => readText(['Laden Nord', ...lines].join('\n'));
+const fieldsOf = (text) => extractReceipt(pagesFromPlainText(text), { today: TODAY }).fields;
+
+describe('amount', () => {
+  it.each([
+    ['Summe 2.480,15 €', '2480.15'],
+    ['Total TTC 2\u202f480,15 €', '2480.15'],
+    ['Total CHF 2’480.15', '2480.15'],
+    ['Total $2,480.15', '2480.15'],
+    ['Total $1,100', '1100.00'],
+    ['Endbetrag 799,--', '799.00'],
+    ['Total Fr. 45.–', '45.00'],
+    ['TOTAL 12€90', '12.90'],
+    ['TOTAL .99', '0.99'],
+    ['Total........17.20', '17.20'],
+    ['G E S A M T   17,20', '17.20'],
+    ['Tota1 3l,OO', '31.00'],
+    ['SUNME 12, 99', '12.99'],
+    ['Gesamtbhetrag\t12,99', '12.99'],
+  ])('reads %s', (line, amount) => {
+    expect(slip('Ware 0,50', line).amount).toBe(amount);
+  });
+
+  it.each([
+    'Total savings 80.00',
+    'Total HT 80,00',
+    'Summe MwSt 80,00',
+    'Gegeben 80,00',
+    'Übertrag 80,00',
+    'Previous balance 80.00',
+    'Capital social 80 000,00 €',
+  ])('takes "%s" for no total', (line) => {
+    expect(slip(line, 'Total 20,00').amount).toBe('20.00');
+  });
+
+  it('falls back on the largest amount, and doubts it', () => {
+    const { amount } = fieldsOf('Laden Nord\nLampe 19,00\nKabel 4,50');
+    expect(amount).toMatchObject({ value: 1900, doubtful: true });
+  });
+
+  it('works out a total that is unreadable from cash and change', () => {
+    expect(slip('Summe ##', 'Bar 50,00', 'Rückgeld 12,40')).toMatchObject({
+      amount: '37.60',
+      doubtful: ['amount'],
+    });
+  });
+
+  it('doubts a total that the items miss by one digit', () => {
+    expect(slip('Lampe 19,00', 'Kabel 4,50', 'Summe 28,50').doubtful).toContain('amount');
+    expect(slip('Lampe 19,00', 'Kabel 4,50', 'Summe 23,50').doubtful).not.toContain('amount');
+  });
+
+  it('tells where it stands and what else it could be', () => {
+    const { amount } = fieldsOf('Laden Nord\nZwischensumme  30,00\nSumme  25,00');
+    expect(amount).toMatchObject({
+      value: 2500,
+      runnersUp: [3000],
+      place: { page: 0, frame: { left: 70, top: 40 } },
+    });
+  });
+});
+
+describe('date', () => {
+  it('acceptance check 11: "12 mars 2024" is read as 2024-03-12', () => {
+    expect(readText('Maison Test\n12 mars 2024\nTotal 1 234,50 €')).toMatchObject({
+      date: '2024-03-12',
+      amount: '1234.50',
+    });
+  });
+
+  it.each([
+    '4.3.2025',
+    '04.03.25 18:20',
+    '04.03.2518:20',
+    '04. 03. 2025',
+    'O4.O3.2O25',
+    '2025-03-04T18:20:00Z',
+    '4. März 2025',
+    '04-MRZ-25',
+    "4 Mar'25",
+    'March 4th, 2025',
+    '4th of March 2025',
+    'mardi 4 mars 2025',
+  ])('reads %s', (line) => {
+    expect(slip(line).date).toBe('2025-03-04');
+  });
+
+  it.each([
+    ['Austin, TX 78701', '2025-03-04'],
+    ['Leeds LS2 7AB', '2025-04-03'],
+    ['Merci de votre visite', '2025-04-03'],
+    ['Valid until 12/31/2025', '2025-03-04'],
+  ])('takes the order of 03/04/2025 from "%s"', (line, date) => {
+    const read = slip(line, '03/04/2025 10:00');
+    expect(read.date).toBe(date);
+    expect(read.doubtful).not.toContain('date');
+  });
+
+  it('doubts an order that nothing settles, and offers the other', () => {
+    expect(fieldsOf('Corner Shop\n03/04/2025').date).toMatchObject({
+      doubtful: true,
+      runnersUp: ['2025-03-04'],
+    });
+  });
+
+  it('doubts a date that is printed a second time with another digit', () => {
+    expect(slip('Datum 04.03.2025 10:00', '09.03.2025 10:01').doubtful).toContain('date');
+  });
+
+  it.each(['01.07.2026', '31.02.2025', 'Version 1.2.3'])('rejects %s', (line) => {
+    expect(slip(line).date).toBeUndefined();
+  });
+});
+
+describe('warranty and returns', () => {
+  it.each([
+    ['2 Jahre Garantie', 24],
+    ['Garantiezeit: 18 Monate', 18],
+    ['mit dreijähriger Garantie', 36],
+    ['garantie 24 mois', 24],
+    ['Garanti cinq ans', 60],
+    ['two (2) year limited warranty', 24],
+    ['90-day warranty', 3],
+    ['25 year guarantee', 120],
+    ['Garantie bis 04.03.2028', 36],
+    ['2 Jahre Gewährleistung', undefined],
+    ['2 ans de garantie légale', undefined],
+    ['Optional: 5 Jahre Garantie', undefined],
+    ['30 day money-back guarantee', undefined],
+  ])('reads the warranty of "%s"', (line, months) => {
+    expect(slip('04.03.2025', line).warrantyMonths).toBe(months);
+  });
+
+  it.each([
+    ['Umtausch innerhalb von zwei Wochen', 14],
+    ['14-tägiges Widerrufsrecht', 14],
+    ['Satisfait ou remboursé pendant 30 jours', 30],
+    ['30 day money-back guarantee', 30],
+    ['Zahlbar innerhalb von 14 Tagen', undefined],
+    ['Refunds are processed within 5 days', undefined],
+  ])('reads the return period of "%s"', (line, days) => {
+    expect(slip(line).returnDays).toBe(days);
+  });
+});
+
+describe('merchant', () => {
+  it('takes the spelling of a saved merchant over a misread one', () => {
+    const text = 'Willkommen\nEisenwaren Kruqer\nSumme 5,00';
+    expect(readText(text, { knownMerchants: ['Eisenwaren Krüger'] }).merchant).toBe('Eisenwaren Krüger');
+  });
+
+  it.each([
+    ['DECATHL0N', 'Decathlon'],
+    ['K A U F L A N D', 'Kaufland'],
+    ['SARL DUPONT MOTOCULTURE', 'Dupont Motoculture'],
+    ['*** Velo Amsel GmbH & Co. KG ***', 'Velo Amsel'],
+    ['Willkommen bei Tante Frieda!', 'Tante Frieda'],
+  ])('reads %s', (line, merchant) => {
+    expect(readText(`${line}\nTotal 5,00`).merchant).toBe(merchant);
+  });
+});
+
+it('leaves every field empty that has no evidence', () => {
+  expect(fieldsOf('')).toEqual({});
+  expect(fieldsOf('*** 12 ***\n-----')).toEqual({});
+});

@@ -1,0 +1,56 @@
+import type { Cents } from '@/src/utils/money';
+
+import { weigh } from '../evidence';
+import { grouped } from '../statistics';
+import {
+  sumsOfItems,
+  totalsFromChange,
+  totalsFromSplitPayment,
+  totalsFromTax,
+  type Step,
+} from './arithmetic';
+import type { Entry } from './entries';
+
+/** Each of these arrives at an amount without its label. */
+export const PROOF = {
+  paidInFull: 2,
+  paidInParts: 1.5,
+  handedLessChange: 3,
+  netPlusTax: 2.5,
+  sumOfItems: 2.5,
+  adjustedSubtotal: 2.5,
+};
+
+/** An amount that could be the total. One that only follows from the sums is printed nowhere. */
+export interface Claim {
+  cents: Cents;
+  printed: Entry[];
+  proof: number;
+}
+
+export function claimsOf(entries: readonly Entry[], adjustments: readonly Step[]): Claim[] {
+  const afterChange = totalsFromChange(entries);
+  const inParts = totalsFromSplitPayment(entries);
+  const withTax = totalsFromTax(entries);
+  const ofItems = new Set(sumsOfItems(entries).map(({ cents }) => cents));
+  const adjusted = new Set(adjustments.map(({ to }) => to.cents));
+  const paysExactly = ({ role, clarity }: Entry): boolean =>
+    clarity > 0.5 && (role === 'card' || ((role === 'cash' || role === 'paid') && afterChange.size === 0));
+
+  const printedAs = grouped(entries, ({ cents }) => cents);
+  const values = new Set([...printedAs.keys(), ...afterChange, ...withTax]);
+  return [...values]
+    .filter((cents) => cents > 0)
+    .map((cents) => {
+      const printed = printedAs.get(cents) ?? [];
+      const proof = weigh(PROOF, {
+        paidInFull: printed.some(paysExactly),
+        paidInParts: inParts.has(cents),
+        handedLessChange: afterChange.has(cents),
+        netPlusTax: withTax.has(cents),
+        sumOfItems: ofItems.has(cents),
+        adjustedSubtotal: adjusted.has(cents),
+      });
+      return { cents, printed, proof };
+    });
+}

@@ -23,14 +23,19 @@ export function glyphsOf(scores: Float32Array, alphabet: readonly string[]): Gly
   return glyphs;
 }
 
+/** The network's habitual slips, where the neighbouring letters leave no doubt. */
+const SLIPS: [RegExp, string][] = [
+  // It sees the stems of a ü as i or ii, and a true ï follows a vowel.
+  [/(^|[^aou])i?ïi?/g, '$1ü'],
+  [/\b([A-Za-z][a-zà-ÿ]+)1(?=[a-zà-ÿ]{2}|[a-zà-ÿ]\b)/g, '$1l'],
+  [/ +/g, ' '],
+];
+
 export function readingOf(glyphs: readonly Glyph[]): LineReading {
   const certainties = glyphs.filter(({ character }) => character !== ' ').map(({ certainty }) => certainty);
+  const seen = glyphs.map(({ character }) => character).join('');
   return {
-    text: glyphs
-      .map(({ character }) => character)
-      .join('')
-      .replace(/ +/g, ' ')
-      .trim(),
+    text: SLIPS.reduce((text, [slip, right]) => text.replace(slip, right), seen).trim(),
     confidence: certainties.reduce((sum, certainty) => sum + certainty / certainties.length, 0),
     weakest: certainties.length > 0 ? Math.min(...certainties) : 0,
   };

@@ -5,6 +5,7 @@ import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import type { GreyImage } from '../../domain/imaging/greyImage';
 import { glyphsOf, readingOf } from './lineDecoding';
+import { withMarks } from './marks';
 import type { NetworkThread } from './networks';
 
 const inTurn = createSerialQueue();
@@ -36,7 +37,8 @@ export const networkThread: NetworkThread = {
     return { ...image, pixels };
   },
   async recognise(line) {
-    const { scores } = await run(recogniser, line);
-    return readingOf(glyphsOf(scores!.data as Float32Array, alphabet));
+    const { scores, marks } = await run(recogniser, line);
+    const glyphs = glyphsOf(scores!.data as Float32Array, alphabet);
+    return readingOf(withMarks(glyphs, marks!.data as Float32Array));
   },
 };

@@ -62,7 +62,7 @@ const COUNTRIES: readonly Country[] = [
 /** Signs repeat, so the start and the end of a long document are enough. */
 const CHARACTERS_SEARCHED = 4000;
 
-const WEIGHTS = { sign: 1, speaksTheLanguage: 1.6, homeOfTheLanguage: 0.2 };
+const WEIGHTS = { sign: 1, speaksTheLanguage: 1.6, homeOfTheLanguage: 0.5 };
 
 export function findCountry(lines: readonly Line[], language?: Vocabulary): Country | undefined {
   const whole = lines.map(({ folded }) => folded).join('\n');

@@ -143,7 +143,7 @@ export function findMerchant(clues: Clues): Finding<string> | undefined {
     (_, index) => index < LINES_SEARCHED.first || index >= lines.length - LINES_SEARCHED.last,
   );
   const names = findPrintedNames(searched, parties, country).filter(
-    ({ cell }) => !itemCells.includes(cell) || cell.line.row < 2,
+    ({ cell, hasLegalForm }) => hasLegalForm || cell.line.row < 2 || !itemCells.includes(cell),
   );
   const texts = searched.map(({ folded }) => folded.replace(/[^a-z\d]/g, ''));
   const savedKeys = knownMerchants.map(nameKey);

@@ -1,6 +1,7 @@
 import { quantile } from '../statistics';
 import type { Piece } from './pieces';
 import { runsOf } from './runs';
+import { directionsOfTilt, steepnessOf, textHeightOf } from './tiltClues';
 
 // Perspective and curled paper make the slope of the rows change down the page. The page is cut into bands,
 // the pieces of each band vote for slopes, and the smoothest path through the votes wins.
@@ -17,22 +18,8 @@ const NEIGHBOURS = 16;
 /** Two pieces on one row have centres this close, in line heights. */
 const ROW_TOLERANCE = 0.4;
 
-const MARGIN_SPREAD = 0.06;
-
-const VOTE = { alignedPair: 1, alignedMargin: 0.2, reportedSlope: 0.12, tallFrame: 0.06 };
+const VOTE = { alignedPair: 1, reportedSlope: 0.12, tallFrame: 0.1 };
 const COST = { changePerStep: 0.22, tiltPerStep: 0.004 };
-
-/** A wide piece's frame grows with its tilt, so the narrow ones show the height of the text. */
-function textHeightOf(pieces: readonly Piece[]): number {
-  const heights = pieces.map(({ frame, slope }) => frame.height - Math.abs(slope ?? 0) * frame.width);
-  return Math.max(
-    quantile(heights, 0.25),
-    quantile(
-      pieces.map(({ frame }) => frame.height),
-      0.25,
-    ) / 4,
-  );
-}
 
 class Ballot {
   readonly bands: Float64Array[];
@@ -91,18 +78,13 @@ class Ballot {
   }
 }
 
-/** A frame's surplus height tells how steep its text is, but not which way. */
-function steepnessOf({ frame, slope }: Piece, textHeight: number): number {
-  return Math.abs(slope ?? Math.max(frame.height - textHeight, 0) / frame.width);
-}
-
-function voteByShape(ballot: Ballot, piece: Piece, textHeight: number): void {
+function voteByShape(ballot: Ballot, piece: Piece, textHeight: number, directions: number[]): void {
   const length = Math.min(piece.frame.width / textHeight, 20);
   if (length < SHORTEST_TELLING) return;
   const spread = 0.015 + 0.25 / length;
   if (piece.slope !== undefined)
     return ballot.vote(piece.y, piece.slope, spread, VOTE.reportedSlope * length);
-  for (const sign of [-1, 1])
+  for (const sign of directions)
     ballot.vote(piece.y, sign * steepnessOf(piece, textHeight), spread, VOTE.tallFrame * length);
 }
 
@@ -115,23 +97,13 @@ function voteByNeighbours(ballot: Ballot, piece: Piece, below: readonly Piece[],
   }
 }
 
-/** A margin leans as the rows do, which tells the direction of a tilt. */
-function voteByMargin(ballot: Ballot, piece: Piece, below: readonly Piece[], textHeight: number): void {
-  for (const other of below) {
-    const [shift, drop] = [piece.frame.left - other.frame.left, other.y - piece.y];
-    if (drop < textHeight || Math.abs(shift) > textHeight / 2) continue;
-    // An upright margin proves nothing, since perspective can tilt the rows alone.
-    if (Math.abs(shift / drop) > STEP) ballot.vote(piece.y, shift / drop, MARGIN_SPREAD, VOTE.alignedMargin);
-    return;
-  }
-}
-
 /** Returns the slope of the rows at each height of the page. `words` run from top to bottom. */
 export function findSlopes(words: readonly Piece[]): (y: number) => number {
   if (words.every(({ slope }) => slope === 0)) return () => 0;
   const pieces = runsOf(words);
   const [first, last] = [pieces[0]!, pieces.at(-1)!];
   const textHeight = textHeightOf(pieces);
+  const directions = directionsOfTilt(pieces, textHeight);
   const bandHeight = Math.max(BAND_IN_LINES * textHeight, (last.y - first.y) / MOST_BANDS);
   const bandCount = Math.round((last.y - first.y) / bandHeight) + 1;
   const long = pieces.filter(({ frame }) => frame.width > SHORTEST_TELLING * textHeight);
@@ -143,10 +115,8 @@ export function findSlopes(words: readonly Piece[]): (y: number) => number {
   const ballot = new Ballot(first.y, bandHeight, bandCount, Math.min(steepest, STEEPEST));
 
   pieces.forEach((piece, index) => {
-    voteByShape(ballot, piece, textHeight);
-    const below = pieces.slice(index + 1, index + 1 + NEIGHBOURS);
-    voteByNeighbours(ballot, piece, below, textHeight);
-    if (piece.slope === undefined) voteByMargin(ballot, piece, below, textHeight);
+    voteByShape(ballot, piece, textHeight, directions);
+    voteByNeighbours(ballot, piece, pieces.slice(index + 1, index + 1 + NEIGHBOURS), textHeight);
   });
 
   const path = ballot.smoothestPath();

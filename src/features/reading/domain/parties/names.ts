@@ -176,10 +176,17 @@ function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Par
   return !isAddress && !isFormula && within(cell.line.dates, cell.start, cell.end).length === 0;
 }
 
+/** A firm beside a price is the maker of an item, unless the price is its share capital or has a label of its own. */
+function isBesidePrice({ line, end }: Cell): boolean {
+  return (
+    line.amounts.length > 0 &&
+    !says(line, 'aside', 'register') &&
+    !saysIn(line, end, line.text.length, 'total', 'grandTotal', 'balance')
+  );
+}
+
 export function findPrintedNames(lines: readonly Line[], parties: Parties, country?: Country): PrintedName[] {
-  const cells = lines
-    .filter((line) => line.amounts.length === 0 || says(line, 'aside', 'register'))
-    .flatMap((line) => line.cells);
+  const cells = lines.flatMap((line) => line.cells.filter((cell) => !isBesidePrice(cell)));
   return [
     ...namesInHead(lines),
     ...parties.sellers.flatMap(({ nameCell }) =>

@@ -1,7 +1,7 @@
 import type { Country } from '../countries';
 import { weigh } from '../evidence';
 import type { Vocabulary } from '../languages/Vocabulary';
-import { says, stacked, type Cell, type Line } from '../layout/lines';
+import { says, stacked, within, type Cell, type Line } from '../layout/lines';
 import { quantile } from '../statistics';
 import { countLetters, squeeze } from '../tokens/letters';
 import { findAddresses, type Address } from './addresses';
@@ -108,7 +108,8 @@ function toParty(
     all.some((other) => other !== address && other.cells.includes(cell));
   const isOtherText = (cell: Cell): boolean =>
     isForeign(cell) ||
-    (!captionOf(cell) && (says(cell, 'invoice', 'title', 'date') || cell.line.amounts.length > 0));
+    (!captionOf(cell) &&
+      (says(cell, 'invoice', 'title', 'date') || within(cell.line.amounts, cell.start, cell.end).length > 0));
   const above = upTo(address.above, isOtherText).slice(0, address.lead ? 1 : undefined);
   const caption = [...address.cells, ...above].map(captionOf).find(Boolean);
   const heading = address.lead

@@ -6,6 +6,7 @@ import { readDb } from '@/src/infrastructure/database/database';
 
 import { discardDraft, findDraft } from '../data/draftStore';
 import { confirmDiscard } from './confirmDiscard';
+import { undoBrowserBack } from './undoBrowserBack';
 
 /** Every way back asks first, then discards the draft. Once it is saved, the way is free. */
 export function useDiscardOnLeave(draftId: string): void {
@@ -29,8 +30,7 @@ export function useDiscardOnLeave(draftId: string): void {
       .then((leave) => {
         asking.current = false;
         if (leave) navigation.dispatch(data.action);
-        // A browser's Back has changed the address already. Any change of state puts it right.
-        else navigation.setParams({} as never);
+        else undoBrowserBack();
       });
   });
 }

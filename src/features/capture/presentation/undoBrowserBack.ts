@@ -1,0 +1,2 @@
+/** A phone has no history beside the stack of screens. */
+export function undoBrowserBack(): void {}

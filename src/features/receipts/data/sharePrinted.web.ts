@@ -1,6 +1,11 @@
+const FRAME_ID = 'printed-sheet';
+
 /** Opens the print dialog, where the browser offers to save a PDF. `name` has no extension. */
 export async function sharePrinted(html: string, name: string): Promise<void> {
+  // Not every browser says when it has finished with the last one.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
   frame.ariaHidden = 'true';
   frame.tabIndex = -1;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
@@ -14,9 +19,7 @@ export async function sharePrinted(html: string, name: string): Promise<void> {
   const { title } = document;
   const sheet = frame.contentWindow as Window;
   document.title = sheet.document.title = name;
-  sheet.addEventListener('afterprint', () => {
-    document.title = title;
-    setTimeout(() => frame.remove());
-  });
+  sheet.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
   sheet.print();
+  document.title = title;
 }

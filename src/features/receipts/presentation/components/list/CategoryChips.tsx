@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useCategories } from '@/src/features/categories/presentation/useCategories';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { space } from '@/src/infrastructure/theme/tokens';
+import { size, space } from '@/src/infrastructure/theme/tokens';
 
 import type { Choose } from '../../useReceiptFilter';
 
@@ -13,10 +13,12 @@ type Props = { chosen: string | null; choose: Choose };
 export const CategoryChips = memo(function CategoryChips({ chosen, choose }: Props): ReactElement {
   const { t } = useLocale();
   const categories = useCategories();
+  const { width } = useWindowDimensions();
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A wide window is often worked with a mouse, which needs a bar to drag.
+      showsHorizontalScrollIndicator={width > size.contentWidth}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.chips}

@@ -4,6 +4,7 @@ import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-tool
 import { FittedPage, MAX_ZOOM } from './FittedPage';
 import type { ZoomPagerProps } from './ZoomPager';
 
+const SWIPE_DISTANCE = 60;
 const KEY_ZOOM = 1.5;
 const KEY_PAN = 80;
 const WHEEL_PIXELS_TO_DOUBLE = 300;
@@ -21,6 +22,11 @@ export function ZoomPager({ pages, index, onIndexChange, stage }: ZoomPagerProps
     if (pages[index + step]) onIndexChange(index + step);
   }
 
+  function showsWholeWidth(): boolean {
+    const state = zoom.current?.getState();
+    return !state || state.childSize.width * state.scale <= stage.width + 1;
+  }
+
   /** The point at `x` and `y`, counted from the stage's centre, stays where it is. */
   function zoomBy(factor: number, x = 0, y = 0): void {
     if (!zoom.current) return;
@@ -36,8 +42,8 @@ export function ZoomPager({ pages, index, onIndexChange, stage }: ZoomPagerProps
   /** Moves over an enlarged page. Where the whole width shows, sideways turns the page. */
   function move(across: number, down: number): void {
     if (!zoom.current) return;
-    const { scale, translateX, translateY, childSize } = zoom.current.getState();
-    if (across !== 0 && childSize.width * scale <= stage.width + 1) return turn(across);
+    const { scale, translateX, translateY } = zoom.current.getState();
+    if (across !== 0 && showsWholeWidth()) return turn(across);
     zoom.current.setTransformState(
       { scale, translateX: translateX - across * KEY_PAN, translateY: translateY - down * KEY_PAN },
       false,
@@ -87,8 +93,9 @@ export function ZoomPager({ pages, index, onIndexChange, stage }: ZoomPagerProps
           ref={zoom}
           extendGestures
           maxScale={MAX_ZOOM}
-          onSwipe={(direction) => {
-            if (direction === 'left' || direction === 'right') turn(direction === 'left' ? 1 : -1);
+          onPanEnd={({ translationX: across, translationY: down }) => {
+            if (showsWholeWidth() && Math.abs(across) > Math.max(SWIPE_DISTANCE, Math.abs(down)))
+              turn(-Math.sign(across));
           }}
         >
           <FittedPage page={page} number={index + 1} stage={stage} />

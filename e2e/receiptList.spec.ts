@@ -93,3 +93,15 @@ test('a long list shows the right rows wherever it is scrolled, and a search sta
   await wheelTo(1, 100_000);
   await wheelTo(600, -100_000);
 });
+
+test('the list behind a Detail that was opened by its address is whole', async ({ page }) => {
+  const [id] = await seedBrowser(page, numberedReceipts(600), { unlocked: true });
+  await page.goto(`/receipt?id=${id}`);
+  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Unarchive' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(card(page, 'Product 600,')).toBeInViewport({ ratio: 1 });
+  await expect(card(page, 'Product 597,')).toBeInViewport();
+  expect(await card(page, /^Product/).count()).toBeLessThan(30);
+});

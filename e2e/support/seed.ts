@@ -78,7 +78,9 @@ async function startAndLeave(page: Page, stayMs = 50): Promise<void> {
     times: 1,
   });
   await page.goto(BLANK_PAGE);
-  if (await readPooledFile(page, `${DATABASE}-journal`)) await startAndLeave(page, stayMs * 3);
+  const journal = await readPooledFile(page, `${DATABASE}-journal`);
+  // SQLite ignores a journal that starts with a zero, and leaves it there.
+  if (journal?.bytes[POOL.headerBytes]) await startAndLeave(page, stayMs * 3);
 }
 
 /** Starts the app once, leaves it and runs `edit` on its database. Open the app again afterwards. */

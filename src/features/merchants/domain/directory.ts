@@ -1,7 +1,7 @@
 import { beforeLegalForm } from '@/src/features/reading/domain/brands/nameKey';
 import { fold } from '@/src/utils/folding';
 
-const LETTERS_FROM = 12;
+const LETTERS_FROM = 30;
 
 /** "MediaMarkt" and "Media Markt GmbH" both give "MM". */
 export function initialsOf(name: string): string {

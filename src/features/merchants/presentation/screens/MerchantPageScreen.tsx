@@ -23,9 +23,10 @@ import { useMerchantPageQuery, type MerchantPage } from '../merchantQueries';
 
 const openEditor = (id: string): void => router.navigate({ pathname: '/edit-merchant', params: { id } });
 
+// The page has said who the merchant is, so each card leads with its product.
 const renderReceipt: ListRenderItem<ReceiptRow> = ({ item }) => (
   <View style={styles.receipt}>
-    <ReceiptCard receipt={item} />
+    <ReceiptCard receipt={item.product ? { ...item, merchantName: null } : item} />
   </View>
 );
 

@@ -5,7 +5,7 @@ export const merchants = {
     search: 'Search merchants',
     last: 'last on %{date}',
     empty: 'No merchants yet',
-    emptyText: 'Each shop gets its own page when you save a receipt, with the contact details printed on it.',
+    emptyText: 'Save a receipt, and its shop gets a page with the contact details that it prints.',
     scan: 'Scan a receipt',
     noMatch: 'No merchant matches',
     noMatchText: 'Try a shorter part of the name.',

@@ -63,6 +63,7 @@ module.exports = {
     // First in the list runs last, so it can take back what the others add.
     './plugins/withoutPushOrMetrics',
     './plugins/withReceiptBackup',
+    './plugins/withSingleDelivery',
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-image',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CaptureService } from '@/src/features/capture/presentation/CaptureService';
+import { ShareService } from '@/src/features/intake/presentation/ShareService';
 import { PdfEngineMount } from '@/src/features/reading/presentation/PdfEngineMount';
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
 import { SyncService } from '@/src/features/sync/presentation/SyncService';
@@ -15,7 +16,7 @@ export function AppServices(): ReactElement {
 
       <CaptureService />
 
-      {/* intake */}
+      <ShareService />
 
       <SyncService />
     </>

@@ -12,8 +12,6 @@ import { launchApp, press } from '@/test/support/app';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
 import { device } from '@/test/support/standIns/device';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const button = (name) => screen.queryByRole('button', { name });
 const stored = (id) => readDb((db) => findMerchant(db, id));
 const type = async (label, text) => {
@@ -63,7 +61,9 @@ test('a mail can start from a receipt', async () => {
   await expectOpened(expect.stringContaining('?subject='));
   const mail = new URLSearchParams(Linking.openURL.mock.lastCall[0].split('?')[1]);
   expect(mail.get('subject')).toBe('Order A#1 of 10 Mar 2024');
-  expect(mail.get('body')).toContain('Product: Salz & Pfeffer 100%\r\nPurchase date: 10 Mar 2024\r\nOrder number: A#1');
+  expect(mail.get('body')).toContain(
+    'Product: Salz & Pfeffer 100%\r\nPurchase date: 10 Mar 2024\r\nOrder number: A#1',
+  );
 });
 
 test('without an app for a link, the value can be copied', async () => {
@@ -80,7 +80,10 @@ test('the page sums each currency, marks archived receipts and ignores their dea
   const merchantId = await seedMerchant('Muster');
   await seedReceipt({ merchantId, amount: 1000, purchaseDate: today(), returnDays: 30 });
   await seedReceipt({ merchantId, amount: 700, currency: 'GBP', purchaseDate: '2020-01-01' });
-  await setArchived(await seedReceipt({ merchantId, amount: 250, purchaseDate: today(), returnDays: 2 }), true);
+  await setArchived(
+    await seedReceipt({ merchantId, amount: 250, purchaseDate: today(), returnDays: 2 }),
+    true,
+  );
   await openPage('Muster');
   expect(screen.getByText('€12.50')).toBeOnTheScreen();
   expect(screen.getAllByText('£7.00')).toHaveLength(2);
@@ -146,7 +149,11 @@ test('leaving the editor asks before typed text is lost', async () => {
 
 test('renaming onto an existing name merges receipts and contact details', async () => {
   const kept = await seedMerchant('Café Muster', { phone: '0341 111111', website: 'example.com' });
-  const absorbed = await seedMerchant('Kaffeehaus', { phone: '0341 222222', website: 'https://www.example.com/', address: 'Ring 4' });
+  const absorbed = await seedMerchant('Kaffeehaus', {
+    phone: '0341 222222',
+    website: 'https://www.example.com/',
+    address: 'Ring 4',
+  });
   await seedReceipt({ merchantId: kept });
   await seedReceipt({ merchantId: absorbed });
   await openPage('Kaffeehaus');
@@ -167,7 +174,9 @@ test('renaming onto an existing name merges receipts and contact details', async
     email: 'info@example.com',
     website: 'example.com',
   });
-  expect(await readDb((db) => proposeMerchant(db, { printedName: 'Kaffeehaus' }))).toMatchObject({ id: kept });
+  expect(await readDb((db) => proposeMerchant(db, { printedName: 'Kaffeehaus' }))).toMatchObject({
+    id: kept,
+  });
 });
 
 test('a merchant can be merged into one chosen from the list', async () => {

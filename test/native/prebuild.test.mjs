@@ -91,6 +91,12 @@ test('Android takes shared text, PDFs and images, and opens PDFs and images', ()
   assert.deepEqual(typesFor('VIEW'), ['application/pdf', 'image/*']);
 });
 
+test('Android does not deliver a share again when its task is restored', () => {
+  const activity = read('android/app/src/main/java/org/example/receiptkeeper/MainActivity.kt');
+  assert.match(activity, /import android\.content\.Intent/);
+  assert.match(activity, /setIntent\(intent\).+LAUNCHED_FROM_HISTORY.+super\.onCreate/s);
+});
+
 test('Android backs up and transfers the database and the attachments, and not the token', () => {
   const { allowBackup, fullBackupContent, dataExtractionRules } = manifest().application;
   const rules = (reference) => xml.parse(read(`android/app/src/main/res/${reference.slice(1)}.xml`));

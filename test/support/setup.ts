@@ -43,7 +43,7 @@ jest.mock('expo-document-picker', () => require('./standIns/capture').documentPi
 jest.mock('react-native-document-scanner-plugin', () => require('./standIns/capture').scanner);
 jest.mock('expo-file-system/legacy', () => require('./standIns/capture').contentResolver);
 
-// Stand-ins for links and shares
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 

@@ -10,6 +10,16 @@ export const shareAsync = jest.fn(async (uri, { mimeType }) => {
   sharedFiles.push({ path, name: basename(path), mimeType, content: readFileSync(path) });
 });
 
+/** What the share sheet has left for the app. As on iOS, it stays until it is cleared. */
+export const incoming = { payloads: [] };
+
+export const getSharedPayloads = () => incoming.payloads;
+
+export function clearSharedPayloads() {
+  incoming.payloads = [];
+}
+
 export function resetSharing() {
+  clearSharedPayloads();
   sharedFiles.length = 0;
 }

@@ -17,7 +17,8 @@ export interface WaitingShare {
 
 const KEY = 'waitingShares';
 
-const readInbox = async (db: Db): Promise<WaitingShare[]> => ((await readLocalValue(db, KEY)) ?? []) as WaitingShare[];
+const readInbox = async (db: Db): Promise<WaitingShare[]> =>
+  ((await readLocalValue(db, KEY)) ?? []) as WaitingShare[];
 
 function changeInbox(change: (inbox: WaitingShare[]) => WaitingShare[]): Promise<void> {
   return writeDb([], async (db) => writeLocalValue(db, KEY, change(await readInbox(db))));
@@ -26,7 +27,9 @@ function changeInbox(change: (inbox: WaitingShare[]) => WaitingShare[]): Promise
 /** Does nothing if the same share is waiting already. */
 export function addToInbox(share: Share): Promise<void> {
   const isSame = (waiting: WaitingShare): boolean => JSON.stringify(waiting.share) === JSON.stringify(share);
-  return changeInbox((inbox) => (inbox.some(isSame) ? inbox : [...inbox, { id: randomUUID(), share, attempts: 0 }]));
+  return changeInbox((inbox) =>
+    inbox.some(isSame) ? inbox : [...inbox, { id: randomUUID(), share, attempts: 0 }],
+  );
 }
 
 /** The oldest share, with this attempt counted. */

@@ -19,5 +19,7 @@ export async function findSavedLink(db: Db, url: string): Promise<string | null>
 /** The id of the unsaved new receipt that was begun from this link. */
 export async function findLinkDraft(db: Db, url: string): Promise<string | null> {
   const drafts = await listDrafts(db);
-  return drafts.find(({ draft }) => !draft.savedHashes && isSameLink(draft.texts.orderUrl, url))?.draft.id ?? null;
+  return (
+    drafts.find(({ draft }) => !draft.savedHashes && isSameLink(draft.texts.orderUrl, url))?.draft.id ?? null
+  );
 }

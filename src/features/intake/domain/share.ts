@@ -28,5 +28,8 @@ export function arrivalAt(address: string): Share | 'share-sheet' | null {
 
 /** iOS copies each shared or opened file into the app's own folders, and leaves it there. */
 export function isOwnCopy(uri: string): boolean {
-  return /^file:.*\/(?:Documents\/Inbox|tmp\/[^/]+-Inbox|AppGroup\/[^/]+)\/[^/]+$/.test(uri) && !/\/\.\.\/|%2[ef]/i.test(uri);
+  return (
+    /^file:.*\/(?:Documents\/Inbox|tmp\/[^/]+-Inbox|AppGroup\/[^/]+)\/[^/]+$/.test(uri) &&
+    !/\/\.\.\/|%2[ef]/i.test(uri)
+  );
 }

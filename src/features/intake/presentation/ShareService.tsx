@@ -25,13 +25,16 @@ function tellNotAdded(reason: string): null {
   return null;
 }
 
-const tellFailure = (error: unknown): null => tellNotAdded(currentLocale().t(`failures.${failureCodeOf(error)}`));
+const tellFailure = (error: unknown): null =>
+  tellNotAdded(currentLocale().t(`failures.${failureCodeOf(error)}`));
 
 async function takeIn({ id, share, attempts }: WaitingShare): Promise<Destination | null> {
   if (attempts > MOST_ATTEMPTS) throw new Failure('unexpected');
   if ('uris' in share) return takeInFiles(id, share.uris);
   const link = readSharedLink(share.text);
-  return 'refusal' in link ? tellNotAdded(currentLocale().t(`intake.refusals.${link.refusal}`)) : takeInLink(link);
+  return 'refusal' in link
+    ? tellNotAdded(currentLocale().t(`intake.refusals.${link.refusal}`))
+    : takeInLink(link);
 }
 
 function AddingBanner(): ReactElement {
@@ -65,7 +68,9 @@ export function ShareService(): ReactElement | null {
       }
     }
     // Collecting does not wait its turn: a question about an earlier share may be open for long.
-    collectArrivals().then(() => enqueue(emptyInbox)).catch(tellFailure);
+    collectArrivals()
+      .then(() => enqueue(emptyInbox))
+      .catch(tellFailure);
   }, [enqueue, open]);
 
   // iOS does not promise that the share extension can open the app, so every return looks as well.

@@ -41,7 +41,10 @@ const nameIn = (uri: string): string | undefined =>
   (uri.startsWith('file:') && decoded(uri.slice(uri.lastIndexOf('/') + 1))) || undefined;
 
 export async function takeInFiles(draftId: string, uris: readonly string[]): Promise<Destination | null> {
-  const outcome = await importFiles({ draftId }, uris.map((uri) => ({ uri, name: nameIn(uri) })));
+  const outcome = await importFiles(
+    { draftId },
+    uris.map((uri) => ({ uri, name: nameIn(uri) })),
+  );
   if (outcome === 'dropped') return null;
   return outcome === 'added' ? toDraft(draftId) : { href: receiptHref(outcome.savedId) };
 }

@@ -1,4 +1,4 @@
-import type { NavigationState, PartialState } from '@react-navigation/native';
+import { findFocusedRoute, type NavigationState, type PartialState } from '@react-navigation/native';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 
@@ -21,8 +21,9 @@ export function useOpenDestination(): (destination: Destination) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(
     ({ href, draftId }) => {
-      const isPassing = PASSING_ROUTES.includes(navigation.getCurrentRoute()?.name ?? '');
-      if (draftId && showsDraft(navigation.getRootState(), draftId)) {
+      const state = navigation.getRootState();
+      const isPassing = PASSING_ROUTES.includes((state && findFocusedRoute(state)?.name) ?? '');
+      if (draftId && showsDraft(state, draftId)) {
         if (isPassing) router.back();
       } else if (isPassing) router.replace(href);
       else router.push(href);

@@ -1,12 +1,13 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { readDb, writeDb } from '@/src/infrastructure/database/database';
 import { categories, merchants } from '@/src/infrastructure/database/schema';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
+import { device } from '@/test/support/standIns/device';
 
 import { proposeMerchant, resolveMerchant } from './merchantMatching';
 import { suggestMerchantNames } from './merchantRows';
-import { findMerchant, listMerchantNames } from './merchantStore';
+import { findMerchant, followMerchant, listMerchantNames } from './merchantStore';
 
 const save = (name, evidence = {}) =>
   writeDb(['merchants'], (db) => resolveMerchant(db, { name, ...evidence }));
@@ -116,6 +117,13 @@ describe('it learns', () => {
     expect(await propose({ printedName: 'Kabelwelt', seller: { website: 'www.ebay.de' } })).toBeNull();
   });
 
+  it('does not join by a VAT number alone when name and phone both differ', async () => {
+    await save('Elektro Muster', { printedName: 'Elektro Muster', seller });
+    const other = { vatNumber: seller.vatNumber, phone: '069 9000 9340' };
+    expect(await propose({ printedName: 'Küchenwerk Beispiel', seller: other })).toBeNull();
+    expect(await proposedName({ printedName: 'Elektro Muster', seller: other })).toBe('Elektro Muster');
+  });
+
   it('tells sister shops with one VAT number apart by name', async () => {
     const from = (printedName) => ({ printedName, seller: { vatNumber: 'DE123456789' } });
     await save('Mode Nord', from('Mode Nord'));
@@ -130,10 +138,28 @@ describe('it learns', () => {
   });
 
   it('learns from a correction made after saving, and leaves no empty merchant', async () => {
-    const receiptId = await seedReceipt({ merchantId: await save('ELEKTR0 MUSTFR', { seller }) });
+    const receiptId = await seedReceipt({
+      merchantId: await save('ELEKTR0 MUSTFR', { seller }),
+      source: 'photo',
+    });
     const id = await save('Elektro Muster', { receiptId });
     expect(await readDb(listMerchantNames)).toEqual(['Elektro Muster']);
     expect(await propose({ printedName: 'ELEKTR0 MUSTFR' })).toMatchObject({ id, phone: seller.phone });
+  });
+
+  it('leaves a merchant alone that the user made, when its only receipt moves', async () => {
+    const receiptId = await seedReceipt({
+      merchantId: await seedMerchant('Radhaus', { phone: '0341 111111' }),
+    });
+    expect(await stored(await save('Elektro Muster', { receiptId }))).toMatchObject({ phone: null });
+    expect(await proposedName({ printedName: 'Radhaus' })).toBe('Radhaus');
+  });
+
+  it("learns a brand's name only where nothing surer marks the shop", async () => {
+    await save('Elektro Muster', { printedName: 'Samsung', seller });
+    await save('Laden an der Ecke', { printedName: 'REWE' });
+    expect(await proposedName({ printedName: 'Samsung' })).toBeNull();
+    expect(await proposedName({ printedName: 'Rewe Markt GmbH' })).toBe('Laden an der Ecke');
   });
 
   it('proposes the last category and return window, but no deleted category', async () => {
@@ -148,6 +174,31 @@ describe('it learns', () => {
     );
     expect(await propose({ printedName: 'muster' })).toMatchObject({ categoryId: null, returnDays: 100 });
   });
+});
+
+test('proposing and saving search by index, so they do not slow down as the tables grow', async () => {
+  const evidence = {
+    printedName: 'EM Handel',
+    seller: { phone: '0341 556677' },
+    url: 'https://example.de/1',
+  };
+  const receiptId = await seedReceipt({ merchantId: await save('Alt', evidence), source: 'photo' });
+  const statements = new Set();
+  device.beforeStatement = (statement) => statements.add(statement);
+  await propose(evidence);
+  await save('Neu', { ...evidence, receiptId });
+  await readDb((db) => followMerchant(db, 'any'));
+  device.beforeStatement = () => {};
+
+  const searches = [...statements].filter((statement) => /^(select|update)/.test(statement));
+  const plans = await readDb((db) =>
+    Promise.all(
+      searches.map((text) => db.values(sql.raw(`EXPLAIN QUERY PLAN ${text.replaceAll('?', '0')}`))),
+    ),
+  );
+  const steps = plans.flat().map((row) => row[3]);
+  expect(steps.length).toBeGreaterThan(8);
+  expect(steps.filter((step) => /^SCAN (merchant|receipts)|\(deleted=\?\)/.test(step))).toEqual([]);
 });
 
 test('suggestions begin with the typed text first, and treat it as text', async () => {

@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '@/src/infrastructure/database/database';
-import { categories, receipts } from '@/src/infrastructure/database/schema';
+import { categories, merchants, receipts } from '@/src/infrastructure/database/schema';
 
 import type { KnownMerchant, Merchant } from '../domain/merchant';
 import { clashingFields, formerNameClue } from '../domain/merging';
@@ -47,24 +47,31 @@ export async function proposeForName(db: Db, name: string): Promise<MerchantProp
   return merchant ? proposalOf(db, merchant) : null;
 }
 
-/** The merchant that was made for this receipt alone, under a name that the user now corrects. */
+// A merchant is written in the same transaction as its first receipt, just before it.
+const SAME_SAVE_MS = 5000;
+
+/** The merchant that reading this receipt made and nothing has touched since, if its name was only misread. */
 async function misnamedMerchant(
   db: Db,
   receiptId: string,
   chosen: KnownMerchant,
 ): Promise<KnownMerchant | null> {
-  const [receipt] = await db
-    .select({ merchantId: receipts.merchantId })
+  const [made] = await db
+    .select({ id: merchants.id })
     .from(receipts)
-    .where(eq(receipts.id, receiptId));
-  const former = receipt?.merchantId ? await findMerchant(db, receipt.merchantId) : null;
-  if (!former || former.id === chosen.id) return null;
-  const [sibling] = await db
-    .select({ id: receipts.id })
-    .from(receipts)
-    .where(and(receiptsOf(former.id), ne(receipts.id, receiptId)))
-    .limit(1);
-  return sibling || formerNameClue(former.name, chosen.name).length === 0 ? null : former;
+    .innerJoin(merchants, eq(merchants.id, receipts.merchantId))
+    .where(
+      and(
+        eq(receipts.id, receiptId),
+        ne(receipts.source, 'manual'),
+        ne(merchants.id, chosen.id),
+        sql`${receipts.createdAt} - ${merchants.updatedAt} BETWEEN 0 AND ${SAME_SAVE_MS}`,
+      ),
+    );
+  const former = made && (await findMerchant(db, made.id));
+  if (!former || formerNameClue(former.name, chosen.name).length === 0) return null;
+  const firstTwo = await db.select({ id: receipts.id }).from(receipts).where(receiptsOf(former.id)).limit(2);
+  return firstTwo.length === 1 ? former : null;
 }
 
 export interface MerchantChoice extends ShopEvidence {

@@ -54,7 +54,8 @@ const COMMON_WORDS = keySet(`
   invoice receipt tax sales order confirmation customer copy welcome to thank thanks you your for total date
   page cash card bill store shop market pharmacy bakery restaurant cafe bar hotel supermarket online
   facture ticket de caisse reçu commande client duplicata bienvenue bonjour merci votre visite magasin boutique
-  boulangerie pharmacie tabac presse supermarché eur euro tel`);
+  boulangerie pharmacie tabac presse supermarché eur euro tel
+  netto brutto net next real super express plus action extra combi point select carry bonus`);
 
 export function isCommonWording(name: string): boolean {
   return nameWords(name).every((word) => COMMON_WORDS.has(word) || /^(\d+|.)$/.test(word));

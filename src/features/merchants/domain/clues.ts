@@ -4,12 +4,10 @@ import { isMarketplace, shopSiteAt, type ShopSite } from './shopSite';
 import { parseWebAddress } from './webAddress';
 
 /**
- * A clue is `kind:value`, and the number is how much it counts. `name` and `site` mirror a merchant's own
- * name and website. The others are learned from its receipts, and outweigh a name, which is easily misread.
+ * A clue is `kind:value`. `name` and `site` mirror a merchant's own name and website. The others are learned
+ * from its receipts: `printed` is another name under which they were read.
  */
-const WEIGHTS = { vat: 10, phone: 8, domain: 8, site: 8, printed: 7, name: 6 };
-
-export type ClueKind = keyof typeof WEIGHTS;
+export type ClueKind = 'name' | 'site' | 'printed' | 'vat' | 'phone' | 'domain';
 
 const KEPT_OF_A_KIND = 12;
 const LONGEST_CLUE = 120;
@@ -17,8 +15,7 @@ const LONGEST_CLUE = 120;
 const PHONE_DIGITS = 8;
 
 export const kindOf = (clue: string): ClueKind => clue.slice(0, clue.indexOf(':')) as ClueKind;
-export const weightOf = (clue: string): number => WEIGHTS[kindOf(clue)];
-export const isLearned = (clue: string): boolean => !['name', 'site'].includes(kindOf(clue));
+const isLearned = (clue: string): boolean => !['name', 'site'].includes(kindOf(clue));
 
 /** No clue where there is no value. */
 export function clue(kind: ClueKind, value: string | null | undefined): string[] {

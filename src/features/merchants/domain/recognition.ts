@@ -2,7 +2,7 @@ import { nameKey } from '@/src/features/reading/domain/brands/nameKey';
 import type { SellerDetails } from '@/src/features/reading/domain/TextReader';
 
 import { areRivals, chainOf, isCommonWording, shopKey } from './chains';
-import { clue, kindOf, phoneKey, siteOf, vatKey, weightOf, withClues } from './clues';
+import { clue, kindOf, phoneKey, siteOf, vatKey, withClues, type ClueKind } from './clues';
 import { isIntermediary } from './intermediaries';
 import { firstContact, type KnownMerchant, type MerchantContact } from './merchant';
 import { isMarketplace, type ShopSite } from './shopSite';
@@ -15,6 +15,10 @@ export interface ShopEvidence {
   /** The order link. */
   url?: string | null;
 }
+
+/** What marks a shop besides its name. Each outweighs a name, which is easily misread. */
+const MARKS = ['vat', 'phone', 'domain'] as const;
+const WEIGHTS = { vat: 10, phone: 8, domain: 8, printed: 7, name: 6 };
 
 function sitesOf({ seller, url }: ShopEvidence): ShopSite[] {
   return [url, seller?.website, seller?.email].flatMap((address) => siteOf(address) ?? []);
@@ -44,32 +48,46 @@ export function cluesIn(evidence: ShopEvidence): string[] {
   return [...new Set([...clue('name', key), ...clue('printed', key), ...numberClues(evidence), ...domains])];
 }
 
-/** A learned name alone, against another VAT number or domain, is a misreading that two shops share. */
-function isContradicted(merchant: KnownMerchant, found: string[], shared: string[]): boolean {
-  if (shared.some((one) => kindOf(one) !== 'printed')) return false;
-  const hasKind = (clues: string[], kind: string): boolean => clues.some((one) => kindOf(one) === kind);
-  return ['vat', 'domain'].some((kind) => hasKind(found, kind) && hasKind(merchant.clues, kind));
+/** A merchant's own website counts as one of its domains. */
+const valuesOf = (clues: readonly string[], kind: ClueKind): string[] =>
+  clues.map((one) => one.replace(/^site:/, 'domain:')).filter((one) => kindOf(one) === kind);
+
+/** 1 where receipt and merchant share a clue of that kind, -1 where theirs differ, 0 where either has none. */
+function agreement(found: readonly string[], merchant: KnownMerchant, kind: ClueKind): number {
+  const [printed, known] = [valuesOf(found, kind), valuesOf(merchant.clues, kind)];
+  if (printed.length === 0 || known.length === 0) return 0;
+  return printed.some((one) => known.includes(one)) ? 1 : -1;
+}
+
+function scoreOf(found: readonly string[], merchant: KnownMerchant): number {
+  const agrees = (kind: ClueKind): number => agreement(found, merchant, kind);
+  const marks = MARKS.map((kind) => agrees(kind) * WEIGHTS[kind]);
+  const inFavour = marks.reduce((sum, weight) => sum + Math.max(weight, 0), 0);
+  // Branches of one shop differ in phone and company, so nothing counts against a name that fits.
+  if (agrees('name') > 0) return inFavour + WEIGHTS.name;
+  // A learned name alone, against another VAT number or domain, is a misreading that two shops share.
+  const isSharedMisreading = inFavour === 0 && (agrees('vat') < 0 || agrees('domain') < 0);
+  if (agrees('printed') > 0) return isSharedMisreading ? 0 : inFavour + WEIGHTS.printed;
+  // One mark outweighs another name, but not another name and another mark: a group's shops share numbers.
+  return marks.reduce((sum, weight) => sum + weight, agrees('name') * WEIGHTS.name);
 }
 
 /** The candidate that `found` speaks for most. The earlier one wins a tie. */
 export function bestMatch(found: string[], candidates: readonly KnownMerchant[]): KnownMerchant | null {
   let best: { merchant: KnownMerchant | null; score: number } = { merchant: null, score: 0 };
   for (const merchant of candidates) {
-    const shared = found.filter((one) => merchant.clues.includes(one));
-    // A merchant's own website must not count a second time as a learned domain.
-    const counted = shared.filter(
-      (one) => !shared.includes(one.replace(/^site:/, 'domain:')) || kindOf(one) !== 'site',
-    );
-    const score = counted.reduce((sum, one) => sum + weightOf(one), 0);
-    if (score > best.score && !isContradicted(merchant, found, shared)) best = { merchant, score };
+    const score = scoreOf(found, merchant);
+    if (score > best.score) best = { merchant, score };
   }
   return best.merchant;
 }
 
 /** Whether a receipt that prints `printed` is from the shop `name` every time, and not just this once. */
 export function canStandFor(printed: string, name: string): boolean {
-  if (isCommonWording(printed) || areRivals(printed, name)) return false;
-  return !isIntermediary(shopKey(printed)) || holdsName(name, printed);
+  if (areRivals(printed, name)) return false;
+  const isWellKnown = isIntermediary(shopKey(printed)) || chainOf(printed) !== undefined;
+  if (isWellKnown && holdsName(name, printed)) return true;
+  return !isCommonWording(printed) && !isIntermediary(shopKey(printed));
 }
 
 /** The details on the page are those of a marketplace, a payment provider or a chain other than `name`. */
@@ -102,15 +120,12 @@ function lessonsOf(evidence: ShopEvidence, name: string): string[] {
   const printed = printedNameOf(evidence);
   const key = shopKey(printed);
   const sites = sitesOf(evidence).filter((site) => isOwnSite(site, name));
-  // A brand's name is also printed as a product's maker or as a plain word, such as "Apple" and "Netto".
-  const isSellersName =
-    !chainOf(printed) || holdsName(name, printed) || sites.some((site) => shopKey(site.name) === key);
-  const isAlias = key !== shopKey(name) && isSellersName && canStandFor(printed, name);
-  return [
-    ...(isAlias ? clue('printed', key) : []),
-    ...numberClues(evidence),
-    ...sites.flatMap((site) => clue('domain', site.domain)),
-  ];
+  const marks = [...numberClues(evidence), ...sites.flatMap((site) => clue('domain', site.domain))];
+  // A brand's name is also printed as a product's maker, so surer marks of the shop are learned in its place.
+  const mayBeMaker =
+    chainOf(printed) && !holdsName(name, printed) && !sites.some((site) => shopKey(site.name) === key);
+  const isAlias = key !== shopKey(name) && canStandFor(printed, name) && !(mayBeMaker && marks.length > 0);
+  return [...(isAlias ? clue('printed', key) : []), ...marks];
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { FormLayout } from '@/components/form/FormLayout';
@@ -10,7 +10,7 @@ import { LoadingPlaceholder } from '@/components/Placeholder';
 import { Row, RowGroup } from '@/components/Row';
 import { StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
-import { parseWebAddress } from "@/src/features/merchants/domain/webAddress";
+import { parseWebAddress } from '@/src/features/merchants/domain/webAddress';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { readSharedLink } from '../../domain/sharedLink';
@@ -46,8 +46,12 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
     if (copied) setText(copied);
   }
 
-  const passOn = useEffectEvent(() => isPassingOn && submit());
-  useEffect(() => void passOn(), []);
+  const isPassedOn = useRef(false);
+  useEffect(() => {
+    if (!isPassingOn || isPassedOn.current) return;
+    isPassedOn.current = true;
+    void submit();
+  });
 
   if (isPassingOn && !failure) return <LoadingPlaceholder />;
   return (
@@ -78,7 +82,11 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
       <ActionButton kind="tinted" icon="content-paste" label={t('intake.paste')} onPress={paste} />
       {!isRefused && (
         <RowGroup>
-          <Row icon="link" title={link.merchant || t('intake.unknownShop')} description={parseWebAddress(link.url)?.host} />
+          <Row
+            icon="link"
+            title={link.merchant || t('intake.unknownShop')}
+            description={parseWebAddress(link.url)?.host}
+          />
         </RowGroup>
       )}
       <Notice tone="neutral" icon="lock-outline" text={t('intake.privacy')} />

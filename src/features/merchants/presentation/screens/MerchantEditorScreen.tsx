@@ -43,6 +43,8 @@ function useDiscardQuestion(hasChanges: boolean): void {
       ],
     });
     if (answer === 'discard') navigation.dispatch(data.action);
+    // A browser's Back has changed the address already. Any change of state puts it right.
+    else navigation.setParams({} as never);
   });
 }
 

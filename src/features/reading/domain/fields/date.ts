@@ -60,7 +60,8 @@ function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPag
   return weigh(SIGHTING, {
     printed: true,
     issueLabel: isIssue,
-    afterDocumentNumber: !isOther && !isIssue && (label.has('invoice') || label.has('ticket')),
+    afterDocumentNumber:
+      !isOther && !isIssue && !label.has('orderDate') && (label.has('invoice') || label.has('ticket')),
     orderLabel: !isIssue && label.has('orderDate'),
     plainLabel: label.has('date') && !isOther && !isIssue && !label.has('orderDate'),
     withTime: TIME.test(line.folded.slice(0, date.start)) || TIME.test(line.folded.slice(date.end)),

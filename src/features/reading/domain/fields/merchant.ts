@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { brandAtHost, brandWithKey } from '../brands/brands';
 import { nameKey } from '../brands/nameKey';
 import { decide, weigh, type Candidate } from '../evidence';
+import type { Term } from '../languages/Vocabulary';
 import { says, type Cell, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
 import { findPrintedNames, type PrintedName } from '../parties/names';
@@ -27,6 +28,9 @@ const NAME_WEIGHTS = {
   branchOfChain: 3.5,
   savedMerchant: 4,
   statedSeller: 8,
+  onlyMentioned: -1.7,
+  isTown: -3,
+  paperwork: -2,
   sentence: -2.5,
   isWebAddress: -1.5,
   strayDigits: -2,
@@ -44,6 +48,18 @@ const LONG_NAME = 10;
 const PIECE_OF_KNOWN_NAME = -4;
 /** The shop is named at the start or the end of a long document. */
 const LINES_SEARCHED = { first: 200, last: 50 };
+
+const PAPERWORK: Term[] = [
+  'invoice',
+  'ticket',
+  'order',
+  'title',
+  'issueDate',
+  'orderDate',
+  'grandTotal',
+  'number',
+  'tax',
+];
 
 interface Clues extends Setting {
   knownMerchants: readonly string[];
@@ -71,8 +87,9 @@ function weighName(
   const inWebAddress = !isWebAddress && parties.links.some((link) => sharesName(link, letters));
 
   // A spelling that the page confirms is no misread brand.
+  const exact = brandWithKey(key);
   const brand =
-    brandWithKey(key) ??
+    (key.length > 3 || (exact && tradesIn(exact, country)) ? exact : undefined) ??
     ((repeats > 0 && key.length < LONG_NAME) || inWebAddress || hasLegalForm
       ? undefined
       : nearBrand(key, country));
@@ -86,13 +103,13 @@ function weighName(
   const known = (brand ?? chain)?.name;
   const saved = savedAs(key) ?? (known && savedAs(nameKey(known)));
   const isOnlyTrade = says(name, 'trade') && letters.length - lettersIn(name.phrases) < 2;
-  const rank = headRows.indexOf(cell.line);
+  const rank = name.source === 'mention' ? -1 : headRows.indexOf(cell.line);
 
   const score = weigh(NAME_WEIGHTS, {
     topOfPage: rank < 0 ? 0 : FALL_PER_ROW ** rank,
     largeType: rank < 0 ? 0 : Math.min(Math.max(cell.size - 1.15, 0) * 2, 1),
-    inSellersBlock: parties.sellers.some(({ cells }) => cells.includes(cell)),
-    namesSellersBlock: parties.sellers[0]?.nameCell === cell,
+    inSellersBlock: name.source !== 'mention' && parties.sellers.some(({ cells }) => cells.includes(cell)),
+    namesSellersBlock: name.source !== 'mention' && parties.sellers[0]?.nameCell === cell,
     introduced: name.source === 'introduced',
     legalForm: hasLegalForm,
     tradeWord: says(name, 'trade') && !isOnlyTrade,
@@ -107,6 +124,13 @@ function weighName(
       (words.filter(isParticle).length > 1 ||
         words.length > 6 ||
         says(name, 'courtesy', 'service', 'provider', 'bank', 'weekday')),
+    onlyMentioned: name.source === 'mention',
+    isTown:
+      !brand &&
+      parties.sellers.some(({ address }) =>
+        address.parts.slice(1).some((part) => squeeze(part).replace(/^\d+/, '') === letters),
+      ),
+    paperwork: !known && !hasLegalForm && says(name, ...PAPERWORK),
     isWebAddress,
     strayDigits: !known && letters.replace(/\D/g, '').length > letters.length / 3,
     fragment: !known && (letters.length < 4 || isOnlyTrade),
@@ -149,7 +173,16 @@ export function findMerchant(clues: Clues): Finding<string> | undefined {
   const savedKeys = knownMerchants.map(nameKey);
   const survey: Survey = {
     ...clues,
-    headRows: [...new Set(names.filter(({ source }) => source === 'head').map(({ cell }) => cell.line))],
+    headRows: [
+      ...new Set(
+        names
+          .filter(
+            ({ source, text }) =>
+              source === 'head' && (text.length > 2 || brandWithKey(nameKey(text))?.name === text),
+          )
+          .map(({ cell }) => cell.line),
+      ),
+    ],
     savedAs: (key) =>
       knownMerchants[
         savedKeys.includes(key)

@@ -60,7 +60,8 @@ export type Term =
   | 'years'
   // Who is who
   | 'buyer'
-  | 'addressee' // names the buyer only as a caption of its own
+  | 'addressee' // these two are captions only where they stand alone
+  | 'sender'
   | 'salutation'
   | 'seller'
   | 'welcome' // is followed by the shop's name

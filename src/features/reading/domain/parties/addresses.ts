@@ -104,7 +104,16 @@ function tidy(parts: readonly string[]): string[] {
 }
 
 function onOneLine(cell: Cell, locality: Locality): Address | undefined {
-  const parts = cell.text.slice(0, locality.end).split(SEPARATOR);
+  const printed = cell.text.slice(0, locality.end);
+  const startsWithCode = /^\d/.test(printed.slice(locality.start));
+  const parts = (
+    startsWithCode
+      ? `${printed
+          .slice(0, locality.start)
+          .replace(/[\sI]+$/, ' ')
+          .replace(/(\w) $/, '$1,')}${printed.slice(locality.start)}`
+      : printed
+  ).split(SEPARATOR);
   const leading = cell.text
     .slice(0, locality.start)
     .split(SEPARATOR)

@@ -1,9 +1,10 @@
-import { brandNamed, brandStarting } from '../brands/brands';
+import { brandNamed, brandWithKey } from '../brands/brands';
 import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
 import { says, saysIn, within, type Cell, type Line } from '../layout/lines';
-import { countLetters, squeeze } from '../tokens/letters';
+import { countLetters, foldInPlace, squeeze } from '../tokens/letters';
 import { lettersIn, type Phrase } from '../tokens/phrases';
+import { withoutParticles } from '../wording';
 import { looksLikeStreet } from './addresses';
 import type { Parties } from './parties';
 import { isChain } from './recognition';
@@ -13,7 +14,7 @@ export interface PrintedName {
   text: string;
   cell: Cell;
   phrases: Phrase[];
-  source: 'head' | 'legal' | 'introduced' | 'address' | 'chain';
+  source: 'head' | 'legal' | 'introduced' | 'address' | 'mention';
   hasLegalForm: boolean;
 }
 
@@ -41,7 +42,7 @@ const DETAIL_WORDS: Term[] = [
 ];
 const NEVER_IN_A_NAME: Term[] = ['cardSlip', 'buyer', 'welcome', 'creditNote'];
 /** Words of the vocabulary that are at home in a name. */
-const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm', 'country', 'street', 'addressee'];
+const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm', 'country', 'street', 'addressee', 'sender'];
 
 function isLegalForm({ text }: Line, { terms, start, end }: Phrase): boolean {
   if (!terms.includes('legalForm')) return false;
@@ -113,7 +114,9 @@ function namesInHead(lines: readonly Line[]): PrintedName[] {
   );
   const names: PrintedName[] = [];
   for (let row = 0; row < Math.min(firstPrice < 0 ? lines.length : firstPrice, HEAD_ROWS); row++) {
-    for (const name of lines[row]!.cells.flatMap((cell) => nameFrom(cell, cell.start, 'head'))) {
+    for (const name of lines[row]!.cells.flatMap((cell) =>
+      isBesidePrice(cell) ? [] : nameFrom(cell, cell.start, 'head'),
+    )) {
       const joined = withNextLine(name);
       names.push(joined ?? name);
       if (joined) row++;
@@ -135,12 +138,23 @@ function nameAround(cell: Cell, phrase: Phrase): PrintedName[] {
   return nameFrom(cell, phrase.start - FIRM_NAME.exec(before)![0].length, 'legal');
 }
 
-/** A chain's name at the start of any short line, for when the logo could not be read. */
-function chainIn(cell: Cell, country?: Country): PrintedName[] {
-  if (cell.text.length > 36 || !/^[A-Z][A-Za-z]{3}/.test(cell.text) || cell.phrases[0]?.start === cell.start)
-    return [];
-  const brand = brandStarting(cell.text)?.brand;
-  return brand && isChain(brand, country) ? nameFrom(cell, cell.start, 'chain') : [];
+/** A chain that is mentioned anywhere, for when the logo could not be read. */
+function chainsIn(cell: Cell, country?: Country): PrintedName[] {
+  if (cell.text.length > LONGEST_NAME) return [];
+  const words = [...cell.text.matchAll(/[A-ZÀ-Þ][A-Za-zÀ-ÿ']{2,}/g)];
+  return words.flatMap(({ 0: word, index }, position) => {
+    const next = words[position + 1];
+    const pair = next?.index === index + word.length + 1 ? [`${word} ${next[0]}`] : [];
+    const text = [...pair, word].find((name) =>
+      isChain(brandWithKey(foldInPlace(name).replace(/\W/g, '')), country),
+    );
+    const isCommonWord =
+      text === word &&
+      (word.length < 4 || within(cell.phrases, cell.start + index, cell.start + index + 1).length > 0);
+    return text && !isCommonWord
+      ? [{ text, cell, phrases: [], source: 'mention' as const, hasLegalForm: false }]
+      : [];
+  });
 }
 
 function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Parties): boolean {
@@ -164,6 +178,7 @@ function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Par
   )
     return false;
   if (name.hasLegalForm) return true;
+  if (countLetters(withoutParticles(text)) === 0) return false;
 
   const isAddress =
     (looksLikeStreet(text, cell) && (cell.line.row > 0 || /\d/.test(text))) ||
@@ -179,7 +194,7 @@ function couldBeName(name: PrintedName, { buyerCells, buyerNames, sellers }: Par
 /** A firm beside a price is the maker of an item, unless the price is its share capital or has a label of its own. */
 function isBesidePrice({ line, end }: Cell): boolean {
   return (
-    line.amounts.length > 0 &&
+    line.amounts.some(({ blurred }) => !blurred) &&
     !says(line, 'aside', 'register') &&
     !saysIn(line, end, line.text.length, 'total', 'grandTotal', 'balance')
   );
@@ -193,7 +208,7 @@ export function findPrintedNames(lines: readonly Line[], parties: Parties, count
       nameCell ? nameFrom(nameCell, nameCell.start, 'address') : [],
     ),
     ...cells.flatMap((cell) => cell.phrases.flatMap((phrase) => nameAround(cell, phrase))),
-    ...cells.flatMap((cell) => chainIn(cell, country)),
+    ...cells.flatMap((cell) => chainsIn(cell, country)),
   ]
     .filter((name) => couldBeName(name, parties))
     .slice(0, MOST_NAMES);

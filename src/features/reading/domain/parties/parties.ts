@@ -1,6 +1,6 @@
 import type { Country } from '../countries';
 import { weigh } from '../evidence';
-import type { Vocabulary } from '../languages/Vocabulary';
+import type { Term, Vocabulary } from '../languages/Vocabulary';
 import { says, stacked, within, type Cell, type Line } from '../layout/lines';
 import { quantile } from '../statistics';
 import { countLetters, squeeze } from '../tokens/letters';
@@ -78,13 +78,15 @@ function isLetter(lines: readonly Line[]): boolean {
   );
 }
 
-function opensWith(cell: Cell, term: 'buyer' | 'seller' | 'salutation' | 'addressee'): boolean {
+function opensWith(cell: Cell, term: Term): boolean {
   const [first] = cell.phrases;
   return first !== undefined && first.terms.includes(term) && first.start - cell.start < 14;
 }
 
 function captionOf(cell: Cell): 'buyer' | 'seller' | undefined {
-  if (opensWith(cell, 'addressee') && /^[^\s:]{1,2} ?(?::|$)/.test(cell.text)) return 'buyer';
+  const isOneWord = /^[^\s:]{1,4} ?(?::|$)/.test(cell.text);
+  if (isOneWord && opensWith(cell, 'addressee')) return 'buyer';
+  if (isOneWord && opensWith(cell, 'sender')) return 'seller';
   const isShaped = cell.text.includes(':') || (cell.text.length < CAPTION_LENGTH && !/\d/.test(cell.text));
   return isShaped && !says(cell, 'number')
     ? (['buyer', 'seller'] as const).find((term) => opensWith(cell, term))

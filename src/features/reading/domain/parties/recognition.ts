@@ -38,8 +38,8 @@ export function nearBrand(key: string, country?: Country): Brand | undefined {
     .find((brand) => tradesIn(brand, country));
 }
 
-export const isChain = (brand: Brand, country?: Country): boolean =>
-  CHAINS.test(brand.kind) && tradesIn(brand, country);
+export const isChain = (brand: Brand | undefined, country?: Country): boolean =>
+  brand !== undefined && CHAINS.test(brand.kind) && tradesIn(brand, country);
 
 /** The chain whose branch a name is, as in "Lidl Filiale Nord". `mayBeOwnName` asks for better proof. */
 export function chainOfBranch(

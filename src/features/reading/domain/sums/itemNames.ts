@@ -16,7 +16,7 @@ const BEFORE_NAME = new RegExp(
     /[^A-Za-zÀ-ÿ\d[]/, // bullets and stars
     /\[[\w-]+\]|\d{5,}(?![\d-])/, // article numbers
     /\d{1,3} ?(?:[xX×*]|of:|[Ss]t[kc]?\.?|pcs?)(?: |(?=[A-Z][A-Za-z]{2}))/, // 2 x
-    /\d{1,4} (?![a-z]{1,2} |%)|\d(?=[A-Z][A-Za-z]{3})/, // a bare quantity or position
+    /\d{1,4} (?![a-z]{1,2} |%)|\d[.,]\d{3} (?=[A-Z][A-Za-z]{2})|\d(?=[A-Z][A-Za-z]{3})/, // a bare quantity or position
     /[A-CxX] (?=\w{3})|Name\W+/, // a tax code, a label
   )}+`,
 );
@@ -36,7 +36,12 @@ const NAME_REACH = 3;
 const UNDER_DESCRIPTION = 12;
 
 export function isTableHead(line: Line): boolean {
-  if (line.amounts.length > 0 || (line.cells.length === 1 && line.text.length > 40)) return false;
+  if (
+    line.amounts.length > 0 ||
+    /\d\s*$/.test(line.text) ||
+    (line.cells.length === 1 && line.text.length > 40)
+  )
+    return false;
   const heads = (['description', 'quantity', 'price'] as const).filter((term) => says(line, term)).length;
   return heads > 1 || (heads === 1 && line.cells.length > 1 && says(line, 'total', 'amount', 'gross', 'net'));
 }

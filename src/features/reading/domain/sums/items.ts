@@ -17,6 +17,7 @@ const PROSE_LENGTH = 60;
 function isGoods(entry: Entry): boolean {
   const { role, cents, negative, line, cell } = entry;
   if (negative || cents === 0 || isUnitPrice(entry) || says(line, 'grandTotal')) return false;
+  if ((role === 'total' || role === 'subtotal') && line.phrases[0]?.start === 0) return false;
   if (cell.text.length > PROSE_LENGTH && cell.end - entry.end > 5) return false;
   if (role === 'aside' || role === 'discount' || role === 'shipping') return false;
   return !plays(
@@ -52,17 +53,8 @@ function sideOfNames(first: Line, last: Line): 'previous' | 'next' {
   return !startsWithName && nameNear(last, 'next') ? 'next' : 'previous';
 }
 
-/** What was bought, in the order of the page. */
-export function findItems(lines: readonly Line[], entries: readonly Entry[]): Item[] {
-  const head = lines.find(isTableHead);
-  const isUnderHead = ({ line }: Entry): boolean =>
-    head !== undefined && (line.page > head.page || (line.page === head.page && line.row > head.row));
-  const beforeHead = entries.filter((entry) => !isUnderHead(entry));
-  const isListedBefore = beforeHead.some(isGoods) && beforeHead.some((entry) => plays(entry, ...TOTALS));
-  const prices = listedPrices(head && !isListedBefore ? entries.filter(isUnderHead) : entries);
+function named(prices: readonly Entry[], description?: Cell): Item[] {
   if (prices.length === 0) return [];
-
-  const description = isListedBefore ? undefined : head?.cells.findLast((cell) => says(cell, 'description'));
   const side = sideOfNames(prices[0]!.line, prices.at(-1)!.line);
   return prices.flatMap(({ line, cents }) => {
     const beside = nameOn(line, description);
@@ -70,4 +62,13 @@ export function findItems(lines: readonly Line[], entries: readonly Entry[]): It
     const name = above ?? beside ?? nameNear(line, side, description);
     return name ? [{ name: withRunOn(name, !beside && side === 'next'), cents, cell: name.cell }] : [];
   });
+}
+
+/** What was bought, in the order of the page: the rows of the item table, else those from the top. */
+export function findItems(lines: readonly Line[], entries: readonly Entry[]): Item[] {
+  const head = lines.find(isTableHead);
+  const table = new Set(head ? lines.slice(lines.indexOf(head)) : []);
+  const description = head?.cells.findLast((cell) => says(cell, 'description'));
+  const inTable = named(listedPrices(entries.filter(({ line }) => table.has(line))), description);
+  return inTable.length > 0 ? inTable : named(listedPrices(entries));
 }

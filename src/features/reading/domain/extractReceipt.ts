@@ -58,7 +58,8 @@ export function extractReceipt(
   const stated = invoices.length === 1 ? embeddedXml.map(parseEInvoice).find(Boolean) : undefined;
   const language = findLanguage(lines);
   const country = findCountry(lines, language);
-  const currencies = invoices.map((invoice) => findCurrency(invoice.lines, invoice.total?.entry, country));
+  const printed = invoices.map((invoice) => findCurrency(invoice.lines, invoice.total?.entry, country));
+  const currencies = printed.map((currency) => currency ?? printed.find(Boolean));
   const summed = invoices.filter((_, index) => currencies[index]?.value === currencies[0]?.value);
   const items = dearest(invoices.flatMap((invoice) => findItems(invoice.lines, invoice.entries)));
   const itemCells = items.map(({ cell }) => cell);

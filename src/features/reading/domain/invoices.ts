@@ -1,11 +1,12 @@
 import { findTotal, type Total } from './fields/amount';
 import { findReferences, type Reference } from './fields/orderNumber';
-import { says, type Line } from './layout/lines';
+import { means, says, type Cell, type Line } from './layout/lines';
 import { countRepeatedRows } from './layout/overlap';
 import { highest } from './statistics';
 import { entriesOf, plays, type Entry } from './sums/entries';
 import { TOTALS } from './sums/roles';
 import { countLetters, squeeze } from './tokens/letters';
+import { lettersIn } from './tokens/phrases';
 
 /** The pages of one purchase, or of one credit note. */
 export interface Invoice {
@@ -18,94 +19,90 @@ export interface Invoice {
 }
 
 const TITLE_ROWS = 25;
+const CARD_SLIP_ROWS = 8;
+/** Letters that a title may have besides known words, such as those of its number. */
+const SPARE_LETTERS = 8;
 
-function isCreditNoteTitle({ cells }: Line): boolean {
-  return cells.some(({ phrases: [first], start, text, line }) => {
-    const rest = line.text.slice(first?.end, start + text.length);
-    return (
-      first?.start === start &&
-      first.terms.includes('creditNote') &&
-      /^[A-Z]/.test(text) &&
-      line.amounts.length === 0 &&
-      !/[a-z]{4}.*[a-z]{4}/.test(rest.replace(/num\S+/i, ''))
-    );
-  });
+function isCreditNoteTitle({ phrases, start, text, line }: Cell): boolean {
+  const opens = phrases[0]?.start === start && means(phrases[0], 'creditNote') && /^[A-Z]/.test(text);
+  return opens && line.amounts.length === 0 && countLetters(text) - lettersIn(phrases) < SPARE_LETTERS;
 }
 
 function numberOf(references: readonly Reference[], kind: Reference['kind']): string | undefined {
-  return highest(
-    references.filter((reference) => reference.kind === kind),
-    ({ score }) => score,
-  )?.value;
+  const ofKind = references.filter((reference) => reference.kind === kind);
+  return highest(ofKind, ({ score }) => score)?.value;
 }
+
+const statesTotal = ({ total }: Pick<Invoice, 'total'>): boolean =>
+  total?.entry !== undefined && plays(total.entry, ...TOTALS);
 
 function readPage(lines: Line[]): Invoice {
   const entries = entriesOf(lines);
   const references = findReferences(lines);
   const total = findTotal(entries);
-  const isRefund = total?.entry !== undefined && total.entry.negative && plays(total.entry, ...TOTALS);
-  const isCreditNote = isRefund || lines.slice(0, TITLE_ROWS).some(isCreditNoteTitle);
+  const isRefund = statesTotal({ total }) && total!.entry!.negative;
+  const isCreditNote =
+    isRefund || lines.slice(0, TITLE_ROWS).some(({ cells }) => cells.some(isCreditNoteTitle));
   return { lines, entries, references, number: numberOf(references, 'invoice'), total, isCreditNote };
 }
 
-const statesTotal = ({ total }: Invoice): boolean =>
-  total?.entry !== undefined && plays(total.entry, ...TOTALS);
-
 /** Whether a total has goods above it, or at least no sign that it sums up a card payment or the savings. */
-function isPurchase({ entries, lines, total }: Invoice): boolean {
-  const { entry } = total!;
-  const above = entries.slice(0, entries.indexOf(entry!));
+function closesPurchase(total: Entry, { entries, lines }: Invoice): boolean {
+  const above = entries.slice(0, entries.indexOf(total));
   if (above.some(({ role, line }) => role === 'item' && countLetters(line.text) > 3)) return true;
   const isSummary =
     lines.some((line) => says(line, 'cardSlip')) || above.some(({ role }) => role === 'discount');
-  return entry!.line !== lines[0] && !isSummary;
+  return total.line !== lines[0] && !isSummary;
 }
 
-function continuesByItsOwnWord({ lines, entries }: Invoice): boolean {
-  const isLaterPage = (line: Line): boolean =>
-    line.phrases.some(
-      ({ terms, start, end }) =>
-        terms.includes('page') &&
-        line.cells.some(
-          (cell) =>
-            cell.start === start || /\d ?(?:\/|[a-z]{2,3}) ?\d/.test(line.folded.slice(end, end + 12)),
-        ) &&
-        /^[\s:]*(?:[2-9]|\d\d)/.test(line.text.slice(end)),
-    );
-  return (
-    entries[0]?.role === 'carryOver' ||
-    (lines.some(isLaterPage) && !lines.some((line) => /(?:page|seite)[\s:]*1\b/.test(line.folded)))
-  );
+/** From "Page 2" at the start of a cell, or "page 2 of 3" anywhere. */
+function pageNumbersIn({ phrases, start, line }: Cell): number[] {
+  return phrases
+    .filter((phrase) => means(phrase, 'page'))
+    .flatMap((phrase) => {
+      const [, number, ofAll] =
+        /^[\s:]*(\d+)( ?(?:\/|[a-z]{2,3}) ?\d)?/.exec(line.folded.slice(phrase.end)) ?? [];
+      return number && (ofAll || phrase.start === start) ? [Number(number)] : [];
+    });
 }
 
-const datesOf = ({ lines }: Invoice): string[] =>
-  lines.flatMap(({ dates }) =>
-    dates.map(({ readings }) => readings.dayFirst ?? readings.monthFirst ?? readings.yearFirst ?? ''),
-  );
+function saysItContinues({ lines, entries }: Invoice): boolean {
+  const numbers = lines.flatMap(({ cells }) => cells.flatMap(pageNumbersIn));
+  return entries[0]?.role === 'carryOver' || (numbers.length > 0 && !numbers.includes(1));
+}
+
+/** The same total again is a copy or a summary, unless the day or the ticket is another. */
+function isOtherVisit(page: Invoice, earlier: Invoice): boolean {
+  const daysOf = ({ lines }: Invoice): (string | undefined)[] =>
+    lines.flatMap(({ dates }) => dates.map(({ readings }) => Object.values(readings).find(Boolean)));
+  const [days, earlierDays] = [daysOf(page), new Set(daysOf(earlier))];
+  const [ticket, earlierTicket] = [page, earlier].map(({ references }) => numberOf(references, 'ticket'));
+  const isOtherDay = days.length > 0 && earlierDays.size > 0 && !days.some((day) => earlierDays.has(day));
+  return isOtherDay || Boolean(ticket && earlierTicket && ticket !== earlierTicket);
+}
+
+function hasOwnTotal(page: Invoice, before: readonly Invoice[]): boolean {
+  const earlier = before.findLast(statesTotal);
+  if (!earlier || !statesTotal(page) || saysItContinues(page) || !closesPurchase(page.total!.entry!, page))
+    return false;
+  const earlierTotal = earlier.total!.value;
+  if (page.total!.value === earlierTotal) return isOtherVisit(page, earlier);
+  const takesItUp = (entry: Entry): boolean =>
+    entry.cents === earlierTotal && plays(entry, ...TOTALS, 'subtotal', 'net', 'amount', 'card');
+  return !page.entries.some(takesItUp);
+}
 
 function startsAnother(page: Invoice, before: readonly Invoice[]): boolean {
-  const first = before[0]!;
-  if (page.isCreditNote !== first.isCreditNote && (page.isCreditNote || statesTotal(page)))
-    return page.isCreditNote || !continuesByItsOwnWord(page);
-  const number = before.find((other) => other.number)?.number;
-  if (page.number && number) {
-    const repeatsTotal = before.some(({ total }) => total?.value === page.total?.value);
-    if (squeeze(page.number) === squeeze(number) || (repeatsTotal && continuesByItsOwnWord(page)))
-      return false;
-    if (page.entries.length > 0 && !page.lines.some((line) => says(line, 'cardSlip') && line.row < 8))
-      return true;
-  }
-  const closing = before.findLast(statesTotal);
-  if (!closing || !statesTotal(page) || continuesByItsOwnWord(page) || !isPurchase(page)) return false;
-  if (page.total!.value !== closing.total!.value)
-    return !page.entries.some(({ cents, role }) => role !== 'item' && cents === closing.total!.value);
+  if (page.isCreditNote !== before[0]!.isCreditNote) return page.isCreditNote || !saysItContinues(page);
 
-  // The same total again is a copy or a summary, unless the day or the ticket is another.
-  const [ticket, earlierTicket] = [page, closing].map(({ references }) => numberOf(references, 'ticket'));
-  const [days, earlierDays] = [datesOf(page), datesOf(closing)];
-  const isOtherDay =
-    days.length > 0 && earlierDays.length > 0 && !days.some((day) => earlierDays.includes(day));
-  return isOtherDay || (ticket !== undefined && earlierTicket !== undefined && ticket !== earlierTicket);
+  const number = before.find((other) => other.number)?.number;
+  if (!page.number || !number) return hasOwnTotal(page, before);
+  if (squeeze(page.number) === squeeze(number)) return false;
+  // Another number is misread or the terminal's, if the page says so otherwise.
+  const repeatsTotal = before.some(({ total }) => total?.value === page.total?.value);
+  const isCardSlip = page.lines.slice(0, CARD_SLIP_ROWS).some((line) => says(line, 'cardSlip'));
+  if (repeatsTotal && (isCardSlip || saysItContinues(page))) return false;
+  return page.entries.length > 0;
 }
 
 function joined(pages: readonly Invoice[]): Invoice {
@@ -121,22 +118,25 @@ function joined(pages: readonly Invoice[]): Invoice {
   };
 }
 
-/** Groups pages into invoices. A page whose number came before returns to that invoice. */
+/** Groups pages into invoices. A page whose number and total came before is a copy, and joins that invoice. */
 export function splitIntoInvoices(pages: readonly Line[][]): Invoice[] {
   const groups: Invoice[][] = [];
-  const byNumber = new Map<string, Invoice[]>();
+  const seen = new Map<string, Invoice[]>();
   let current: Invoice[] | undefined;
   pages.forEach((lines, index) => {
-    const repeated = countRepeatedRows(pages[index - 1] ?? [], lines);
-    const page = readPage(lines.slice(repeated));
-    if (page.lines.length === 0) return;
-    const key =
-      page.number && !page.isCreditNote ? `${squeeze(page.number)} ${page.total?.value}` : undefined;
-    const earlier = byNumber.get(key ?? '');
-    if (earlier) current = earlier;
-    else if (!current || (repeated === 0 && startsAnother(page, current))) groups.push((current = []));
+    const repeatedRows = countRepeatedRows(pages[index - 1] ?? [], lines);
+    if (repeatedRows === lines.length) return;
+    const page = readPage(lines.slice(repeatedRows));
+    const identity = page.number && !page.isCreditNote ? `${squeeze(page.number)} ${page.total?.value}` : '';
+    const original = seen.get(identity);
+    if (original) {
+      current = original;
+    } else if (!current || (repeatedRows === 0 && startsAnother(page, current))) {
+      current = [];
+      groups.push(current);
+    }
     current.push(page);
-    if (key) byNumber.set(key, current);
+    if (identity) seen.set(identity, current);
   });
   return groups.map(joined);
 }

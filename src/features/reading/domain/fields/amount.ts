@@ -5,10 +5,11 @@ import type { Cents } from '@/src/utils/money';
 import { decide, weigh } from '../evidence';
 import { says } from '../layout/lines';
 import { highest } from '../statistics';
-import { adjustments, expectedTotal, settlements, type Step } from '../sums/arithmetic';
+import { expectedTotal } from '../sums/arithmetic';
 import { plays, type Entry } from '../sums/entries';
 import { claimsOf, PROOF, type Claim } from '../sums/proofs';
 import { PAYMENTS, TOTALS, type Role } from '../sums/roles';
+import { adjustments, settlements, type Step } from '../sums/steps';
 import type { Finding } from '../TextReader';
 
 // An amount's score is that of its best label, plus its proofs, plus these circumstances.

@@ -15,7 +15,8 @@ const MARKS: Record<string, RegExp> = {
   INR: /₹|(?<![a-z])(?:inr(?![a-z])|rs\.? ?\d)/,
   MYR: /(?<![a-z])(?:myr|rm)(?![a-z])/,
 };
-const OTHER_CODES = /\b(?:DKK|SEK|NOK|PLN|CZK|HUF|RON|JPY|CNY|NZD|SGD|HKD|AED|ZAR|MXN|BRL|DEM|ATS|FRF)\b/;
+const OTHER_CODES =
+  /\b(?:DKK|SEK|NOK|PLN|CZK|HUF|RON|JPY|CNY|NZD|SGD|HKD|AED|ZAR|MXN|BRL|HRK|BGN|ISK|ILS|THB|KRW|DEM|ATS|FRF)\b/;
 const DOLLARS = ['USD', 'CAD', 'AUD'];
 
 const WEIGHTS = { besideTotal: 3, shareOfMarks: 2.5, printedOften: 1, ofTheCountry: 2.7 };

@@ -1,65 +1,58 @@
 import { distance } from 'fastest-levenshtein';
 
-import { brandAtHost, brandWithKey } from '../brands/brands';
+import { brandAtHost, brandNamed } from '../brands/brands';
 import { nameKey } from '../brands/nameKey';
 import { decide, weigh, type Candidate } from '../evidence';
-import type { Term } from '../languages/Vocabulary';
 import { says, type Cell, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
-import { findPrintedNames, type PrintedName } from '../parties/names';
+import type { PrintedName } from '../parties/names';
+import { findPrintedNames } from '../parties/nameSearch';
 import type { Setting } from '../parties/parties';
-import { chainOfBranch, isNearly, nearBrand, tradesIn } from '../parties/recognition';
+import { brandOf, chainOf, savedMerchants, tradesIn } from '../parties/recognition';
 import type { Finding } from '../TextReader';
 import { foldInPlace, squeeze } from '../tokens/letters';
 import { lettersIn } from '../tokens/phrases';
 import { isParticle, polish } from '../wording';
 
-const NAME_WEIGHTS = {
+/** Where and how the name is printed. */
+const PLACE = {
   topOfPage: 3,
   largeType: 1.2,
   inSellersBlock: 1,
   namesSellersBlock: 0.8,
   introduced: 2.5,
   legalForm: 2.2,
-  tradeWord: 1,
+  laterPage: -1,
+};
+/** What else on the page, or known beforehand, bears the name out. */
+const SUPPORT = {
   inWebAddress: 3,
   repeated: 1.2,
   brand: 3.5,
-  branchOfChain: 3.5,
+  foreignBrand: -1.8,
   savedMerchant: 4,
   statedSeller: 8,
-  onlyMentioned: -1.7,
-  isTown: -3,
-  paperwork: -2,
+  tradeWord: 1,
+};
+/** Whether a name that nobody knows reads like one. */
+const WORDING = {
+  town: -3,
   sentence: -2.5,
-  isWebAddress: -1.5,
+  paperwork: -2,
   strayDigits: -2,
   fragment: -1.5,
+  webAddress: -1.5,
   poorlyRead: -1.5,
-  laterPage: -1,
 };
-const LINK_WEIGHTS = { printed: 1.6, ofBrand: 3.2, resemblesLogo: 2.5, savedMerchant: 3 };
-const THRESHOLDS = { least: 1.5, sure: 2.8, lead: 0.6 };
-/** Each row of names in the head of the page counts this much of the one above it. */
-const FALL_PER_ROW = 0.6;
-/** From this length a name that is one letter off a brand is no coincidence. */
-const LONG_NAME = 10;
+const LINK = { printed: 1.6, ofBrand: 3.2, resemblesLogo: 2.5, savedMerchant: 3 };
+const ONLY_MENTIONED = -1.7;
 /** A logo is often read in pieces: "express" of "U express". */
 const PIECE_OF_KNOWN_NAME = -4;
+/** Each row of names in the head of the page counts this much of the one above it. */
+const FALL_PER_ROW = 0.6;
+const THRESHOLDS = { least: 1.5, sure: 3.1, lead: 0.6 };
 /** The shop is named at the start or the end of a long document. */
 const LINES_SEARCHED = { first: 200, last: 50 };
-
-const PAPERWORK: Term[] = [
-  'invoice',
-  'ticket',
-  'order',
-  'title',
-  'issueDate',
-  'orderDate',
-  'grandTotal',
-  'number',
-  'tax',
-];
 
 interface Clues extends Setting {
   knownMerchants: readonly string[];
@@ -75,135 +68,131 @@ interface Survey extends Clues {
   mentions: (key: string, own: Line) => number;
 }
 
-function weighName(
-  name: PrintedName,
-  { lines, parties, language, country, statedSeller, headRows, savedAs, mentions }: Survey,
-): Candidate<string> & { isKnown: boolean } {
-  const { cell, hasLegalForm } = name;
-  const text = polish(name.text, language);
-  const [key, letters, words] = [nameKey(text), squeeze(text), foldInPlace(text).split(' ')];
-  const repeats = mentions(letters, cell.line);
-  const isWebAddress = parties.links.some(({ host }) => host === text.toLowerCase());
-  const inWebAddress = !isWebAddress && parties.links.some((link) => sharesName(link, letters));
+interface Name extends Candidate<string> {
+  isKnown: boolean;
+}
 
-  // A spelling that the page confirms is no misread brand.
-  const exact = brandWithKey(key);
-  const brand =
-    (key.length > 3 || (exact && tradesIn(exact, country)) ? exact : undefined) ??
-    ((repeats > 0 && key.length < LONG_NAME) || inWebAddress || hasLegalForm
-      ? undefined
-      : nearBrand(key, country));
-  const mayBeOwnName =
-    (hasLegalForm && !says(name, 'country')) ||
-    text.includes(' & ') ||
-    says(name, 'trade') ||
-    mentions(letters.slice(0, -1), cell.line) > 0;
-  const chain =
-    brand || says(name, 'firm') ? undefined : chainOfBranch(text, mayBeOwnName, parties.links, country);
-  const known = (brand ?? chain)?.name;
-  const saved = savedAs(key) ?? (known && savedAs(nameKey(known)));
-  const isOnlyTrade = says(name, 'trade') && letters.length - lettersIn(name.phrases) < 2;
-  const rank = name.source === 'mention' ? -1 : headRows.indexOf(cell.line);
+const isOnlyTrade = (name: PrintedName): boolean =>
+  says(name, 'trade') && squeeze(name.text).length - lettersIn(name.phrases) < 2;
 
-  const score = weigh(NAME_WEIGHTS, {
+function weighPlace(
+  { cell, source, hasLegalForm }: PrintedName,
+  { lines, parties, headRows }: Survey,
+): number {
+  if (source === 'mention') return ONLY_MENTIONED;
+  const rank = headRows.indexOf(cell.line);
+  return weigh(PLACE, {
     topOfPage: rank < 0 ? 0 : FALL_PER_ROW ** rank,
     largeType: rank < 0 ? 0 : Math.min(Math.max(cell.size - 1.15, 0) * 2, 1),
-    inSellersBlock: name.source !== 'mention' && parties.sellers.some(({ cells }) => cells.includes(cell)),
-    namesSellersBlock: name.source !== 'mention' && parties.sellers[0]?.nameCell === cell,
-    introduced: name.source === 'introduced',
+    inSellersBlock: parties.sellers.some(({ cells }) => cells.includes(cell)),
+    namesSellersBlock: parties.sellers[0]?.nameCell === cell,
+    introduced: source === 'introduced',
     legalForm: hasLegalForm,
-    tradeWord: says(name, 'trade') && !isOnlyTrade,
-    inWebAddress,
-    repeated: Math.sqrt(Math.min(known ? mentions(squeeze(known), cell.line) : repeats, 2)),
-    brand: brand ? (tradesIn(brand, country) ? 1 : 0.5) : 0,
-    branchOfChain: chain !== undefined,
-    savedMerchant: Boolean(saved),
-    statedSeller: statedSeller !== undefined && nameKey(statedSeller) === key,
-    sentence:
-      !brand &&
-      (words.filter(isParticle).length > 1 ||
-        words.length > 6 ||
-        says(name, 'courtesy', 'service', 'provider', 'bank', 'weekday')),
-    onlyMentioned: name.source === 'mention',
-    isTown:
-      !brand &&
-      parties.sellers.some(({ address }) =>
-        address.parts.slice(1).some((part) => squeeze(part).replace(/^\d+/, '') === letters),
-      ),
-    paperwork: !known && !hasLegalForm && says(name, ...PAPERWORK),
-    isWebAddress,
-    strayDigits: !known && letters.replace(/\D/g, '').length > letters.length / 3,
-    fragment: !known && (letters.length < 4 || isOnlyTrade),
-    poorlyRead: !known && cell.confidence < 0.8,
     laterPage: cell.line.page > lines[0]!.page,
   });
-  const spelling =
-    known?.toLowerCase() === name.text.toLowerCase() && /^[A-Z][a-z]/.test(name.text) ? text : known;
+}
+
+function weighWording(name: PrintedName, isWebAddress: boolean, { parties }: Survey): number {
+  const letters = squeeze(name.text);
+  const words = foldInPlace(name.text).split(' ');
+  const towns = parties.sellers.flatMap(({ address }) => address.parts.slice(1));
+  const isChatty = says(name, 'courtesy', 'service', 'provider', 'bank', 'weekday');
+  return weigh(WORDING, {
+    town: towns.some((town) => squeeze(town).replace(/^\d+/, '') === letters),
+    sentence: isChatty || words.filter(isParticle).length > 1 || words.length > 6,
+    paperwork:
+      !name.hasLegalForm && says(name, 'invoice', 'ticket', 'order', 'title', 'issueDate', 'number', 'tax'),
+    strayDigits: letters.replace(/\D/g, '').length > letters.length / 3,
+    fragment: letters.length < 4 || isOnlyTrade(name),
+    webAddress: isWebAddress,
+    poorlyRead: name.cell.confidence < 0.8,
+  });
+}
+
+function weighName(name: PrintedName, survey: Survey): Name {
+  const { parties, language, country, statedSeller, savedAs, mentions } = survey;
+  const { links } = parties;
+  const text = polish(name.text, language);
+  const [key, letters] = [nameKey(text), squeeze(text)];
+  const isWebAddress = links.some(({ host }) => host === text.toLowerCase());
+  const inWebAddress = !isWebAddress && links.some((link) => sharesName(link, letters));
+  const page = { inWebAddress, isRepeated: mentions(letters, name.cell.line) > 0 };
+  const brand = brandOf(key, name, page, country) ?? chainOf(name, page, links, country);
+  const saved = savedAs(key) ?? (brand && savedAs(nameKey(brand.name)));
+
+  const support = weigh(SUPPORT, {
+    inWebAddress,
+    repeated: Math.sqrt(Math.min(mentions(brand ? squeeze(brand.name) : letters, name.cell.line), 2)),
+    brand: brand !== undefined,
+    foreignBrand: brand !== undefined && !tradesIn(brand, country),
+    savedMerchant: saved !== undefined,
+    statedSeller: statedSeller !== undefined && nameKey(statedSeller) === key,
+    tradeWord: says(name, 'trade') && !isOnlyTrade(name),
+  });
+  const wording = (brand ?? saved) ? 0 : weighWording(name, isWebAddress, survey);
+  // The receipt's own capitals and spaces beat the list's, unless it prints capitals only.
+  const isSpelledOut =
+    /^[A-Za-z][a-z]{2}/.test(name.text) &&
+    /^[\w &']+$/.test(brand?.name ?? '') &&
+    nameKey(brand!.name) === key &&
+    !isWebAddress;
   return {
-    value: saved || (spelling ?? text),
-    score,
-    cell,
-    isKnown: known !== undefined || parties.links.some((link) => link.key === letters),
+    value: saved ?? (brand && !isSpelledOut ? brand.name : text),
+    score: weighPlace(name, survey) + support + wording,
+    cell: name.cell,
+    isKnown: brand !== undefined || (!isWebAddress && links.some((link) => link.key === letters)),
   };
 }
 
 function weighLink({ host, label, key, cell }: Link, { headRows, savedAs }: Survey): Candidate<string> {
   const brand = brandAtHost(host);
   const saved = savedAs(key);
-  const logo = squeeze(headRows[0]?.text ?? '');
-  const score = weigh(LINK_WEIGHTS, {
+  const score = weigh(LINK, {
     printed: true,
     ofBrand: brand !== undefined,
-    resemblesLogo: distance(logo, key) <= key.length / 3,
+    resemblesLogo: distance(squeeze(headRows[0]?.text ?? ''), key) <= key.length / 3,
     savedMerchant: saved !== undefined,
   });
   return { value: saved ?? brand?.name ?? polish(label.replace(/-/g, ' ').toUpperCase()), score, cell };
 }
 
-/** The shop: never the buyer, a slogan or the payment provider. */
-export function findMerchant(clues: Clues): Finding<string> | undefined {
-  const { lines, parties, country, knownMerchants, itemCells } = clues;
-  const searched = lines.filter(
-    (_, index) => index < LINES_SEARCHED.first || index >= lines.length - LINES_SEARCHED.last,
+function surveyOf(clues: Clues, lines: readonly Line[], names: readonly PrintedName[]): Survey {
+  const squeezed = lines.map((line) => ({ line, text: line.folded.replace(/[^a-z\d]/g, '') }));
+  // Specks above the logo are read as a letter or two.
+  const inHead = names.filter(
+    ({ source, text }) => source === 'head' && (text.length > 2 || brandNamed(text)?.name === text),
   );
-  const names = findPrintedNames(searched, parties, country).filter(
-    ({ cell, hasLegalForm }) => hasLegalForm || cell.line.row < 2 || !itemCells.includes(cell),
-  );
-  const texts = searched.map(({ folded }) => folded.replace(/[^a-z\d]/g, ''));
-  const savedKeys = knownMerchants.map(nameKey);
-  const survey: Survey = {
+  return {
     ...clues,
-    headRows: [
-      ...new Set(
-        names
-          .filter(
-            ({ source, text }) =>
-              source === 'head' && (text.length > 2 || brandWithKey(nameKey(text))?.name === text),
-          )
-          .map(({ cell }) => cell.line),
-      ),
-    ],
-    savedAs: (key) =>
-      knownMerchants[
-        savedKeys.includes(key)
-          ? savedKeys.indexOf(key)
-          : savedKeys.findIndex((saved) => isNearly(saved, key))
-      ],
+    headRows: [...new Set(inHead.map(({ cell }) => cell.line))],
+    savedAs: savedMerchants(clues.knownMerchants),
     mentions: (key, own) =>
-      key.length < 4
-        ? 0
-        : texts.filter((text, index) => searched[index] !== own && text.includes(key)).length,
+      squeezed.filter(({ line, text }) => key.length > 3 && line !== own && text.includes(key)).length,
   };
-  const weighed = names.map((name) => weighName(name, survey));
-  const wholes = weighed
+}
+
+function withPiecesDemoted(names: readonly Name[]): Name[] {
+  const wholes = names
     .filter(({ isKnown, score }) => isKnown && score > THRESHOLDS.sure)
     .map(({ value }) => squeeze(value));
-  const isPiece = (piece: string): boolean =>
-    wholes.some((whole) => whole !== piece && whole.includes(piece));
+  return names.map((name) => {
+    const piece = squeeze(name.value);
+    const isPiece = wholes.some((whole) => whole !== piece && whole.includes(piece));
+    return isPiece ? { ...name, score: name.score + PIECE_OF_KNOWN_NAME } : name;
+  });
+}
+
+/** The shop: never the buyer, a slogan or the payment provider. */
+export function findMerchant(clues: Clues): Finding<string> | undefined {
+  const { parties, country, itemCells } = clues;
+  const { first, last } = LINES_SEARCHED;
+  const lines = clues.lines.filter((_, index, all) => index < first || index >= all.length - last);
+  const isItem = ({ cell, hasLegalForm }: PrintedName): boolean =>
+    !hasLegalForm && cell.line.row > 1 && itemCells.includes(cell);
+  const names = findPrintedNames(lines, parties, country).filter((name) => !isItem(name));
+  const survey = surveyOf(clues, lines, names);
   const candidates = [
-    ...weighed.map((one) =>
-      isPiece(squeeze(one.value)) ? { ...one, score: one.score + PIECE_OF_KNOWN_NAME } : one,
-    ),
+    ...withPiecesDemoted(names.map((name) => weighName(name, survey))),
     ...parties.links.filter(({ key }) => key).map((link) => weighLink(link, survey)),
   ];
   const finding = decide(candidates, THRESHOLDS);
@@ -211,11 +200,8 @@ export function findMerchant(clues: Clues): Finding<string> | undefined {
 
   // A longer or shorter form of the same name is no reason for doubt.
   const key = squeeze(finding.value);
-  const isOtherForm = (value: string): boolean =>
-    value !== finding.value && (squeeze(value).includes(key) || key.includes(squeeze(value)));
-  const { doubtful } = decide(
-    candidates.filter(({ value }) => !isOtherForm(value)),
-    THRESHOLDS,
-  )!;
-  return { ...finding, doubtful };
+  const rivals = candidates.filter(
+    ({ value }) => value === finding.value || !(squeeze(value).includes(key) || key.includes(squeeze(value))),
+  );
+  return { ...finding, doubtful: decide(rivals, THRESHOLDS)!.doubtful };
 }

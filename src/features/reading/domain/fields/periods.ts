@@ -2,7 +2,7 @@ import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 
 import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
-import { cellAt, says, type Cell, type Line } from '../layout/lines';
+import { cellAt, means, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 import type { Span } from '../tokens/letters';
 
@@ -46,7 +46,7 @@ function around(line: Line, span: Span, terms: Term[]): { terms: Term[]; distanc
   ];
   return shifted.flatMap(({ other, shift }) =>
     (other?.phrases ?? [])
-      .filter((phrase) => says({ phrases: [phrase] }, ...terms))
+      .filter((phrase) => means(phrase, ...terms))
       .map((phrase) => {
         const [start, end] = [phrase.start + shift, phrase.end + shift];
         const between =

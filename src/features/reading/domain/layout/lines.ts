@@ -52,8 +52,15 @@ export function within<Token extends Span>(tokens: readonly Token[], start: numb
   return tokens.filter((token) => token.start >= start && token.start < end);
 }
 
+export function means(phrase: Phrase, ...terms: Term[]): boolean {
+  return phrase.terms.some((term) => terms.includes(term));
+}
+
 export function says({ phrases }: { phrases: readonly Phrase[] }, ...terms: Term[]): boolean {
-  return phrases.some((phrase) => phrase.terms.some((term) => terms.includes(term)));
+  for (const phrase of phrases) {
+    for (const term of phrase.terms) if (terms.includes(term)) return true;
+  }
+  return false;
 }
 
 export function saysIn(line: Line, start: number, end: number, ...terms: Term[]): boolean {

@@ -3,32 +3,45 @@ import { distance } from 'fastest-levenshtein';
 import { brandAtHost, brandKeys, brandStarting, brandWithKey, type Brand } from '../brands/brands';
 import { nameKey } from '../brands/nameKey';
 import type { Country } from '../countries';
+import { says } from '../layout/lines';
 import { grouped } from '../statistics';
 import type { Link } from './links';
+import type { PrintedName } from './names';
 
 const SHORTEST_FORGIVEN = 7;
-/** A brand name of this length is seldom the first word of some other shop's name. */
+/** A brand's name of this length is seldom the first word of some other shop's. */
 const DISTINCTIVE = 7;
+/** From this length a name that is one letter off a brand is no coincidence, however often it is printed. */
+const UNMISTAKABLE = 10;
 /** Chains of these kinds print their name before the branch's. */
 const CHAINS =
-  /supermarket|fuel|doityourself|electronics|chemist|department_store|fast_food|cafe|sports|furniture|variety/;
+  /supermarket|fuel|doityourself|electronics|chemist|department|fast_food|cafe|sports|furniture|variety/;
 
 /** Whether two keys differ by no more than OCR would make them. */
-export function isNearly(a: string, b: string): boolean {
-  const length = Math.max(a.length, b.length);
-  const allowed = length < SHORTEST_FORGIVEN ? 0 : length < 2 * SHORTEST_FORGIVEN ? 1 : 2;
-  return a === b || (Math.abs(a.length - b.length) <= allowed && distance(a, b) <= allowed);
+function isNearly(a: string, b: string): boolean {
+  const allowed = Math.min(Math.floor(Math.max(a.length, b.length) / SHORTEST_FORGIVEN), 2);
+  return Math.abs(a.length - b.length) <= allowed && distance(a, b) <= allowed;
+}
+
+/** Returns a lookup from a name's key to the saved merchant that it names. */
+export function savedMerchants(names: readonly string[]): (key: string) => string | undefined {
+  const byKey = new Map(names.map((name) => [nameKey(name), name]));
+  return (key) => byKey.get(key) ?? [...byKey].find(([saved]) => isNearly(saved, key))?.[1];
 }
 
 export function tradesIn({ countries }: Brand, country?: Country): boolean {
   return !country || countries.length === 0 || countries.includes(country.code.toLowerCase());
 }
 
+export function isChain(brand: Brand | undefined, country?: Country): boolean {
+  return brand !== undefined && CHAINS.test(brand.kind) && tradesIn(brand, country);
+}
+
 let byStart: Map<string, string[]> | undefined;
 let byEnd: Map<string, string[]> | undefined;
 
 /** One slip leaves either the start or the end of a name intact. */
-export function nearBrand(key: string, country?: Country): Brand | undefined {
+function nearBrand(key: string, country?: Country): Brand | undefined {
   if (key.length < SHORTEST_FORGIVEN - 1) return undefined;
   byStart ??= grouped(brandKeys(), (known) => known.slice(0, 3));
   byEnd ??= grouped(brandKeys(), (known) => known.slice(-3));
@@ -38,25 +51,41 @@ export function nearBrand(key: string, country?: Country): Brand | undefined {
     .find((brand) => tradesIn(brand, country));
 }
 
-export const isChain = (brand: Brand | undefined, country?: Country): boolean =>
-  brand !== undefined && CHAINS.test(brand.kind) && tradesIn(brand, country);
+/** What the rest of the page says about a name's spelling. */
+export interface Confirmation {
+  isRepeated: boolean;
+  inWebAddress: boolean;
+}
 
-/** The chain whose branch a name is, as in "Lidl Filiale Nord". `mayBeOwnName` asks for better proof. */
-export function chainOfBranch(
-  name: string,
-  mayBeOwnName: boolean,
+/** The brand that the whole name is, exactly or misread. */
+export function brandOf(
+  key: string,
+  name: PrintedName,
+  page: Confirmation,
+  country?: Country,
+): Brand | undefined {
+  const exact = brandWithKey(key);
+  // A few letters spell some brand by chance.
+  if (exact) return key.length > 3 || tradesIn(exact, country) ? exact : undefined;
+  const isOwnSpelling =
+    name.hasLegalForm || page.inWebAddress || (page.isRepeated && key.length < UNMISTAKABLE);
+  return isOwnSpelling ? undefined : nearBrand(key, country);
+}
+
+/** The chain whose branch a name is, as in "Lidl Filiale Nord". */
+export function chainOf(
+  name: PrintedName,
+  page: Confirmation,
   links: readonly Link[],
   country?: Country,
 ): Brand | undefined {
-  const brand = brandStarting(name)?.brand;
+  const brand = says(name, 'firm') ? undefined : brandStarting(name.text)?.brand;
   if (!brand) return undefined;
-  const key = nameKey(brand.name);
-  if (
-    links.some(
-      (link) =>
-        link.key === key || (brandAtHost(link.host)?.name === brand.name && link.key !== nameKey(name)),
-    )
-  )
-    return brand;
+  const [key, wholeKey] = [nameKey(brand.name), nameKey(name.text)];
+  if (links.some((link) => link.key === wholeKey)) return undefined;
+  if (links.some((link) => link.key === key || brandAtHost(link.host)?.name === brand.name)) return brand;
+
+  const isOwnFirm = name.hasLegalForm && !says(name, 'country');
+  const mayBeOwnName = isOwnFirm || page.isRepeated || says(name, 'trade') || name.text.includes(' & ');
   return isChain(brand, country) && (!mayBeOwnName || key.length >= DISTINCTIVE) ? brand : undefined;
 }

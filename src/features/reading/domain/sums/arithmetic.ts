@@ -2,7 +2,7 @@ import type { Cents } from '@/src/utils/money';
 
 import { grouped, sum } from '../statistics';
 import { plays, signed, type Entry } from './entries';
-import { ADJUSTMENTS, PAYMENTS, TOTALS } from './roles';
+import { PAYMENTS, TOTALS } from './roles';
 
 // Each function returns the totals that one kind of sum on the page would give.
 
@@ -11,10 +11,13 @@ const TAX_RATES = [
   2.1, 2.5, 2.6, 3.7, 3.8, 5, 5.5, 6, 7, 7.7, 8, 8.1, 9, 10, 12, 13, 13.5, 16, 19, 19.6, 20, 21, 23,
 ];
 const MOST_COMPARED = 12;
-const CHAIN_LENGTH = 8;
+/** Figures in the head of a slip, such as opening hours, that may be mistaken for its first prices. */
+const STRAY_FIGURES = 2;
+/** In cents: tills round each line's tax. */
+const ROUNDING = 1.2;
 
-const isTaxOn = (net: Cents, tax: Cents): boolean =>
-  tax > 0 && TAX_RATES.some((rate) => Math.abs((net * rate) / 100 - tax) < 1.2);
+const isTaxAt = (rate: number, net: Cents, tax: Cents): boolean =>
+  tax > 0 && Math.abs((net * rate) / 100 - tax) < ROUNDING;
 
 function centsOf(entries: readonly Entry[], holds: (entry: Entry) => boolean): Cents[] {
   const values = entries.filter((entry) => entry.cents > 0 && holds(entry)).map(({ cents }) => cents);
@@ -38,11 +41,11 @@ export function totalsFromChange(entries: readonly Entry[]): Set<Cents> {
 /** Payments in a row, such as a voucher and a card. */
 export function totalsFromSplitPayment(entries: readonly Entry[]): Set<Cents> {
   const totals = new Set<Cents>();
-  let run: Cents[] = [];
+  const run = new Set<Cents>();
   for (const { role, cents } of entries) {
-    if (!PAYMENTS.includes(role)) run = [];
-    else if (cents > 0 && !run.includes(cents) && run.push(cents) > 1) totals.add(sum(run));
-    if (run.length > CHAIN_LENGTH) run = [];
+    if (!PAYMENTS.includes(role) || run.size > MOST_COMPARED) run.clear();
+    else if (cents > 0) run.add(cents);
+    if (run.size > 1) totals.add(sum([...run]));
   }
   return totals;
 }
@@ -54,14 +57,14 @@ function grossOfRow(row: readonly Entry[]): Cents | undefined {
   const pairs = values.flatMap((larger, index) =>
     values.slice(index + 1).map((tax) => [larger, tax] as const),
   );
-  const whole = pairs.find(([net, tax]) => values.includes(net + tax) && isTaxOn(net, tax));
+  const whole = pairs.find(
+    ([net, tax]) => values.includes(net + tax) && TAX_RATES.some((rate) => isTaxAt(rate, net, tax)),
+  );
   if (whole) return whole[0] + whole[1];
 
   const printedRate = Number(/(\d\d?(?:[.,]\d+)?) ?%/.exec(row[0]!.line.text)?.[1]?.replace(',', '.'));
-  const fits = (net: Cents, tax: Cents): boolean =>
-    tax > 0 && Math.abs((net * printedRate) / 100 - tax) < 1.2;
-  const onNet = pairs.find(([net, tax]) => fits(net, tax));
-  return onNet ? onNet[0] + onNet[1] : pairs.find(([gross, tax]) => fits(gross - tax, tax))?.[0];
+  const onNet = pairs.find(([net, tax]) => isTaxAt(printedRate, net, tax));
+  return onNet ? sum(onNet) : pairs.find(([gross, tax]) => isTaxAt(printedRate, gross - tax, tax))?.[0];
 }
 
 /** Net plus tax, from a table with a row for each rate or from labelled lines. */
@@ -81,9 +84,13 @@ export function totalsFromTax(entries: readonly Entry[]): Set<Cents> {
   const taxes = centsOf(entries, ({ role, endsLine }) => role === 'tax' && endsLine);
   const printed = new Set(entries.map(({ cents }) => cents));
   for (const net of nets.length > 1 ? [sum(nets), ...nets] : nets) {
-    const gross = [sum(taxes), ...taxes].find((tax) => tax > 0 && tax < net / 3 && printed.has(net + tax));
-    if (gross !== undefined) totals.add(net + gross);
-    if (gross !== undefined && net === sum(nets)) break;
+    const tax = [sum(taxes), ...taxes].find(
+      (cents) => cents > 0 && cents < net / 3 && printed.has(net + cents),
+    );
+    if (tax === undefined) continue;
+    totals.add(net + tax);
+    // Where all the rates add up, the gross of a single one is no total.
+    if (net === sum(nets)) break;
   }
   return totals;
 }
@@ -96,100 +103,32 @@ export function isUnitPrice({ line, start, end }: Entry): boolean {
   );
 }
 
-/** The entries that equal the sum of the lines above them, with or without the first few. */
+const priceColumn = (entries: readonly Entry[]): Entry[] =>
+  entries.filter((entry) => entry.endsLine && entry.cents > 0 && !isUnitPrice(entry));
+
+/** The entries that equal the sum of the lines above them. */
 export function sumsOfItems(entries: readonly Entry[]): Entry[] {
   const sums: Entry[] = [];
-  const starts = [0];
-  let running = 0;
-  let count = 0;
-  for (const entry of entries) {
-    if (!entry.endsLine || isUnitPrice(entry)) continue;
+  /** The sum after each line so far. */
+  const running = [0];
+  for (const entry of priceColumn(entries)) {
     const isSummary = plays(entry, ...TOTALS, ...PAYMENTS, 'subtotal', 'net', 'gross', 'amount', 'carryOver');
-    const least = isSummary ? 1 : 3;
-    if (
-      entry.cents > 0 &&
-      starts.some(
-        (start, skipped) => running - start === entry.cents && count - skipped >= least + Math.sign(skipped),
-      )
-    ) {
-      sums.push(entry);
-    } else if (!isSummary && !plays(entry, 'aside', 'tax', 'change')) {
-      running += signed(entry);
-      if (++count < 3) starts.push(running);
-    }
+    // An item may equal the one or two before it by chance.
+    const fewestLines = isSummary ? 1 : 3;
+    const addsUp = (start: Cents, skipped: number): boolean =>
+      running.at(-1)! - start === entry.cents &&
+      running.length - 1 - skipped >= fewestLines + Math.sign(skipped);
+    if (running.slice(0, 1 + STRAY_FIGURES).some(addsUp)) sums.push(entry);
+    else if (!isSummary && !plays(entry, 'aside', 'tax', 'change'))
+      running.push(running.at(-1)! + signed(entry));
   }
   return sums;
 }
 
 /** What the lines since the last subtotal, or else all lines, add up to where the first total stands. */
 export function expectedTotal(entries: readonly Entry[]): Cents | undefined {
-  const column = entries.filter((entry) => entry.endsLine && !isUnitPrice(entry));
-  const above = column.slice(
-    0,
-    Math.max(
-      column.findIndex((entry) => plays(entry, ...TOTALS)),
-      0,
-    ),
-  );
-  const start = above.findLastIndex((entry) => plays(entry, 'subtotal', 'net'));
-  return above.length > 0 ? sum(above.slice(Math.max(start, 0)).map(signed)) : undefined;
-}
-
-export interface Step {
-  from: Entry;
-  to: Entry;
-}
-
-function steps(
-  entries: readonly Entry[],
-  isStart: (entry: Entry) => boolean,
-  changes: (entry: Entry, from: Entry) => Cents[],
-): Step[] {
-  const column = entries.filter(({ endsLine }) => endsLine);
-  return column.flatMap((from, index) => {
-    if (from.cents === 0 || !isStart(from)) return [];
-    const found: Step[] = [];
-    let reachable = [from.cents];
-    for (const to of column.slice(index + 1, index + 1 + CHAIN_LENGTH)) {
-      const isResult = !ADJUSTMENTS.includes(to.role) || to.role === 'rounding';
-      if (isResult && to.cents > 0 && to.cents !== from.cents && reachable.includes(to.cents))
-        found.push({ from, to });
-      else if (to.cents > 0)
-        reachable = [
-          ...new Set([
-            ...reachable,
-            ...changes(to, from).flatMap((change) => reachable.map((cents) => cents + change)),
-          ]),
-        ];
-    }
-    return found;
-  });
-}
-
-/** From a sum to a later one by way of tax, discounts, shipping and rounding: the later one is nearer the total. */
-export function adjustments(entries: readonly Entry[]): Step[] {
-  return steps(
-    entries,
-    ({ role }) => TOTALS.includes(role) || role === 'subtotal' || role === 'net' || role === 'amount',
-    (entry, from) => {
-      if (entry.role === 'tip' && from.role !== 'subtotal') return [];
-      if (entry.role === 'rounding') return [entry.cents, -entry.cents];
-      const isUnreadLabel = entry.role === 'item' && (from.role === 'subtotal' || entry.negative);
-      return ADJUSTMENTS.includes(entry.role) || isUnreadLabel ? [signed(entry)] : [];
-    },
-  );
-}
-
-/** From the total to what is left after a down payment, or paid with a tip, an old debt or drawn cash on top. */
-export function settlements(entries: readonly Entry[]): Step[] {
-  return steps(
-    entries,
-    (entry) => plays(entry, ...TOTALS, 'amount'),
-    ({ role, cents }) =>
-      PAYMENTS.includes(role)
-        ? [-cents]
-        : role === 'aside' || role === 'change' || role === 'tip'
-          ? [cents]
-          : [],
-  ).filter(({ to }) => to.role !== 'change');
+  const column = priceColumn(entries);
+  const end = column.findIndex((entry) => plays(entry, ...TOTALS));
+  const start = column.findLastIndex((entry, index) => index < end && plays(entry, 'subtotal', 'net'));
+  return end > 0 ? sum(column.slice(Math.max(start, 0), end).map(signed)) : undefined;
 }

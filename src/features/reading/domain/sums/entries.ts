@@ -1,8 +1,8 @@
-import { cellAt, extentOf, overlapOf, says, within, type Cell, type Line } from '../layout/lines';
+import { cellAt, extentOf, overlapOf, says, saysIn, within, type Cell, type Line } from '../layout/lines';
 import { highest, sum } from '../statistics';
 import type { PrintedAmount } from '../tokens/amounts';
 import { countLetters, type Span } from '../tokens/letters';
-import { termsOfMisreadLabel } from '../tokens/phrases';
+import { lettersIn, termsOfMisreadLabel } from '../tokens/phrases';
 import { withoutParticles } from '../wording';
 import { roleOf, TOTALS, type Role } from './roles';
 
@@ -23,7 +23,6 @@ const UNLABELLED: Label = { role: 'item', clarity: 0 };
 const CLARITY = { misread: 0.6, onOtherLine: 0.85, besideOtherAmounts: 0.55, least: 0.4 };
 /** Stray letters that do not cloud a label, such as a misread currency sign. */
 const STRAY_LETTERS = 2;
-const HEAD_REACH = 2;
 const SHORTEST_ITEM = 6;
 
 function labelIn(line: Line, { start, end }: Span): Label {
@@ -58,17 +57,13 @@ function labelBefore(line: Line, { start, end }: Span): Label {
 
 function hasWords(line: Line, { start, end }: Span): boolean {
   const marks = within(line.phrases, start, end).filter(({ terms }) => terms.includes('currency'));
-  return (
-    countLetters(line.text.slice(start, end)) - sum(marks.map((mark) => mark.end - mark.start)) >
-    STRAY_LETTERS
-  );
+  return countLetters(line.text.slice(start, end)) - lettersIn(marks) > STRAY_LETTERS;
 }
 
 const weakened = ({ role, clarity }: Label, factor: number): Label => ({ role, clarity: clarity * factor });
 
 function columnHead(line: Line, amount: PrintedAmount): Label {
-  let heads = line.previous;
-  for (let step = 1; step < HEAD_REACH && heads?.amounts.length; step++) heads = heads.previous;
+  const heads = line.previous?.amounts.length ? line.previous.previous : line.previous;
   if (!heads || heads.amounts.length > 0 || says(heads, 'description', 'quantity', 'price'))
     return UNLABELLED;
   const extent = extentOf(line, amount);
@@ -90,32 +85,33 @@ function neighbouringLabel(line: Line): Label {
   return UNLABELLED;
 }
 
+/** The amounts of a row share its label. Of "Total  8,40  1,60  10,00" only the largest can be the total. */
+function sharedLabel(label: Label, line: Line, { cents }: PrintedAmount): Label {
+  const isPart = TOTALS.includes(label.role) && line.amounts.some((other) => other.cents > cents);
+  return weakened(isPart ? { ...label, role: 'subtotal' } : label, CLARITY.besideOtherAmounts);
+}
+
 function labelOf(line: Line, amount: PrintedAmount, index: number): Label {
-  const { amounts } = line;
+  const { amounts, cells, text } = line;
   const before = { start: amounts[index - 1]?.end ?? 0, end: amount.start };
-  const after = { start: amount.end, end: amounts[index + 1]?.start ?? line.text.length };
+  const after = { start: amount.end, end: amounts[index + 1]?.start ?? text.length };
   const lead = { start: 0, end: amounts[0]!.start };
   const isItemRow =
-    index > 0 &&
-    countLetters(line.text.slice(0, lead.end)) > SHORTEST_ITEM &&
-    labelBefore(line, lead).clarity < 1;
+    index > 0 && countLetters(text.slice(0, lead.end)) > SHORTEST_ITEM && labelBefore(line, lead).clarity < 1;
 
-  if (
-    hasWords(line, before) ||
-    says({ phrases: within(line.phrases, before.start, before.end) }, 'card', 'net')
-  ) {
+  // "CB" and "HT" are labels, short as they are.
+  if (hasWords(line, before) || saysIn(line, before.start, before.end, 'card', 'net')) {
     const label = labelBefore(line, before);
     if (isItemRow && label.role === 'tax') return UNLABELLED;
-    const sharesLabel = index + 1 < amounts.length && !hasWords(line, after);
-    return sharesLabel ? weakened(label, CLARITY.besideOtherAmounts) : label;
+    return index + 1 < amounts.length && !hasWords(line, after) ? sharedLabel(label, line, amount) : label;
   }
-  if (amounts.length === 1 && hasWords(line, after))
+  const isOnlyAmount = amounts.length === 1;
+  if (isOnlyAmount && hasWords(line, after))
     return weakened(labelIn(line, after), CLARITY.besideOtherAmounts);
-  const head = isItemRow || line.cells.length + amounts.length === 2 ? UNLABELLED : columnHead(line, amount);
+
+  const head = isItemRow || (isOnlyAmount && cells.length === 1) ? UNLABELLED : columnHead(line, amount);
   if (head.role !== 'item') return head;
-  return amounts.length === 1
-    ? neighbouringLabel(line)
-    : weakened(labelBefore(line, lead), CLARITY.besideOtherAmounts);
+  return isOnlyAmount ? neighbouringLabel(line) : sharedLabel(labelBefore(line, lead), line, amount);
 }
 
 /** Every amount on the lines, in reading order. */

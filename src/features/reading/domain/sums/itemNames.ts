@@ -1,4 +1,4 @@
-import { says, within, type Cell, type Line } from '../layout/lines';
+import { means, says, within, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 import { countLetters } from '../tokens/letters';
 import { lettersIn } from '../tokens/phrases';
@@ -53,7 +53,7 @@ function nameIn(cell: Cell, end: number): ItemName | undefined {
   const [first] = phrases;
   const isDetail =
     first?.start === cell.start &&
-    says({ phrases: [first] }, 'itemDetail', 'quantity', 'warranty') &&
+    means(first, 'itemDetail', 'quantity', 'warranty') &&
     /[\d:]/.test(printed);
   const isFormula =
     says({ phrases }, 'description', 'quantity', 'currency', 'itemDetail', 'price', 'tax', 'number') &&

@@ -2,14 +2,9 @@ import type { Cents } from '@/src/utils/money';
 
 import { weigh } from '../evidence';
 import { grouped } from '../statistics';
-import {
-  sumsOfItems,
-  totalsFromChange,
-  totalsFromSplitPayment,
-  totalsFromTax,
-  type Step,
-} from './arithmetic';
+import { sumsOfItems, totalsFromChange, totalsFromSplitPayment, totalsFromTax } from './arithmetic';
 import type { Entry } from './entries';
+import type { Step } from './steps';
 
 /** Each of these arrives at an amount without its label. */
 export const PROOF = {

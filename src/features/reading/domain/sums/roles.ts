@@ -63,7 +63,8 @@ export function roleOf(words: readonly (readonly Term[])[]): Role {
   // "Total incl. VAT" and "Total before tax" are sums of their own; "incl. VAT" alone is the tax.
   if (sum >= 0 && qualifier > sum) {
     const role = roleOf(words.slice(0, qualifier));
-    if (role !== 'amount' && !TOTALS.includes(role)) return role;
+    const isTaxIncluded = role === 'tax' && words[sum]!.includes('grandTotal');
+    if (role !== 'amount' && !TOTALS.includes(role) && !isTaxIncluded) return role;
     return words[qualifier]!.includes('including') ? 'grandTotal' : 'subtotal';
   }
   const terms = words.flat();

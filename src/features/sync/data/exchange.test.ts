@@ -2,6 +2,7 @@ import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { hashOf, receiptRecord } from '@/server/testing/samples';
+import { discardDraft, startEditDraft } from '@/src/features/capture/data/draftStore';
 import { deleteReceipt, setArchived } from '@/src/features/receipts/data/receiptChanges';
 import { listReminders } from '@/src/features/reminders/data/reminderStore';
 import { readQuota } from '@/src/features/unlock/data/quotaStore';
@@ -102,6 +103,20 @@ test('an edit transfers only new files, a deletion removes them, and an idle syn
   server.requests = [];
   await syncOnce();
   expect(server.requests).toEqual(['GET /sync/pull']);
+});
+
+test('a pulled deletion leaves an open edit its files', async () => {
+  const id = await seedReceipt({ pages: [await pageWith('scan')] });
+  await syncOnce();
+  await startEditDraft(id);
+  await syncOn('tablet');
+  await deleteReceipt(id);
+  await syncOnce();
+
+  await syncOn('phone');
+  expect(await storedFiles()).toHaveLength(1);
+  await discardDraft(id);
+  expect(await storedFiles()).toEqual([]);
 });
 
 test('pulled receipts are not refused by the quota, over several pages', async () => {

@@ -2,6 +2,7 @@ import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { randomUUID } from 'expo-crypto';
 
+import { draftFilePaths } from '@/src/features/capture/data/draftStore';
 import { replacePages } from '@/src/features/receipts/data/receiptStore';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
 import { replanReminders } from '@/src/features/reminders/data/reminderStore';
@@ -66,7 +67,7 @@ function toAttachment(page: SyncedPage, file: ReadyFile | undefined, current: At
 
 /**
  * Stores the records that are not older than this device's. On an exact tie the server's copy wins, since
- * a phone restored from a backup shares its id with the old one. Returns the files that no receipt uses now.
+ * a phone restored from a backup shares its id with the old one. Returns the files that nothing uses now.
  */
 export async function storePulled(db: Db, filesOf: ReadonlyMap<SyncRecord, ReadyFile[]>): Promise<string[]> {
   const records = await notSuperseded(db, [...filesOf.keys()]);
@@ -86,5 +87,7 @@ export async function storePulled(db: Db, filesOf: ReadonlyMap<SyncRecord, Ready
       unused.push(...(await replacePages(db, record.id, pages)));
     }
   }
-  return unused;
+  // An open edit shares its files with the receipt, and removes them itself when it ends.
+  const inDrafts = new Set(unused.length > 0 ? await draftFilePaths(db) : []);
+  return unused.filter((path) => !inDrafts.has(path));
 }

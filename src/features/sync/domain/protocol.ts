@@ -26,7 +26,7 @@ export const pullReplySchema = z.object({
 
 export const joinRequestSchema = z.object({
   code: z.string().max(100),
-  deviceName: z.string().regex(/^\P{Cc}{0,100}$/u),
+  deviceName: z.string().regex(/^[^\x00-\x1f\x7f-\x9f]{0,100}$/),
 });
 
 export const joinReplySchema = z.object({ token: z.string().regex(/^[\w-]+$/) });

@@ -5,7 +5,11 @@ import type { Page } from '@playwright/test';
 const SYNC_LIMIT_MS = 170_000;
 
 export function waitUntilSynced(page: Page): Promise<void> {
-  return page.getByRole('main').last().getByText(/^Last synced/).waitFor({ timeout: SYNC_LIMIT_MS });
+  return page
+    .getByRole('main')
+    .last()
+    .getByText(/^Last synced/)
+    .waitFor({ timeout: SYNC_LIMIT_MS });
 }
 
 /** Switches sync on and fills in the form, up to the press of "Connect". */

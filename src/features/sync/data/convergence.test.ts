@@ -131,6 +131,9 @@ async function play(plan, clockSkews) {
     }
   }
 
+  // Repairs that went back and forth for ever would otherwise hang the test.
+  server.requests = [];
+  server.relay = async (_request, deliver) => (server.requests.length < 1000 ? deliver() : [500]);
   for (const name of [...names, ...names, ...names]) {
     await devices.pickUp(name);
     await devices.syncOnce();

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { receiptRecord } from '@/server/testing/samples';
 import {
   deleteMerchant,
@@ -9,6 +7,7 @@ import {
   mergeMerchants,
   putMerchant,
 } from '@/src/features/merchants/data/merchantStore';
+import { withClues } from '@/src/features/merchants/domain/clues';
 import { readDb, writeDb } from '@/src/infrastructure/database/database';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
 import {
@@ -25,7 +24,9 @@ let server;
 const change = (work) => writeDb(['merchants'], work);
 const merge = (kept, absorbed) =>
   change(async (db) => mergeMerchants(db, await findMerchant(db, kept), await findMerchant(db, absorbed)));
-const rename = (id, name) => change(async (db) => putMerchant(db, { ...(await findMerchant(db, id)), name }));
+const revise = (id, changes, learned = []) =>
+  change(async (db) => putMerchant(db, withClues({ ...(await findMerchant(db, id)), ...changes }, learned)));
+const rename = (id, name) => revise(id, { name });
 
 /** Syncs both devices, expects `read` to give the same on each, and returns that. The phone is in hand after. */
 async function agreed(read = () => null) {
@@ -48,10 +49,12 @@ beforeEach(async () => {
 });
 
 test('same-named merchants from two devices become one, with all receipts, contact fields and clues', async () => {
-  const first = await seedMerchant('Müller', { phone: '030 1', clues: ['vat:DE1'] });
+  const first = await seedMerchant('Müller', { phone: '030 1' });
+  await revise(first, {}, ['vat:DE1']);
   const ids = [await seedReceipt({ merchantId: first })];
   await pickUp('tablet');
-  const second = await seedMerchant('MULLER', { email: 'a@example.org', clues: ['vat:DE2'] });
+  const second = await seedMerchant('MULLER', { email: 'a@example.org' });
+  await revise(second, {}, ['vat:DE2']);
   ids.push(await seedReceipt({ merchantId: second }));
 
   const [kept] = [first, second].sort();
@@ -108,7 +111,7 @@ test('a name that passes from one merchant to another merges nothing, even acros
   await rename(other, 'Globus');
   await rename(one, 'Kaufland');
   await syncOnce();
-  for (let count = 0; count < 200; count++) server.store(receiptRecord({ id: randomUUID() }));
+  for (let count = 0; count < 200; count++) server.store(receiptRecord());
   await rename(other, 'Globus Süd');
   await syncOnce();
 

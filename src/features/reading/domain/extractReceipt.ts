@@ -61,7 +61,9 @@ export function extractReceipt(
   const printed = invoices.map((invoice) => findCurrency(invoice.lines, invoice.total?.entry, country));
   const currencies = printed.map((currency) => currency ?? printed.find(Boolean));
   const summed = invoices.filter((_, index) => currencies[index]?.value === currencies[0]?.value);
-  const items = dearest(invoices.flatMap((invoice) => findItems(invoice.lines, invoice.entries)));
+  const items = dearest(
+    invoices.flatMap((invoice) => findItems(invoice.lines, invoice.entries, invoice.total?.value)),
+  );
   const itemCells = items.map(({ cell }) => cell);
   const parties = findParties(lines);
   const merchant = findMerchant({

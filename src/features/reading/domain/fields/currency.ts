@@ -1,6 +1,6 @@
 import type { Country } from '../countries';
 import { decide, weigh } from '../evidence';
-import type { Line } from '../layout/lines';
+import { says, type Line } from '../layout/lines';
 import type { Entry } from '../sums/entries';
 import type { Finding } from '../TextReader';
 
@@ -19,35 +19,45 @@ const OTHER_CODES =
   /\b(?:DKK|SEK|NOK|PLN|CZK|HUF|RON|JPY|CNY|NZD|SGD|HKD|AED|ZAR|MXN|BRL|HRK|BGN|ISK|ILS|THB|KRW|DEM|ATS|FRF)\b/;
 const DOLLARS = ['USD', 'CAD', 'AUD'];
 
+/** OCR confuses € and £, so the country decides between them. */
+const LOOK_ALIKE = ['EUR', 'GBP'];
+
 const WEIGHTS = { besideTotal: 3, shareOfMarks: 2.5, printedOften: 1, ofTheCountry: 2.7 };
 const THRESHOLDS = { least: 1, sure: 2, lead: 1 };
+
+function currenciesNamedOn({ text, folded }: Line): string[] {
+  return [
+    ...Object.keys(MARKS).filter((code) => MARKS[code]!.test(folded)),
+    ...(OTHER_CODES.exec(text) ?? []),
+  ];
+}
 
 export function findCurrency(
   lines: readonly Line[],
   total?: Entry,
   country?: Country,
 ): Finding<string> | undefined {
-  const named = (line: Line): string[] => [
-    ...Object.keys(MARKS).filter((code) => MARKS[code]!.test(line.folded)),
-    ...(OTHER_CODES.exec(line.text) ?? []),
-  ];
-  const marked = lines.filter(
-    (line) => line.amounts.length > 0 || line.phrases.some(({ terms }) => terms.includes('currency')),
-  );
-  const spelledOut = marked.flatMap(named);
-  const dollar = [...spelledOut, country?.currency].find((code) => code && DOLLARS.includes(code)) ?? 'USD';
-  const marksOn = (line: Line): string[] => (line.text.includes('$') ? [dollar] : named(line));
+  const marked = lines.filter((line) => line.amounts.length > 0 || says(line, 'currency'));
+  const named = new Map(marked.map((line) => [line, currenciesNamedOn(line)]));
+  const local = country?.currency ?? '';
+  const dollar = [...[...named.values()].flat(), local].find((code) => DOLLARS.includes(code)) ?? 'USD';
 
+  const marksOn = (line: Line): string[] => {
+    const isSignFromOcr = !says(line, 'currency') && line.cells.some(({ confidence }) => confidence < 1);
+    const codes = line.text.includes('$') ? [dollar] : (named.get(line) ?? []);
+    return codes.map((code) =>
+      isSignFromOcr && LOOK_ALIKE.includes(code) && LOOK_ALIKE.includes(local) ? local : code,
+    );
+  };
   const marks = marked.flatMap(marksOn);
   const besideTotal = total ? marksOn(total.line) : [];
-  const codes = new Set(country && total ? [...marks, country.currency] : marks);
-  const candidates = [...codes].map((code) => {
+  const candidates = [...new Set(total && local ? [...marks, local] : marks)].map((code) => {
     const count = marks.filter((mark) => mark === code).length;
     const score = weigh(WEIGHTS, {
       besideTotal: besideTotal.includes(code),
       shareOfMarks: count / Math.max(marks.length, 1),
       printedOften: count > 1,
-      ofTheCountry: code === country?.currency,
+      ofTheCountry: code === local,
     });
     return { value: code, score, cell: total?.cell };
   });

@@ -41,8 +41,7 @@ export function dateReader(
       return { likely: present([dayFirst ?? monthFirst ?? yearFirst]), unlikely: [] };
 
     const settled =
-      proven.get(separator) ??
-      (separator === '.' && country?.dateOrder !== 'monthFirst' ? 'dayFirst' : undefined);
+      separator === '.' && country?.dateOrder !== 'monthFirst' ? 'dayFirst' : proven.get(separator);
     if (settled) return { likely: present([readings[settled]]), unlikely: [] };
     const [usual, other] =
       country?.dateOrder === 'monthFirst' ? [monthFirst, dayFirst] : [dayFirst, monthFirst];

@@ -20,6 +20,8 @@ describe('amount', () => {
     ['G E S A M T   17,20', '17.20'],
     ['Tota1 3l,OO', '31.00'],
     ['SUNME 12, 99', '12.99'],
+    ['Total S8.98', '8.98'],
+    ['Total TVA comprise 8,98', '8.98'],
     ['Gesamtbhetrag\t12,99', '12.99'],
   ])('reads %s', (line, amount) => {
     expect(slip('Ware 0,50', line).amount).toBe(amount);
@@ -85,6 +87,9 @@ describe('date', () => {
     'March 4th, 2025',
     '4th of March 2025',
     'mardi 4 mars 2025',
+    '4.03 25 18:20',
+    '4 Narch 2025',
+    '4. Maerr 2025',
   ])('reads %s', (line) => {
     expect(slip(line).date).toBe('2025-03-04');
   });

@@ -50,7 +50,7 @@ const ONLY_MENTIONED = -1.7;
 const PIECE_OF_KNOWN_NAME = -4;
 /** Each row of names in the head of the page counts this much of the one above it. */
 const FALL_PER_ROW = 0.6;
-const THRESHOLDS = { least: 1.5, sure: 3.1, lead: 0.6 };
+const THRESHOLDS = { least: 1.5, sure: 2.8, lead: 0.6 };
 /** The shop is named at the start or the end of a long document. */
 const LINES_SEARCHED = { first: 200, last: 50 };
 
@@ -102,7 +102,7 @@ function weighWording(name: PrintedName, isWebAddress: boolean, { parties }: Sur
     sentence: isChatty || words.filter(isParticle).length > 1 || words.length > 6,
     paperwork:
       !name.hasLegalForm && says(name, 'invoice', 'ticket', 'order', 'title', 'issueDate', 'number', 'tax'),
-    strayDigits: letters.replace(/\D/g, '').length > letters.length / 3,
+    strayDigits: letters.replace(/\D/g, '').length > letters.length / 3 || /^\d+-/.test(name.text),
     fragment: letters.length < 4 || isOnlyTrade(name),
     webAddress: isWebAddress,
     poorlyRead: name.cell.confidence < 0.8,
@@ -132,7 +132,7 @@ function weighName(name: PrintedName, survey: Survey): Name {
   const wording = (brand ?? saved) ? 0 : weighWording(name, isWebAddress, survey);
   // The receipt's own capitals and spaces beat the list's, unless it prints capitals only.
   const isSpelledOut =
-    /^[A-Za-z][a-z]{2}/.test(name.text) &&
+    /^[A-Z][a-z]{2}|^[a-z]+ /.test(name.text) &&
     /^[\w &']+$/.test(brand?.name ?? '') &&
     nameKey(brand!.name) === key &&
     !isWebAddress;

@@ -71,7 +71,7 @@ function periodAt(line: Line, span: Span, days: number, fromDate: boolean): Peri
   const topic = TOPICS.find((term) => nearest?.terms.includes(term));
   if (!nearest || !topic) return [];
   const isOnOffer =
-    topic === 'warranty' && around(line, span, ['offer']).some(({ distance }) => distance < REACH / 2);
+    topic === 'warranty' && around(line, span, ['offer']).some(({ distance }) => distance < SENTENCE_BREAK);
   if (isOnOffer) return [];
   const months = Math.round(days / DAYS_IN.months);
   return [

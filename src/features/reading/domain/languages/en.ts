@@ -100,7 +100,7 @@ export const en: Vocabulary = {
       customer service, customer services, customer care`,
     trade: `store, stores, shop, market, mart, supermarket, pharmacy, restaurant, cafe, coffee, bakery, grill,
       pub, inn, hotel, kitchen, diner, pizzeria, hardware, electrical, books, bookshop, garage, supply,
-      supplies, brewing`,
+      supplies, brewing, convenience`,
     legalForm: 'ltd, limited, plc, llp, inc, incorporated, llc, corp, corporation, co, pty, pte, bv, nv',
     firm: 'company, enterprise, enterprises, trading, sons, bros, sdn bhd, sdn, bhd, s b',
     register: `vat no, vat number, vat reg, vat id, vat registration, tax id, gst no, gst id, gst reg,

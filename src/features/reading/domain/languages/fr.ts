@@ -71,7 +71,7 @@ export const fr: Vocabulary = {
       garantie commerciale`,
     statutory: `légale, légales, conformité, vices cachés, code de la consommation, garantie légale,
       garanties légales`,
-    offer: 'en option, facultative, prolongez, souscrire, souscrivez, pensez à',
+    offer: 'en option, facultative, prolongez, souscrire, souscrivez, pensez à, pensez-y',
     returns: `retour, retours, retourner, retourné, échange, échanges, échanger, échangé, échangés, remboursement,
       remboursé, remboursés, rembourser, rétractation, rétracter, changer d'avis, satisfait ou remboursé,
       garantie satisfait ou remboursé, repris`,

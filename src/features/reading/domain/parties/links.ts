@@ -1,4 +1,4 @@
-import { getDomainWithoutSuffix } from 'tldts';
+import { getDomain, getDomainWithoutSuffix } from 'tldts';
 
 import { says, type Cell, type Line } from '../layout/lines';
 import { squeeze } from '../tokens/letters';
@@ -29,7 +29,7 @@ const SURVEY = /survey|feedback|listens|sondage|umfrage|views|^tell/;
 /** OCR puts spaces beside the dots of an address. */
 const closeGaps = (text: string): string =>
   text
-    .replace(/\bw ?w{1,2} ?[.,] ?([\w-]+) ?[.,] ?(?=[a-z]{2})/gi, 'www.$1.')
+    .replace(/\bw ?w{1,2} ?[.,] ?([\w-]+)(?: ([\w-]+))?? ?[.,] ?(?=[a-z]{2})/gi, 'www.$1$2.')
     .replace(/\.con\b/, '.com')
     .replace(/@ (?=\w+\.)/, '@');
 
@@ -39,7 +39,7 @@ export function findLinks(lines: readonly Line[]): Link[] {
     .flatMap((line) =>
       line.cells.flatMap((cell) =>
         [...closeGaps(cell.text).matchAll(LINK)].flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
-          const host = (mailHost ?? webHost ?? bareHost!).toLowerCase();
+          const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
           const label = getDomainWithoutSuffix(host) ?? '';
           // "PAIN.DE MIE" is an abbreviation.
           if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];

@@ -58,7 +58,7 @@ const MOST_ADDRESSES = 12;
 const CONTACT = /@|www|^\W*(?:[A-Z]:)?[\d\s()+./-]{8,}$/;
 
 function isLetter(lines: readonly Line[]): boolean {
-  const cells = lines.slice(0, 100).flatMap((line) => line.cells);
+  const cells = lines.filter(({ page }) => page === lines[0]!.page).flatMap((line) => line.cells);
   const characterWidth = quantile(
     cells.map(({ left, right, text }) => (right - left) / text.length),
     0.5,

@@ -79,7 +79,7 @@ function neighbouringLabel(line: Line): Label {
   for (const other of [line.previous, line.next]) {
     if (!other || other.amounts.length > 0 || says(other, 'description', 'quantity', 'price')) continue;
     const label = labelBefore(other, { start: 0, end: other.text.length });
-    const isClose = other === line.previous || other.y - line.y < 1;
+    const isClose = other === line.previous || other.y - line.y < line.cells[0]!.size;
     if (label.clarity > CLARITY.misread && isClose) return weakened(label, CLARITY.onOtherLine);
   }
   return UNLABELLED;

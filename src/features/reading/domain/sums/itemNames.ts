@@ -14,7 +14,7 @@ const anyOf = (...patterns: RegExp[]): string => `(?:${patterns.map(({ source })
 const BEFORE_NAME = new RegExp(
   `^${anyOf(
     /[^A-Za-zÀ-ÿ\d[]/, // bullets and stars
-    /\[[\w-]+\]|\d{5,}(?![\d-])/, // article numbers
+    /\[[\w-]+\]|\d{5,}(?![\d-])|(?=\w*\d{4})[\dA-Z]{9,} /, // article numbers
     /\d{1,3} ?(?:[xX×*]|of:|[Ss]t[kc]?\.?|pcs?)(?: |(?=[A-Z][A-Za-z]{2}))/, // 2 x
     /\d{1,4} (?![a-z]{1,2} |%)|\d[.,]\d{3} (?=[A-Z][A-Za-z]{2})|\d(?=[A-Z][A-Za-z]{3})/, // a bare quantity or position
     /[A-CxX] (?=\w{3})|Name\W+/, // a tax code, a label

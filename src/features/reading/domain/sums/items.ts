@@ -35,11 +35,12 @@ function isGoods(entry: Entry): boolean {
 }
 
 /** The prices before the first total that follows any. A total printed above the table closes nothing. */
-function listedPrices(entries: readonly Entry[]): Entry[] {
+function listedPrices(entries: readonly Entry[], total?: Cents): Entry[] {
   const sums = new Set(sumsOfItems(entries));
   const prices: Entry[] = [];
   for (const entry of entries.filter(({ endsLine }) => endsLine)) {
-    const isSum = sums.has(entry) && entry.role !== 'subtotal' && entry.role !== 'carryOver';
+    const isTotal = entry.cents === total && (entry.role !== 'item' || !nameOn(entry.line));
+    const isSum = (isTotal || sums.has(entry)) && entry.role !== 'subtotal' && entry.role !== 'carryOver';
     if (prices.length > 0 && (isSum || plays(entry, ...TOTALS, 'cash', 'card', 'change'))) break;
     if (isGoods(entry)) prices.push(entry);
   }
@@ -65,10 +66,16 @@ function named(prices: readonly Entry[], description?: Cell): Item[] {
 }
 
 /** What was bought, in the order of the page: the rows of the item table, else those from the top. */
-export function findItems(lines: readonly Line[], entries: readonly Entry[]): Item[] {
+export function findItems(lines: readonly Line[], entries: readonly Entry[], total?: Cents): Item[] {
   const head = lines.find(isTableHead);
   const table = new Set(head ? lines.slice(lines.indexOf(head)) : []);
   const description = head?.cells.findLast((cell) => says(cell, 'description'));
-  const inTable = named(listedPrices(entries.filter(({ line }) => table.has(line))), description);
-  return inTable.length > 0 ? inTable : named(listedPrices(entries));
+  const inTable = named(
+    listedPrices(
+      entries.filter(({ line }) => table.has(line)),
+      total,
+    ),
+    description,
+  );
+  return inTable.length > 0 ? inTable : named(listedPrices(entries, total));
 }

@@ -1,8 +1,10 @@
+import { distance } from 'fastest-levenshtein';
+
 import { calendarDateOf, type CalendarDate } from '@/src/utils/calendar';
 import { fold } from '@/src/utils/folding';
 
 import { listOf, VOCABULARIES } from '../languages';
-import type { Span } from './letters';
+import { LOOKALIKES, type Span } from './letters';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
@@ -22,13 +24,14 @@ const MONTHS = new Map(
     months.flatMap((names, index) => listOf(names).map((name) => [fold(name), index + 1] as const)),
   ),
 );
-const alike = (name: string): string => name.replace(/[il1]/g, 'l').replace(/0/g, 'o');
+const alike = (name: string): string => name.replace(/./g, (letter) => LOOKALIKES[letter] ?? letter);
 const MONTHS_ALIKE = new Map([...MONTHS].map(([name, month]) => [alike(name), month]));
-const MONTH = `(${[...MONTHS_ALIKE.keys()]
-  .sort((a, b) => b.length - a.length)
-  .join('|')
-  .replace(/l/g, '[il1]')
-  .replace(/o/g, '[o0]')})`;
+const anyLookalike = (letter: string): string =>
+  `[${letter}${Object.keys(LOOKALIKES)
+    .filter((other) => LOOKALIKES[other] === letter)
+    .join('')}]`;
+const LONGEST_FIRST = [...MONTHS_ALIKE.keys()].sort((a, b) => b.length - a.length);
+const MONTH = `(${LONGEST_FIRST.join('|').replace(/[a-z]/g, anyLookalike)})`;
 
 // OCR often loses the space between a date and its time.
 const END = String.raw`(?=\d?\d[:h]\d\d|(?!\d|[.,/]\d{1,2}(?![\d:])|[./]\d{4}|:\d))`;
@@ -41,7 +44,13 @@ function dayOf(year = '', month: string | number = '', day = ''): CalendarDate |
   return calendarDateOf(fullYear, Number(month), Number(day)) ?? undefined;
 }
 
-const monthOf = (name = ''): number => MONTHS_ALIKE.get(alike(name)) ?? 0;
+function monthOf(name = ''): number {
+  const letters = alike(name);
+  const known = MONTHS_ALIKE.has(letters)
+    ? letters
+    : LONGEST_FIRST.find((month) => month.length > 4 && distance(month, letters) === 1);
+  return MONTHS_ALIKE.get(known ?? '') ?? 0;
+}
 
 function inAnyOrder(first = '', second = '', third = ''): PrintedDate['readings'] {
   return {
@@ -95,6 +104,24 @@ const SPELLINGS: Spelling[] = [
   [
     spelled(String.raw`(?<!\d|\d[., /-])(\d\d?)[ ./-](\d\d?)[ ./-]?(20\d\d)${END}`),
     ([first, second, third]) => ({ readings: inAnyOrder(first, second, third), separator: ' ', loose: true }),
+  ],
+  [
+    // A month's name with a misread letter.
+    spelled(String.raw`(?<!\d)${DAY}[. ]{1,2}([a-z\d]{4,10}) (20\d\d)${END}`),
+    ([day, month, year]) => ({
+      readings: { dayFirst: dayOf(year, monthOf(month), day) },
+      separator: '',
+      loose: true,
+    }),
+  ],
+  [
+    // A dot read as a space. The time beside it shows that it is a date.
+    spelled(String.raw`(?<![\d.,/-])(\d\d?)([ ./-])(\d\d)([ ./-])(\d\d)(?=\s+\d\d?:\d\d)`),
+    ([first, before = '', second, after = '', third]) => ({
+      readings: inAnyOrder(first, second, third),
+      separator: before.trim() || after,
+      loose: true,
+    }),
   ],
   [
     // The time or a till's number run into its front, or one of the dots lost.

@@ -6,8 +6,8 @@ const DIGITS: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' 
 export function repairDigits(folded: string): string {
   return folded.replace(NUMBER_LIKE, (number) =>
     /\d.*\d|\d.?[.,]oo$/.test(number)
-      ? // A last l, S or B is more likely litres or a tax code.
-        number.replace(/o|[ilsb](?=[\do.,/-])/g, (letter) => DIGITS[letter] ?? letter)
+      ? // A first S is more likely a dollar sign, and a last l, S or B litres or a tax code.
+        number.replace(/o|(?!^s\d)[ilsb](?=[\do.,/-])/g, (letter) => DIGITS[letter] ?? letter)
       : number,
   );
 }

@@ -38,7 +38,7 @@ export interface Skeleton {
 }
 
 // prettier-ignore
-const LOOKALIKES: Record<string, string> = {
+export const LOOKALIKES: Record<string, string> = {
   i: 'l', m: 'n', v: 'u', w: 'u', 0: 'o', 1: 'l', 5: 's', 8: 'b', ß: 'ss', œ: 'oe', '°': 'o',
 };
 // A word, digits that may be misread letters, the ° of n°, or a tab, which no phrase runs across.

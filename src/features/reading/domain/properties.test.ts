@@ -3,13 +3,11 @@ import fc from 'fast-check';
 import { isCalendarDate } from '@/src/utils/calendar';
 
 import { pagesFromPlainText } from './plainText';
-import { ENGLISH } from './testing/english';
-import { FRENCH } from './testing/french';
-import { GERMAN } from './testing/german';
+import { SAMPLES } from './testing/samples';
 import { readPages, readText, TODAY } from './testing/read';
 
 const RUNS = { seed: 20240312, numRuns: 150 };
-const TEXTS = [...GERMAN, ...FRENCH, ...ENGLISH].map(([, text]) => text);
+const TEXTS = SAMPLES.map(([, text]) => text);
 const anyReceipt = fc.constantFrom(...TEXTS);
 const between = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
 

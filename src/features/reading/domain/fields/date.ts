@@ -22,6 +22,7 @@ const SIGHTING = {
   otherLabel: -3.5,
   inRange: -2.5,
   inList: -2.5,
+  printStamp: -3,
   laterPage: -1.8,
   inProse: -1,
   besideAmount: -1,
@@ -69,6 +70,8 @@ function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPag
     otherLabel: isOther,
     inRange: within(line.dates, cell.start, cell.end).some(adjoins),
     inList: date.start === 0 && [line.previous, line.next, line.next?.next].filter(startsWithDate).length > 1,
+    // Browsers head a page with the time of printing and its title.
+    printStamp: line.row === 0 && line.cells.length === 2 && /^, \d\d?:\d\d/.test(line.text.slice(date.end)),
     laterPage: line.page > firstPage,
     inProse: cell.text.length > PROSE_LENGTH,
     besideAmount: line.amounts.length > 0,

@@ -127,6 +127,8 @@ describe('warranty and returns', () => {
     ['Garantiezeit: 18 Monate', 18],
     ['mit dreijähriger Garantie', 36],
     ['garantie 24 mois', 24],
+    ['3 Jahre Garantle', 36],
+    ['1 year warrenty', 12],
     ['Garanti cinq ans', 60],
     ['two (2) year limited warranty', 24],
     ['90-day warranty', 3],

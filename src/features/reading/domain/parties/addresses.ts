@@ -142,6 +142,7 @@ function asBlock(cell: Cell, locality: Locality): Address | undefined {
         within(other.line.amounts, other.start, other.end).length === 0,
     );
   const street =
+    near.findLast((other) => looksLikeStreet(other.text, other) && /\d/.test(other.text)) ??
     near.find((other) => looksLikeStreet(other.text, other)) ??
     near.slice(0, 1).find(({ text }) => hasHouseNumber(text)) ??
     below

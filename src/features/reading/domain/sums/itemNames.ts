@@ -32,6 +32,8 @@ const AFTER_NAME = new RegExp(
 const MEASURE = /^[\d.,]+ ?[a-z]{1,6}\b(?:.{0,4}$| ?[x×@*])/i;
 const LONGEST_NAME = 120;
 const NAME_REACH = 3;
+/** A line of a till slip that is this long may have been wrapped. */
+const WRAPPED_LENGTH = 34;
 /** Counts as this many letters when the cells of a row compete. */
 const UNDER_DESCRIPTION = 12;
 
@@ -106,7 +108,7 @@ export function nameNear(
   let other = line[direction];
   for (let step = 0; other && step < NAME_REACH && !isTableHead(other); step++, other = other[direction]) {
     const name = isFreeText(other) ? nameOn(other, description) : undefined;
-    if (name && name.text.length > 3) return name;
+    if (name && name.text.length > 3 && !(direction === 'previous' && continuesLineAbove(name))) return name;
     if (other.amounts.length > 0 && nameOn(other) && !says(other, 'aside', 'discount')) break;
   }
   return undefined;
@@ -118,7 +120,11 @@ const startsWithQuantity = ({ text }: Line): boolean => /^\d{1,2}(?: ?[x×])?\s[
 export function continuesLineAbove({ text, cell: { line, start } }: ItemName): boolean {
   if (!isFreeText(line.previous)) return false;
   const isCode = text.length < 4 && line.cells.length > 2 && (start > 0 || line.amounts.length > 1);
-  return isCode || (startsWithQuantity(line.previous) && !/^\d/.test(line.text));
+  const isRunOn =
+    /^[a-z]/.test(line.text) &&
+    /^[A-Z]/.test(line.previous.text) &&
+    line.previous.text.length > WRAPPED_LENGTH;
+  return isCode || isRunOn || (startsWithQuantity(line.previous) && !/^\d/.test(line.text));
 }
 
 /** Adds the rest of a name that runs on in the next line. A maker's name on a line of its own always does. */

@@ -17,7 +17,7 @@ const PROSE_LENGTH = 60;
 function isGoods(entry: Entry): boolean {
   const { role, cents, negative, line, cell } = entry;
   if (negative || cents === 0 || isUnitPrice(entry) || says(line, 'grandTotal')) return false;
-  if ((role === 'total' || role === 'subtotal') && line.phrases[0]?.start === 0) return false;
+  if (role === 'subtotal' || (role === 'total' && (line.phrases[0]?.start ?? 0) === 0)) return false;
   if (cell.text.length > PROSE_LENGTH) return false;
   if (role === 'aside' || role === 'discount' || role === 'shipping') return false;
   return !plays(

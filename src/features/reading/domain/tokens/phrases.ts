@@ -24,18 +24,13 @@ const SHORTEST_COMPOUND = 6;
 const SHORTEST_MISREAD = 5;
 
 const root: Node = { next: new Map() };
-/** Labels of amounts by their letters, also with any one letter left out. */
-const nearLabels = new Map<string, Meaning>();
-const OFTEN_MISREAD: Term[] = [
-  'grandTotal',
-  'total',
-  'subtotal',
-  'balance',
-  'change',
-  'cash',
-  'card',
-  'amount',
-];
+/** The phrases that decide a field, by their letters and with any one letter left out. */
+const nearPhrases = new Map<string, Meaning>();
+// prettier-ignore
+const DECISIVE = new Set<Term | number>([
+  'grandTotal', 'total', 'subtotal', 'balance', 'change', 'cash', 'card', 'amount',
+  'order', 'invoice', 'issueDate', 'warranty', 'returns', 'statutory',
+]);
 
 const withOneLeftOut = (word: string): string[] =>
   Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1));
@@ -57,9 +52,9 @@ function learn(phrase: string, language: Vocabulary, sense: Term | number): void
     if (typeof sense === 'number') meaning.number = sense;
     else meaning.terms.push(sense);
 
-    if (letters.length >= SHORTEST_MISREAD && OFTEN_MISREAD.some((term) => term === sense)) {
+    if (letters.length >= SHORTEST_MISREAD && DECISIVE.has(sense)) {
       for (const near of [letters, ...withOneLeftOut(letters)]) {
-        if (!nearLabels.has(near)) nearLabels.set(near, meaning);
+        if (!nearPhrases.has(near)) nearPhrases.set(near, meaning);
       }
     }
   }
@@ -80,11 +75,11 @@ interface Match {
 }
 
 /** The phrases that start at a letter, longest first. */
-function matchesAt({ letters }: Skeleton, from: number): Match[] {
-  const matches: Match[] = [];
-  let node = root.next.get(letters.charAt(from));
-  for (let to = from + 1; node; node = node.next.get(letters.charAt(to++))) {
-    if (node.meaning) matches.unshift({ to, meaning: node.meaning });
+function matchesAt({ letters }: Skeleton, from: number): Match[] | undefined {
+  let matches: Match[] | undefined;
+  let node = root.next.get(letters[from]!);
+  for (let to = from + 1; node; node = node.next.get(letters[to++]!)) {
+    if (node.meaning) (matches ??= []).unshift({ to, meaning: node.meaning });
   }
   return matches;
 }
@@ -92,12 +87,12 @@ function matchesAt({ letters }: Skeleton, from: number): Match[] {
 function endsCompound(skeleton: Skeleton, from: number, to: number): boolean {
   const completes = (rest: Match): boolean =>
     rest.to - to > 1 && rest.to - from >= SHORTEST_COMPOUND && skeleton.breaks[rest.to] === true;
-  return to - from > 2 && matchesAt(skeleton, to).some(completes);
+  return to - from > 2 && (matchesAt(skeleton, to) ?? []).some(completes);
 }
 
 function phraseAt(skeleton: Skeleton, from: number, followsPhrase: boolean): Match | undefined {
   const { breaks, positions } = skeleton;
-  return matchesAt(skeleton, from).find(({ to }) => {
+  return matchesAt(skeleton, from)?.find(({ to }) => {
     const lastWord = breaks.lastIndexOf(true, to - 1);
     // "Bestellung S-12" does not say "Bestellungs".
     const stealsLetter =
@@ -108,6 +103,22 @@ function phraseAt(skeleton: Skeleton, from: number, followsPhrase: boolean): Mat
   });
 }
 
+/** What the letters mean if one of them was misread, lost or added. */
+function nearMeaning(letters: string): Meaning | undefined {
+  let meaning = nearPhrases.get(letters);
+  for (let gap = 0; !meaning && gap < letters.length; gap++) {
+    meaning = nearPhrases.get(letters.slice(0, gap) + letters.slice(gap + 1));
+  }
+  return meaning;
+}
+
+function misreadWordAt({ letters, breaks }: Skeleton, from: number): Match | undefined {
+  const to = breaks.indexOf(true, from + 1);
+  const meaning =
+    to - from >= DISTINCTIVE && to - from < 20 ? nearMeaning(letters.slice(from, to)) : undefined;
+  return meaning && { to, meaning };
+}
+
 /** The vocabularies' phrases in a line, in order and without overlap. */
 export function findPhrases(text: string, folded?: string): Phrase[] {
   if (root.next.size === 0) learnVocabularies();
@@ -115,7 +126,9 @@ export function findPhrases(text: string, folded?: string): Phrase[] {
   const phrases: Phrase[] = [];
   let lastEnd = -1;
   for (let from = 0; from < skeleton.letters.length; from++) {
-    const match = phraseAt(skeleton, from, from === lastEnd);
+    const match =
+      phraseAt(skeleton, from, from === lastEnd) ??
+      (skeleton.breaks[from] ? misreadWordAt(skeleton, from) : undefined);
     if (!match || (!skeleton.breaks[from] && match.to - from === 1)) continue;
     const { terms, languages, number } = match.meaning;
     const [start, last] = [skeleton.positions[from]!, skeleton.positions[match.to - 1]!];
@@ -130,14 +143,13 @@ export function lettersIn(phrases: readonly Phrase[]): number {
   return sum(phrases.map(({ start, end }) => end - start));
 }
 
-/** What an amount's label means if one letter of it, or of its first or last word, was misread, lost or added. */
+/** Beside an amount even a short word is forgiven a slip: the whole label, or its first or last word. */
 export function termsOfMisreadLabel(label: string): Term[] {
   const words = label.split(' ');
   for (const part of words.length > 3 ? [] : new Set([label, words[0]!, words.at(-1)!])) {
     const letters = skeletonOf(part).letters.replace(/#/g, '');
-    if (letters.length < SHORTEST_MISREAD - 1) continue;
-    const near = [letters, ...withOneLeftOut(letters)].find((spelling) => nearLabels.has(spelling));
-    if (near) return nearLabels.get(near)!.terms;
+    const meaning = letters.length >= SHORTEST_MISREAD - 1 && letters.length < 20 && nearMeaning(letters);
+    if (meaning) return meaning.terms;
   }
   return [];
 }

@@ -56,6 +56,11 @@ test('reloads at random moments of capture and save lose no receipt and leave no
     await page.reload();
   }
 
+  // The database must take a write again, too.
+  await page.goto('/capture');
+  await button(page, 'Enter by hand').click();
+  await waitForReview(page);
+
   let rows;
   await editDatabase(page, (db) => {
     rows = Object.fromEntries(
@@ -82,10 +87,4 @@ test('reloads at random moments of capture and save lose no receipt and leave no
 
   await page.goto('/');
   await expect.poll(() => storedFiles(page)).toEqual([...names].sort());
-  test
-    .info()
-    .annotations.push({
-      type: 'kept',
-      description: `${rows.receipts.length} receipts, ${rows.drafts.length} drafts`,
-    });
 });

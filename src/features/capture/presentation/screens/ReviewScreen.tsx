@@ -55,9 +55,10 @@ function DraftReview({ id, attach = false }: { id: string; attach?: boolean }): 
   if (query.data && !query.isFetching && query.data !== open) setOpen(query.data);
 
   if (open) return <DraftSteps open={open} attach={attach} />;
+  if (query.isFetching) return <LoadingPlaceholder />;
   return (
     <StackScreen title={t('review.title')}>
-      {query.isFetching ? <LoadingPlaceholder /> : <QueryPlaceholder query={query} />}
+      <QueryPlaceholder query={query} />
     </StackScreen>
   );
 }
@@ -74,9 +75,10 @@ function ReceiptEdit({ id, attach }: { id: string; attach: boolean }): ReactElem
   useEffect(begin, [begin]);
 
   if (outcome === 'begun') return <DraftReview id={id} attach={attach} />;
+  if (!outcome) return <LoadingPlaceholder />;
   return (
     <StackScreen title={t('review.editTitle')}>
-      {outcome ? <FailurePlaceholder code={outcome} onRetry={begin} /> : <LoadingPlaceholder />}
+      <FailurePlaceholder code={outcome} onRetry={begin} />
     </StackScreen>
   );
 }

@@ -1,23 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
 import type { PagePlace } from '@/src/features/reading/domain/TextReader';
 import type { ShownPage } from '@/src/features/receipts/domain/pages';
 import { PageImage, type Size } from '@/src/features/receipts/presentation/components/PageImage';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { radius } from '@/src/infrastructure/theme/tokens';
 
 import { layOutExcerpt } from '../../../domain/excerpt';
 import { Highlight } from './Highlight';
+import { keepFocusInView } from './keepFocusInView';
 
 type Props = { page: ShownPage; place: PagePlace; label: string; onPress: () => void };
 
 /** The strip of a page that a value was read from, with the value highlighted. Key it by its page. */
 export function PageExcerpt({ page, place, label, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const { accent } = usePalette();
   const [box, setBox] = useState<Size>();
   const [image, setImage] = useState<Size>();
   const layout = box && image && layOutExcerpt(place, image, box);
+
+  // The strip takes its room from the form, where the field may have been.
+  useEffect(keepFocusInView, []);
 
   return (
     <Touchable
@@ -37,7 +43,7 @@ export function PageExcerpt({ page, place, label, onPress }: Props): ReactElemen
             : styles.measuring
         }
       />
-      {layout && <Highlight frame={layout.highlight} />}
+      {layout ? <Highlight frame={layout.highlight} /> : <ActivityIndicator aria-hidden color={accent} />}
     </Touchable>
   );
 }
@@ -45,6 +51,7 @@ export function PageExcerpt({ page, place, label, onPress }: Props): ReactElemen
 const useStyles = themedStyles((palette) => ({
   strip: {
     height: 76,
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
     borderWidth: 1,

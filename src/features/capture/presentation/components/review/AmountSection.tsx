@@ -79,7 +79,7 @@ export function AmountSection({ editor }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  amount: { flex: 4 },
-  currency: { flex: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  amount: { flexGrow: 4, flexBasis: 150 },
+  currency: { flexGrow: 1, flexBasis: 140 },
 });

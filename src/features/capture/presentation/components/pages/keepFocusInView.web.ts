@@ -1,0 +1,3 @@
+export function keepFocusInView(): void {
+  document.activeElement?.scrollIntoView({ block: 'nearest' });
+}

@@ -74,7 +74,7 @@ async function misnamedMerchant(
   return firstTwo.length === 1 ? former : null;
 }
 
-export interface MerchantChoice extends ShopEvidence {
+interface MerchantChoice extends ShopEvidence {
   /** What the merchant field holds. It must not be blank. */
   name: string;
   /** The receipt being saved. If it was saved before under another merchant, that is a correction too. */

@@ -1,5 +1,5 @@
 /** Also escapes what encodeURIComponent leaves: Android's maps read brackets as a pin's label. */
-export function encodeForLink(text: string): string {
+function encodeForLink(text: string): string {
   return encodeURIComponent(text).replace(
     /[!'()*]/g,
     (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,

@@ -38,7 +38,7 @@ export const merchantForm = z.object({
   website: optional('website', (text) => parseWebAddress(text) !== null),
 });
 
-export type MerchantTexts = z.input<typeof merchantForm>;
+type MerchantTexts = z.input<typeof merchantForm>;
 export type MerchantEdit = z.output<typeof merchantForm>;
 
 export function textsOf({ name, address, phone, email, website }: Merchant): MerchantTexts {

@@ -17,6 +17,8 @@ const ENOUGH_LINES = 6;
 
 /** The line height, in the detector's pixels, at which it parts lines and words best. */
 const BEST_LINE_HEIGHT = 28;
+const MAX_CLOSE_LOOKS = 3;
+const MIN_PIXELS = 250_000;
 const MAX_PIXELS = 3_000_000;
 const MAX_ENLARGEMENT = 3;
 
@@ -28,6 +30,8 @@ interface Look {
 
 const GLANCE: Look = { shapesOf: linesAtAnyAngle, pixelWidth: 1 };
 const CLOSE_LOOK: Look = { shapesOf: uprightLines, pixelWidth: 1.3 };
+
+const isAligned = (a: Patch, b: Patch): boolean => Math.abs(Math.sin(a.angle - b.angle)) < 0.3;
 
 const onGrid = (length: number): number => Math.max(1, Math.ceil(length / GRID)) * GRID;
 
@@ -98,12 +102,28 @@ function regionAround(lines: readonly Patch[], whole: Patch, angle: number, line
   return { centre: turned({ x: left + width / 2, y: top + height / 2 }, angle), angle, width, height };
 }
 
+/** Where to look closely, and at what scale, going by the direction and height of `lines`. */
+function planFor(
+  lines: readonly Patch[],
+  seen: readonly Patch[],
+  whole: Patch,
+): { region: Patch; scale: number } {
+  const long = lines.filter(isLong);
+  const angle = mainAngleOf(long, Math.PI);
+  const rows = long.length > 0 ? long.filter((line) => isAligned(line, { ...whole, angle })) : lines;
+  const lineHeight = medianOf(rows.map(({ height }) => height));
+  const region = regionAround(seen, whole, angle, lineHeight);
+  const scaleFor = (pixels: number): number => Math.sqrt(pixels / (region.width * region.height));
+  const wanted = Math.max(scaleFor(MIN_PIXELS), BEST_LINE_HEIGHT / lineHeight);
+  return { region, scale: Math.min(MAX_ENLARGEMENT, scaleFor(MAX_PIXELS), wanted) };
+}
+
 /** Large lettering, such as a logo, can fall apart or vanish at the scale that suits the rest. */
-function largeLinesMissed(glanced: readonly Patch[], found: readonly Patch[], angle: number): Patch[] {
+function largeLinesMissed(glanced: readonly Patch[], found: readonly Patch[], { angle }: Patch): Patch[] {
   const lineHeight = medianOf(found.map(({ height }) => height));
   const frames = found.map((line) => uprightFrameOf([line], angle));
   return glanced.filter((line) => {
-    if (line.height < 1.8 * lineHeight || Math.abs(Math.sin(line.angle - angle)) > 0.3) return false;
+    if (line.height < 1.8 * lineHeight) return false;
     const frame = uprightFrameOf([line], angle);
     return (
       frames.reduce((area, other) => area + sharedArea(frame, other), 0) < 0.25 * frame.width * frame.height
@@ -123,25 +143,21 @@ export async function findLines(pyramid: readonly GreyImage[], networks: Network
   }
   if (glanced.length === 0) return [];
 
-  const long = glanced.filter(isLong);
-  const angle = long.length > 0 ? mainAngleOf(long, Math.PI) : 0;
-  const lineHeight = medianOf((long.length > 0 ? long : glanced).map((line) => line.height));
-  const region = regionAround(glanced, whole, angle, lineHeight);
-  const largest = Math.min(MAX_ENLARGEMENT, Math.sqrt(MAX_PIXELS / (region.width * region.height)));
-  let scale = Math.min(largest, BEST_LINE_HEIGHT / lineHeight);
-  let found = await linesIn(pyramid, region, scale, CLOSE_LOOK, networks);
+  // Print that was sideways or too small for one look misleads it, and the next look knows better.
+  let plan = planFor(glanced, glanced, whole);
+  let found = await linesIn(pyramid, plan.region, plan.scale, CLOSE_LOOK, networks);
+  for (let look = 1; look < MAX_CLOSE_LOOKS && found.some(isLong); look++) {
+    const next = planFor(found, [...glanced, ...found], whole);
+    if (isAligned(next.region, plan.region) && next.scale < 1.35 * plan.scale) break;
+    plan = next;
+    found = await linesIn(pyramid, plan.region, plan.scale, CLOSE_LOOK, networks);
+  }
 
-  // Print too small for the glance looks larger than it is.
-  const better = Math.min(
-    largest,
-    BEST_LINE_HEIGHT / medianOf(found.filter(isLong).map((line) => line.height)),
+  const { region } = plan;
+  const large = largeLinesMissed(glanced, found, region).filter((line) => isAligned(line, region));
+  return [...found, ...large].map((line) =>
+    Math.cos(line.angle - region.angle) > 0 ? line : upsideDown(line),
   );
-  if (better > 1.35 * scale) found = await linesIn(pyramid, region, (scale = better), CLOSE_LOOK, networks);
-
-  const large = largeLinesMissed(glanced, found, angle).map((line) =>
-    Math.cos(line.angle - angle) > 0 ? line : upsideDown(line),
-  );
-  return [...found, ...large];
 }
 
 export function upsideDown(line: Patch): Patch {

@@ -7,19 +7,28 @@ export interface Glyph {
   certainty: number;
 }
 
+/** On worn print the network leaves a character out more often than it invents one. */
+const BLANK_WEIGHT = 0.45;
+
 /** Undoes CTC: takes each step's likeliest entry, and drops repeats and the blank, which is entry 0. */
 export function glyphsOf(scores: Float32Array, alphabet: readonly string[]): Glyph[] {
+  const steps = Array.from({ length: scores.length / alphabet.length }, (_, step) => {
+    const row = scores.subarray(step * alphabet.length, (step + 1) * alphabet.length);
+    const certainty = Math.max(...row.subarray(1));
+    return { entry: row.indexOf(certainty, 1), certainty, blank: row[0]! };
+  });
+  const clear = steps.map(({ entry, certainty, blank }) => (certainty > blank ? entry : 0));
   const glyphs: Glyph[] = [];
   let previous = 0;
-  for (let step = 0; step * alphabet.length < scores.length; step++) {
-    const row = scores.subarray(step * alphabet.length, (step + 1) * alphabet.length);
-    const certainty = Math.max(...row);
-    const best = row.indexOf(certainty);
+  steps.forEach(({ entry, certainty, blank }, step) => {
+    // Beside the same character, a blank may be all that parts a double letter.
+    const standsAlone = clear[step - 1] !== entry && clear[step + 1] !== entry;
+    const best = certainty > (standsAlone ? BLANK_WEIGHT : 1) * blank ? entry : 0;
     const last = glyphs.at(-1);
     if (best !== 0 && best !== previous) glyphs.push({ character: alphabet[best]!, step, certainty });
     else if (best !== 0 && last && certainty > last.certainty) Object.assign(last, { step, certainty });
     previous = best;
-  }
+  });
   return glyphs;
 }
 

@@ -1,4 +1,4 @@
-import { flatten } from '../../domain/imaging/flattening';
+import { flatten, medianOf } from '../../domain/imaging/flattening';
 import { cutOut, pyramidOf, stretchContrast } from '../../domain/imaging/greyImage';
 import type { GreyImage, Patch } from '../../domain/imaging/greyImage';
 import { NO_TEXT } from '../../domain/imaging/placement';
@@ -10,6 +10,17 @@ const LINE_HEIGHT = 48;
 /** Time grows with a line's width, and the network reads squeezed print as well. */
 const SQUEEZE = 0.8;
 
+// A character's width as the network sees it, in pixels.
+const CRAMPED_WIDTH = 14;
+const STRETCHED_WIDTH = 34;
+/** A short line is cheap to read twice, and is mostly an amount. */
+const SHORT_LENGTH = 12;
+/** A longer line is prose or a signature, and not worth a second reading. */
+const MAX_FIELD_LENGTH = 44;
+
+const AMOUNT_OR_DATE = /\d ?[.,/-] ?\d/;
+const SURE = 0.92;
+const DOUBTFUL = 0.6;
 const MIN_CONFIDENCE = 0.55;
 const MAX_LINE_WIDTH = 2400;
 const MAX_LINES = 1500;
@@ -19,18 +30,19 @@ const LINES_TO_TELL_UP = 4;
 /** A found line has paper above and below its letters; this share of it is the letters. */
 const INK_HEIGHT = 0.8;
 
-type LineReader = (line: Patch) => Promise<LineReading>;
+type SeenLine = LineReading & { contrast: number };
+type LineReader = (line: Patch, widening?: number) => Promise<SeenLine>;
 
 function lineReaderFor(pyramid: readonly GreyImage[], networks: Networks): LineReader {
-  return (line) => {
+  return async (line, widening = 1) => {
     const patch = { ...line, width: line.width + 0.2 * line.height };
-    const steps = Math.round((LINE_HEIGHT * SQUEEZE * patch.width) / patch.height / 8);
+    const steps = Math.round((LINE_HEIGHT * SQUEEZE * widening * patch.width) / patch.height / 8);
     const image = cutOut(pyramid, patch, {
       width: Math.min(MAX_LINE_WIDTH, 8 * Math.max(2, steps)),
       height: LINE_HEIGHT,
     });
-    stretchContrast(image, 0.01);
-    return networks.recognise(image);
+    const contrast = stretchContrast(image, 0.01);
+    return { ...(await networks.recognise(image)), contrast };
   };
 }
 
@@ -52,6 +64,33 @@ async function isUpsideDown(lines: readonly Patch[], read: LineReader): Promise<
   return lead > 0;
 }
 
+/** Narrow print loses characters when it is squeezed. An amount or date that may have is read again. */
+async function readWithCare(line: Patch, read: LineReader): Promise<SeenLine> {
+  const first = await read(line);
+  const { length } = first.text;
+  const characterWidth = (LINE_HEIGHT * SQUEEZE * line.width) / line.height / length;
+  const isUnsafe =
+    length <= SHORT_LENGTH ||
+    characterWidth < CRAMPED_WIDTH ||
+    characterWidth > STRETCHED_WIDTH ||
+    first.weakest < DOUBTFUL;
+  if (!isUnsafe || length > MAX_FIELD_LENGTH || !AMOUNT_OR_DATE.test(first.text)) return first;
+  const second = await read(line, characterWidth > STRETCHED_WIDTH ? 0.6 : 1.35);
+  const worthOf = ({ text, confidence }: LineReading): number =>
+    confidence + 0.02 * text.replaceAll(' ', '').length;
+  return worthOf(second) >= worthOf(first) ? second : first;
+}
+
+/** Print on the back of a slip shows through faintly, and reads as nonsense since it is mirrored. */
+function legible<Line extends SeenLine>(lines: readonly Line[]): Line[] {
+  const inkContrast = medianOf(
+    lines.filter(({ confidence }) => confidence >= SURE).map(({ contrast }) => contrast),
+  );
+  return lines.filter(
+    ({ confidence, contrast }) => confidence >= (contrast < 0.4 * inkContrast ? SURE : MIN_CONFIDENCE),
+  );
+}
+
 /** Reads a photo, scan or screenshot that lies at any angle. */
 export async function recognisePage(image: GreyImage, networks: Networks): Promise<PlacedText> {
   if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return NO_TEXT;
@@ -63,10 +102,11 @@ export async function recognisePage(image: GreyImage, networks: Networks): Promi
     .sort((a, b) => b.width / b.height - a.width / a.height)
     .slice(0, MAX_LINES);
   const readings = await Promise.all(
-    lines.map(async (line) => ({ ...line, ...(await read(line)), height: INK_HEIGHT * line.height })),
+    lines.map(async (line) => ({
+      ...line,
+      ...(await readWithCare(line, read)),
+      height: INK_HEIGHT * line.height,
+    })),
   );
-  return flatten(
-    readings.filter(({ text, confidence }) => text !== '' && confidence >= MIN_CONFIDENCE),
-    image,
-  );
+  return flatten(legible(readings), image);
 }

@@ -22,6 +22,8 @@ function photographed({ angle, perspective, curl }) {
       angle: Math.atan2(dy, dx),
       width: Math.hypot(dx, dy),
       height: LINE_HEIGHT,
+      // The detector measures this on lines that are long enough to show it.
+      bend: right - left > 7 * LINE_HEIGHT ? curl / 300 ** 2 : 0,
     };
   };
   return Array.from({ length: 30 }, (_, row) => [

@@ -12,6 +12,7 @@ export interface ReadLine extends Patch {
 /** Only a line this many times longer than high tells its direction. */
 const LONG_LINE = 3.5;
 
+const SAME_DIRECTION = 0.35;
 const MAX_SLANT = 0.6;
 const MAX_WITNESSES = 300;
 /** How far a line's slope tells, in line heights. */
@@ -21,20 +22,28 @@ const STIFFNESS = 6;
 
 export const isLong = ({ width, height }: Size): boolean => width > LONG_LINE * height;
 
+const longestOf = (lines: readonly Patch[]): Patch[] =>
+  [...lines].sort((a, b) => b.width - a.width).slice(0, MAX_WITNESSES);
+
 export function medianOf(values: readonly number[]): number {
   return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
 }
 
-/** The mean direction of the long lines. With `period` π, opposite directions count as one. */
+/** The direction that most lines share. With `period` π, opposite directions count as one. */
 export function mainAngleOf(lines: readonly Patch[], period = 2 * Math.PI): number {
-  const turns = (2 * Math.PI) / period;
-  const long = lines.filter(isLong);
-  let [x, y] = [0, 0];
-  for (const { angle, width } of long.length > 0 ? long : lines) {
-    x += width * Math.cos(turns * angle);
-    y += width * Math.sin(turns * angle);
+  const voters = lines.some(isLong) ? longestOf(lines.filter(isLong)) : longestOf(lines);
+  let best = { angle: 0, votes: 0 };
+  for (const { angle } of voters) {
+    let [votes, sum] = [0, 0];
+    for (const voter of voters) {
+      const difference = voter.angle - angle - period * Math.round((voter.angle - angle) / period);
+      const weight = Math.abs(difference) < SAME_DIRECTION ? Math.min(voter.width / voter.height, 12) : 0;
+      votes += weight;
+      sum += weight * difference;
+    }
+    if (votes > best.votes) best = { angle: angle + sum / votes, votes };
   }
-  return Math.atan2(y, x) / turns;
+  return best.angle;
 }
 
 /**
@@ -42,10 +51,7 @@ export function mainAngleOf(lines: readonly Patch[], period = 2 * Math.PI): numb
  * It varies over a page that is curled or seen at an angle.
  */
 export function slopeFieldOf(lines: readonly Patch[]): (point: Point) => number {
-  const long = lines
-    .filter((line) => isLong(line) && Math.cos(line.angle) > Math.cos(MAX_SLANT))
-    .sort((a, b) => b.width - a.width)
-    .slice(0, MAX_WITNESSES);
+  const long = longestOf(lines.filter((line) => isLong(line) && Math.cos(line.angle) > Math.cos(MAX_SLANT)));
   const lineHeight = medianOf(long.map(({ height }) => height));
   const witnesses = long.flatMap(({ centre, angle, width, height, bend = 0 }) =>
     [-width / 3, 0, width / 3].map((along) => ({

@@ -85,8 +85,11 @@ export function cutOut(pyramid: readonly GreyImage[], patch: Patch, size: Size):
 
 const MIN_CONTRAST = 48;
 
-/** Spreads the greys from black to white, for faded print and shadows. `spared` pixels at each end may clip. */
-export function stretchContrast({ pixels }: GreyImage, spared: number): void {
+/**
+ * Spreads the greys from black to white, for faded print and shadows. A share of `spared` pixels at each end
+ * may clip. Returns the contrast that there was, from 0 to 1.
+ */
+export function stretchContrast({ pixels }: GreyImage, spared: number): number {
   const counts = new Uint32Array(256);
   for (const grey of pixels) counts[grey]!++;
   let [dark, light] = [0, 255];
@@ -96,6 +99,7 @@ export function stretchContrast({ pixels }: GreyImage, spared: number): void {
   const black = Math.max(0, light - range);
   const stretched = Uint8ClampedArray.from(counts, (_, grey) => ((grey - black) * 255) / range);
   for (let at = 0; at < pixels.length; at++) pixels[at] = stretched[pixels[at]!]!;
+  return 1 - dark / Math.max(1, light);
 }
 
 // Safari's canvases end at 16.7 megapixels, and no print needs more.

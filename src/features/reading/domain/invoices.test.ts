@@ -44,6 +44,11 @@ describe('several invoices', () => {
     ).toEqual([1800]);
   });
 
+  it('takes a sum of savings on the next page for no purchase', () => {
+    const savings = 'Ihre Ersparnis heute\nCoupon  1,00\nWochenaktion  0,50\nSumme  1,50';
+    expect(totals('Markt\nKaffee 8,00\nSumme 8,00\nBar 8,00', savings)).toEqual([800]);
+  });
+
   it('does not add a credit note', () => {
     expect(totals(invoice('R-101', '12,50'), invoice('G-7', '5,00', 'Gutschrift'))).toEqual([1250]);
   });

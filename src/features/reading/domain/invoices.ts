@@ -49,9 +49,11 @@ function readPage(lines: Line[]): Invoice {
 /** Whether a total has goods above it, or at least no sign that it sums up a card payment or the savings. */
 function closesPurchase(total: Entry, { entries, lines }: Invoice): boolean {
   const above = entries.slice(0, entries.indexOf(total));
-  if (above.some(({ role, line }) => role === 'item' && countLetters(line.text) > 3)) return true;
-  const isSummary =
-    lines.some((line) => says(line, 'cardSlip')) || above.some(({ role }) => role === 'discount');
+  const goods = above.filter(({ role, line }) => role === 'item' && countLetters(line.text) > 3);
+  const bonuses = above.filter(({ role }) => role === 'discount' || role === 'aside');
+  const isSettled = entries.some((entry) => plays(entry, 'cash', 'card', 'tax'));
+  if (goods.length > (isSettled ? 0 : bonuses.length)) return true;
+  const isSummary = lines.some((line) => says(line, 'cardSlip')) || bonuses.length > 0;
   return total.line !== lines[0] && !isSummary;
 }
 

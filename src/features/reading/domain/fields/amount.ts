@@ -63,7 +63,11 @@ function supersededSums(entries: readonly Entry[], steps: readonly Step[], lastS
   const isRounded = ({ role, line: { previous } }: Entry): boolean =>
     role === 'item' && previous !== undefined && says(previous, 'rounding');
   const final = steps.filter(
-    ({ to }) => to === lastSum || isRounded(to) || (payable.has(to.cents) && !plays(to, 'net', 'subtotal')),
+    ({ from, to }) =>
+      to === lastSum ||
+      (plays(from, 'subtotal') && !payable.has(from.cents)) ||
+      isRounded(to) ||
+      (payable.has(to.cents) && !plays(to, 'net', 'subtotal')),
   );
   return new Set(final.map(({ from }) => from.cents));
 }

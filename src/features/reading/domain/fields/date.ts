@@ -50,6 +50,11 @@ function labelOf(line: Line, date: PrintedDate): Set<Term> {
   return termsOf(head && !/\d/.test(head.text) ? head.phrases : []);
 }
 
+/** Browsers and mail programs head a page with the time of printing and its title. */
+function isPrintStamp({ row, cells, text }: Line, { end }: PrintedDate): boolean {
+  return row === 0 && cells.length === 2 && /^, \d\d?:\d\d/.test(text.slice(end));
+}
+
 function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPage: number): number {
   const cell = cellAt(line, date.start);
   const label = labelOf(line, date);
@@ -70,8 +75,7 @@ function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPag
     otherLabel: isOther,
     inRange: within(line.dates, cell.start, cell.end).some(adjoins),
     inList: date.start === 0 && [line.previous, line.next, line.next?.next].filter(startsWithDate).length > 1,
-    // Browsers head a page with the time of printing and its title.
-    printStamp: line.row === 0 && line.cells.length === 2 && /^, \d\d?:\d\d/.test(line.text.slice(date.end)),
+    printStamp: isPrintStamp(line, date),
     laterPage: line.page > firstPage,
     inProse: cell.text.length > PROSE_LENGTH,
     besideAmount: line.amounts.length > 0,
@@ -90,15 +94,18 @@ export function findDate(
     sightings.map(({ date }) => date),
     country,
   );
+  const stamp = sightings.find(({ line, date }) => isPrintStamp(line, date));
+  const printedOn = stamp && read(stamp.date).likely.sort().at(-1);
+  const lastDay = printedOn && printedOn < today ? printedOn : today;
   const guesses = new Set<CalendarDate>();
 
   const readings = sightings.flatMap(({ line, date }, index): Candidate<CalendarDate>[] => {
     const score = weighSighting(line, date, index === 0, sightings[0]!.line.page);
     const { likely, unlikely } = read(date);
-    const days = likely.filter((day) => day <= today);
+    const days = likely.filter((day) => day <= lastDay);
     // A purchase that would lie in the future was perhaps printed in the other order.
     const swapped =
-      days.length === 0 && score > SIGHTING.printed ? unlikely.filter((day) => day <= today) : [];
+      days.length === 0 && score >= SIGHTING.printed ? unlikely.filter((day) => day <= lastDay) : [];
     swapped.forEach((day) => guesses.add(day));
     return [...days, ...swapped].map((value) => ({ value, score, cell: cellAt(line, date.start) }));
   });

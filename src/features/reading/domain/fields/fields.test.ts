@@ -116,6 +116,12 @@ describe('date', () => {
     expect(slip('Datum 04.03.2025 10:00', '09.03.2025 10:01').doubtful).toContain('date');
   });
 
+  it('takes the time of printing for the last possible day, not for the purchase', () => {
+    expect(readText('20.06.25, 09:30   Invoice\n10/2/25\nAustin, TX 78701\nTotal $5.00').date).toBe(
+      '2025-02-10',
+    );
+  });
+
   it.each(['01.07.2026', '31.02.2025', 'Version 1.2.3'])('rejects %s', (line) => {
     expect(slip(line).date).toBeUndefined();
   });
@@ -163,6 +169,9 @@ describe('merchant', () => {
   it.each([
     ['DECATHL0N', 'Decathlon'],
     ['K A U F L A N D', 'Kaufland'],
+    ['SCHWANEN\nAPOTHEKE\nMINDEN', 'Schwanen Apotheke'],
+    ['LAMPEN-WELT.EXAMPLE', 'Lampen Welt'],
+    ['CARREFOURVILLENEUVE', 'Carrefour'],
     ['SARL DUPONT MOTOCULTURE', 'Dupont Motoculture'],
     ['*** Velo Amsel GmbH & Co. KG ***', 'Velo Amsel'],
     ['Willkommen bei Tante Frieda!', 'Tante Frieda'],

@@ -112,9 +112,9 @@ function weighWording(name: PrintedName, isWebAddress: boolean, { parties }: Sur
 function weighName(name: PrintedName, survey: Survey): Name {
   const { parties, language, country, statedSeller, savedAs, mentions } = survey;
   const { links } = parties;
-  const text = polish(name.text, language);
+  const isWebAddress = links.some(({ host }) => host === name.text.toLowerCase());
+  const text = isWebAddress ? name.text.toLowerCase() : polish(name.text, language);
   const [key, letters] = [nameKey(text), squeeze(text)];
-  const isWebAddress = links.some(({ host }) => host === text.toLowerCase());
   const inWebAddress = !isWebAddress && links.some((link) => sharesName(link, letters));
   const page = { inWebAddress, isRepeated: mentions(letters, name.cell.line) > 0 };
   const brand = brandOf(key, name, page, country) ?? chainOf(name, page, links, country);

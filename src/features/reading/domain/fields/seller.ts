@@ -10,13 +10,13 @@ import { findPhone } from './phone';
 
 const LINK_WEIGHTS = {
   sharesName: 3,
-  isTheName: 1,
-  withSellersAddress: 2,
+  isTheName: 2,
+  withSellersAddress: 1.5,
   inHead: 1,
-  startsWithWww: 1,
+  startsWithWww: 2,
   repeated: 1,
   businessMailbox: 1,
-  laterPage: -0.5,
+  laterPage: -1.5,
 };
 const LEAST_FOR_LINK = 1;
 const HEAD_ROWS = 10;

@@ -30,7 +30,8 @@ const NUMBER_LAST = /[A-Za-zß.] ?\d{1,4} ?[a-z]?(?: ?[-/] ?\d{1,4})?$/;
 const POSTCODE_FIRST =
   /(?<![\d.:/#]|\d[ -])(?:\b(?:d|de|a|at|ch|f|b|l)[- ])?(\d[\do]{3,4}) ?(?=[a-z][a-z.' -]{2})/g;
 const POSTCODE_LAST = /(?<=^|[a-z],? )\d{5}$/;
-const TOWN = /^[A-ZÀ-Þ](?![A-Z][a-z])[A-Za-zÀ-ÿ\d.' ()/-]+?(?=\s[-–|/I]\s|\s?[,·•|*]|\s\d{3}|\sTel|\.?$)/;
+const TOWN =
+  /^[A-ZÀ-Þ](?![A-Z][a-z])[A-Za-zÀ-ÿ\d.' ()/-]+?(?=\s[-–|/I]\s|\s?[,·•|*]|\s\d{3}|\s[^ -ÿ]|\sTel|\.?$)/;
 const SEPARATOR = /\s[-–|/I]\s|\s?[,·•|]\s?/;
 const LABELS: Term[] = [
   'phone',

@@ -1,4 +1,4 @@
-import { getDomain, getDomainWithoutSuffix } from 'tldts';
+import { getDomain, parse } from 'tldts';
 
 import { says, type Cell, type Line } from '../layout/lines';
 import { squeeze } from '../tokens/letters';
@@ -40,7 +40,8 @@ export function findLinks(lines: readonly Line[]): Link[] {
       line.cells.flatMap((cell) =>
         [...closeGaps(cell.text).matchAll(LINK)].flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
           const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
-          const label = getDomainWithoutSuffix(host) ?? '';
+          const { domainWithoutSuffix, isIcann } = parse(host);
+          const label = isIcann || host.endsWith('.example') ? (domainWithoutSuffix ?? '') : '';
           // "PAIN.DE MIE" is an abbreviation.
           if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];
           if (

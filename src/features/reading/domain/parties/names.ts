@@ -79,6 +79,11 @@ export function withNextLine(name: PrintedName): PrintedName | undefined {
   const text = `${cell.text} ${below.text}`;
   const isLogo =
     Math.min(cell.size, below.size) > LOGO_SIZE && text.split(' ').length === 2 && !brandNamed(cell.text);
-  const runsOn = isOnlyForm || isLogo || cell.text.endsWith('&') || below.text.startsWith('&');
+  const isTrade =
+    below.phrases.length === 1 &&
+    says(below, 'trade') &&
+    countLetters(below.text) === lettersIn(below.phrases);
+  const endsInTrade = isTrade && !cell.text.includes(' ') && !brandNamed(cell.text);
+  const runsOn = isOnlyForm || isLogo || endsInTrade || cell.text.endsWith('&') || below.text.startsWith('&');
   return runsOn ? { ...name, text, hasLegalForm: isOnlyForm } : undefined;
 }

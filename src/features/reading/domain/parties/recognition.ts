@@ -11,6 +11,7 @@ import type { PrintedName } from './names';
 const SHORTEST_FORGIVEN = 7;
 /** A brand's name of this length is seldom the first word of some other shop's. */
 const DISTINCTIVE = 7;
+const SHORTEST_BRANCH = 5;
 /** From this length a name that is one letter off a brand is no coincidence, however often it is printed. */
 const UNMISTAKABLE = 10;
 /** Chains of these kinds print their name before the branch's. */
@@ -72,6 +73,16 @@ export function brandOf(
   return isOwnSpelling ? undefined : nearBrand(key, country);
 }
 
+/** The brand at the start of words that OCR has run together. */
+function gluedBrand(text: string): Brand | undefined {
+  const key = nameKey(text.split(' ')[0]!);
+  for (let length = key.length - SHORTEST_BRANCH; length >= DISTINCTIVE; length--) {
+    const brand = brandWithKey(key.slice(0, length));
+    if (brand) return brand;
+  }
+  return undefined;
+}
+
 /** The chain whose branch a name is, as in "Lidl Filiale Nord". */
 export function chainOf(
   name: PrintedName,
@@ -79,7 +90,7 @@ export function chainOf(
   links: readonly Link[],
   country?: Country,
 ): Brand | undefined {
-  const brand = says(name, 'firm') ? undefined : brandStarting(name.text)?.brand;
+  const brand = says(name, 'firm') ? undefined : (brandStarting(name.text)?.brand ?? gluedBrand(name.text));
   if (!brand) return undefined;
   const [key, wholeKey] = [nameKey(brand.name), nameKey(name.text)];
   if (links.some((link) => link.key === wholeKey)) return undefined;

@@ -24,13 +24,16 @@ const CLARITY = { misread: 0.6, onOtherLine: 0.85, besideOtherAmounts: 0.55, lea
 /** Stray letters that do not cloud a label, such as a misread currency sign. */
 const STRAY_LETTERS = 2;
 const SHORTEST_ITEM = 6;
+const LONGEST_MISREAD = 28;
 
 function labelIn(line: Line, { start, end }: Span): Label {
   const text = line.text.slice(start, end);
   const phrases = within(line.phrases, start, end);
   const role = roleOf(phrases.map(({ terms }) => terms));
   if (role === 'item') {
-    const misread = roleOf([termsOfMisreadLabel(text.replace(/[^A-Za-zÀ-ÿ\d]+$/, ''))]);
+    if (text.length > LONGEST_MISREAD || !/[a-z]{3}/i.test(text)) return UNLABELLED;
+    const terms = termsOfMisreadLabel(text.replace(/[^A-Za-zÀ-ÿ\d]+$/, ''));
+    const misread = terms.length > 0 ? roleOf([terms]) : 'item';
     return misread === 'item' ? UNLABELLED : { role: misread, clarity: CLARITY.misread };
   }
   const known = sum(phrases.map((phrase) => countLetters(line.text.slice(phrase.start, phrase.end))));
@@ -91,17 +94,17 @@ function sharedLabel(label: Label, line: Line, { cents }: PrintedAmount): Label 
   return weakened(isPart ? { ...label, role: 'subtotal' } : label, CLARITY.besideOtherAmounts);
 }
 
-function labelOf(line: Line, amount: PrintedAmount, index: number): Label {
+/** `lead` is the label before the line's first amount. */
+function labelOf(line: Line, amount: PrintedAmount, index: number, lead: Label): Label {
   const { amounts, cells, text } = line;
   const before = { start: amounts[index - 1]?.end ?? 0, end: amount.start };
   const after = { start: amount.end, end: amounts[index + 1]?.start ?? text.length };
-  const lead = { start: 0, end: amounts[0]!.start };
   const isItemRow =
-    index > 0 && countLetters(text.slice(0, lead.end)) > SHORTEST_ITEM && labelBefore(line, lead).clarity < 1;
+    index > 0 && lead.clarity < 1 && countLetters(text.slice(0, amounts[0]!.start)) > SHORTEST_ITEM;
 
   // "CB" and "HT" are labels, short as they are.
   if (hasWords(line, before) || saysIn(line, before.start, before.end, 'card', 'net')) {
-    const label = labelBefore(line, before);
+    const label = index === 0 ? lead : labelBefore(line, before);
     if (isItemRow && label.role === 'tax') return UNLABELLED;
     return index + 1 < amounts.length && !hasWords(line, after) ? sharedLabel(label, line, amount) : label;
   }
@@ -111,16 +114,17 @@ function labelOf(line: Line, amount: PrintedAmount, index: number): Label {
 
   const head = isItemRow || (isOnlyAmount && cells.length === 1) ? UNLABELLED : columnHead(line, amount);
   if (head.role !== 'item') return head;
-  return isOnlyAmount ? neighbouringLabel(line) : sharedLabel(labelBefore(line, lead), line, amount);
+  return isOnlyAmount ? neighbouringLabel(line) : sharedLabel(lead, line, amount);
 }
 
 /** Every amount on the lines, in reading order. */
 export function entriesOf(lines: readonly Line[]): Entry[] {
   const printedAlone = new Set(lines.flatMap(({ amounts }) => amounts.map(({ cents }) => cents)));
-  return lines.flatMap((line) =>
-    line.amounts.map((amount, index) => ({
+  return lines.flatMap((line) => {
+    const lead = labelBefore(line, { start: 0, end: line.amounts[0]?.start ?? 0 });
+    return line.amounts.map((amount, index) => ({
       ...amount,
-      ...labelOf(line, amount, index),
+      ...labelOf(line, amount, index, lead),
       cents:
         amount.withoutQuantity && printedAlone.has(amount.withoutQuantity)
           ? amount.withoutQuantity
@@ -128,8 +132,8 @@ export function entriesOf(lines: readonly Line[]): Entry[] {
       line,
       cell: cellAt(line, amount.start),
       endsLine: index === line.amounts.length - 1,
-    })),
-  );
+    }));
+  });
 }
 
 export function signed({ cents, negative, role }: Entry): number {

@@ -13,13 +13,15 @@ export interface Item {
 }
 
 const PROSE_LENGTH = 60;
+const FAINT_LABEL = 0.45;
 
 function isGoods(entry: Entry): boolean {
   const { role, cents, negative, line, cell } = entry;
   if (negative || cents === 0 || isUnitPrice(entry) || says(line, 'grandTotal')) return false;
   if (role === 'subtotal' || (role === 'total' && (line.phrases[0]?.start ?? 0) === 0)) return false;
   if (cell.text.length > PROSE_LENGTH) return false;
-  if (role === 'aside' || role === 'discount' || role === 'shipping') return false;
+  // "USB Port Hub" is no postage, so a faint label does not count.
+  if (['aside', 'discount', 'shipping'].includes(role) && entry.clarity > FAINT_LABEL) return false;
   return !plays(
     entry,
     ...ADJUSTMENTS,
@@ -77,5 +79,13 @@ export function findItems(lines: readonly Line[], entries: readonly Entry[], tot
     ),
     description,
   );
-  return inTable.length > 0 ? inTable : named(listedPrices(entries, total));
+  const goods = inTable.length > 0 ? inTable : named(listedPrices(entries, total));
+  // A car park sells nothing but its fee, and a post office postage.
+  return goods.length > 0
+    ? goods
+    : named(
+        entries.filter(
+          ({ role, endsLine, cents }) => endsLine && cents > 0 && (role === 'fee' || role === 'shipping'),
+        ),
+      );
 }

@@ -31,6 +31,8 @@ export const TOTALS: readonly Role[] = ['grandTotal', 'total', 'balance'];
 export const PAYMENTS: readonly Role[] = ['cash', 'card', 'paid', 'prepaid'];
 export const ADJUSTMENTS: readonly Role[] = ['tax', 'discount', 'shipping', 'fee', 'tip', 'rounding'];
 
+const SUMS = new Set<Term>(['grandTotal', 'total', 'subtotal', 'balance', 'amount']);
+
 /** Of several words in a label, the first in this list decides: "Total savings" is a discount. */
 const PRECEDENCE: readonly Exclude<Role, 'item'>[] = [
   'aside',
@@ -57,7 +59,8 @@ const PRECEDENCE: readonly Exclude<Role, 'item'>[] = [
 
 /** `words` are the meanings of a label's phrases, in the order in which they are printed. */
 export function roleOf(words: readonly (readonly Term[])[]): Role {
-  const sum = words.findIndex((terms) => terms.some((term) => /total|balance|amount/i.test(term)));
+  if (words.length === 0) return 'item';
+  const sum = words.findIndex((terms) => terms.some((term) => SUMS.has(term)));
   const qualifier = words.findIndex((terms) => terms.includes('including') || terms.includes('excluding'));
 
   // "Total incl. VAT" and "Total before tax" are sums of their own; "incl. VAT" alone is the tax.
@@ -67,7 +70,7 @@ export function roleOf(words: readonly (readonly Term[])[]): Role {
     if (role !== 'amount' && !TOTALS.includes(role) && !isTaxIncluded) return role;
     return words[qualifier]!.includes('including') ? 'grandTotal' : 'subtotal';
   }
-  const terms = words.flat();
-  const role = PRECEDENCE.find((candidate) => terms.includes(candidate)) ?? 'item';
+  const terms = new Set(words.flat());
+  const role = PRECEDENCE.find((candidate) => terms.has(candidate)) ?? 'item';
   return role === 'gross' && sum >= 0 ? 'grandTotal' : role;
 }

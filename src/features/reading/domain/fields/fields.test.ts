@@ -140,7 +140,12 @@ describe('warranty and returns', () => {
     ['90-day warranty', 3],
     ['25 year guarantee', 120],
     ['Garantie bis 04.03.2028', 36],
+    ['Gewährleistung 24 Monate, Garantie 36 Monate', 36],
+    ['Es gilt eine Garantie\ndes Herstellers für die Dauer\nvon 3 Jahren.', 36],
+    ['Garantie 2 J.', 24],
     ['2 Jahre Gewährleistung', undefined],
+    ['Garanti 2 ans (garantie légale)', undefined],
+    ['Whisky 12 Jahre  39,00\nBon gilt als Garantie', undefined],
     ['2 ans de garantie légale', undefined],
     ['Optional: 5 Jahre Garantie', undefined],
     ['30 day money-back guarantee', undefined],
@@ -153,7 +158,9 @@ describe('warranty and returns', () => {
     ['14-tägiges Widerrufsrecht', 14],
     ['Satisfait ou remboursé pendant 30 jours', 30],
     ['30 day money-back guarantee', 30],
+    ['Échange sous 30j', 30],
     ['Zahlbar innerhalb von 14 Tagen', undefined],
+    ['Open 7 days a week\nNo refunds without receipt', undefined],
     ['Refunds are processed within 5 days', undefined],
   ])('reads the return period of "%s"', (line, days) => {
     expect(slip(line).returnDays).toBe(days);

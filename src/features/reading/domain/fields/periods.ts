@@ -3,7 +3,7 @@ import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
 import { cellAt, means, type Cell, type Line } from '../layout/lines';
-import { highest } from '../statistics';
+import { highest, sum } from '../statistics';
 import type { Span } from '../tokens/letters';
 
 /** A length of time and what the words around it say that it is for. */
@@ -24,55 +24,60 @@ const TOPICS: Term[] = ['warranty', 'returns', 'statutory', 'otherPeriod'];
 
 // In characters.
 const REACH = 90;
+const ADJOINING = 3;
 const LINE_BREAK = 12;
 const CLAUSE_BREAK = 18;
 const SENTENCE_BREAK = 60;
 
-const breaksIn = (text: string): number =>
-  (text.match(/[a-zà-ÿ]{3}[.!;](?:\s|$)|[,·•]\s/g) ?? []).reduce(
-    (cost, mark) => cost + (mark.length > 2 ? SENTENCE_BREAK : CLAUSE_BREAK),
-    0,
-  );
+const SENTENCE_END = /[a-zà-ÿ]{3}[.!;](?:\s|$)/g;
+const CLAUSE_END = /[,·•]\s/g;
 
-/** The phrases with one of the terms on this line and the two beside it, with their distance from the span. */
+/** How far apart two spans of a text are, counting the ends of clauses and sentences between them. */
+function gapBetween(text: string, a: Span, b: Span): number {
+  const [from, to] = [Math.min(a.end, b.end), Math.max(a.start, b.start)];
+  // A full stop is told from an abbreviation's by the word before it.
+  const sentences = text.slice(Math.max(from - 3, 0), to).match(SENTENCE_END)?.length ?? 0;
+  const clauses = text.slice(from, to).match(CLAUSE_END)?.length ?? 0;
+  return to - from + sentences * SENTENCE_BREAK + clauses * CLAUSE_BREAK;
+}
+
+/** The lines that may hold the rest of the sentence. An item's line stands alone: "Whisky 12 Jahre 39,00". */
+function passageOf(line: Line, span: Span): Line[] {
+  if (line.amounts.length > 0) return [line];
+  const isFinished = line.text.length - span.end > 2 && /^[A-Z][a-z]/.test(line.next?.text ?? '');
+  const passage = [line.previous?.previous, line.previous, line, isFinished ? undefined : line.next];
+  return passage.filter((one) => one !== undefined);
+}
+
+/** The phrases with one of the terms on this line and those around it, with their distance from the span. */
 function around(line: Line, span: Span, terms: Term[]): { terms: Term[]; distance: number }[] {
-  const before = line.previous?.text ?? '';
-  const text = `${before} ${line.text} ${line.next?.text ?? ''}`;
-  const offset = before.length + 1;
-  const shifted = [
-    { other: line.previous, shift: 0 },
-    { other: line, shift: offset },
-    { other: line.next, shift: offset + line.text.length + 1 },
-  ];
-  return shifted.flatMap(({ other, shift }) =>
-    (other?.phrases ?? [])
-      .filter((phrase) => means(phrase, ...terms))
-      .map((phrase) => {
-        const [start, end] = [phrase.start + shift, phrase.end + shift];
-        const between =
-          start < span.start + offset
-            ? text.slice(end, span.start + offset)
-            : text.slice(span.end + offset, start);
-        const lead =
-          start < span.start + offset
-            ? text.slice(end - 3, end)
-            : text.slice(span.end + offset - 3, span.end + offset);
-        return {
+  const passage = passageOf(line, span);
+  const text = passage.map((one) => one.text).join(' ');
+  const inPassage = (one: Line, { start, end }: Span): Span => {
+    const offset = sum(passage.slice(0, passage.indexOf(one)).map((above) => above.text.length + 1));
+    return { start: start + offset, end: end + offset };
+  };
+  return passage
+    .flatMap((other) =>
+      other.phrases
+        .filter((phrase) => means(phrase, ...terms))
+        .map((phrase) => ({
           terms: phrase.terms,
-          distance: between.length + breaksIn(lead + between) + (other === line ? 0 : LINE_BREAK),
-        };
-      })
-      .filter(({ distance }) => distance < REACH),
-  );
+          distance:
+            gapBetween(text, inPassage(line, span), inPassage(other, phrase)) +
+            LINE_BREAK * Math.abs(other.row - line.row),
+        })),
+    )
+    .filter(({ distance }) => distance < REACH);
 }
 
 function periodAt(line: Line, span: Span, days: number, fromDate: boolean): Period[] {
   const nearest = highest(around(line, span, TOPICS), ({ distance }) => -distance);
   const topic = TOPICS.find((term) => nearest?.terms.includes(term));
   if (!nearest || !topic) return [];
-  const isOnOffer =
-    topic === 'warranty' && around(line, span, ['offer']).some(({ distance }) => distance < SENTENCE_BREAK);
-  if (isOnOffer) return [];
+  const isNear = (term: Term, reach: number): boolean =>
+    around(line, span, [term]).some(({ distance }) => distance < reach);
+  if (topic === 'warranty' && (isNear('offer', SENTENCE_BREAK) || isNear('statutory', ADJOINING))) return [];
   const months = Math.round(days / DAYS_IN.months);
   return [
     {
@@ -104,11 +109,13 @@ export function findPeriods(
 ): Period[] {
   return lines.flatMap((line) => [
     ...line.phrases.flatMap(({ terms, start, end }) => {
-      const unit = UNITS.find((term) => terms.includes(term));
-      const counted = unit && countBefore(line, start);
-      return unit && counted
-        ? periodAt(line, { start: counted.start, end }, counted.count * DAYS_IN[unit], false)
-        : [];
+      // "J" is a year in German and a day in French. Only one of the two will suit the topic.
+      const units = UNITS.filter((term) => terms.includes(term));
+      const counted = units.length > 0 ? countBefore(line, start) : undefined;
+      if (!counted) return [];
+      return units.flatMap((unit) =>
+        periodAt(line, { start: counted.start, end }, counted.count * DAYS_IN[unit], false),
+      );
     }),
     ...line.dates.flatMap((date) => {
       const isEnd = around(line, date, ['until']).some(({ distance }) => distance < LINE_BREAK + 4);

@@ -55,6 +55,7 @@ const LETTER_WIDTH = 62;
 const CAPTION_LENGTH = 32;
 const NAME_ROWS = 3;
 const MOST_ADDRESSES = 12;
+const MOST_LINKS = 60;
 const CONTACT = /@|www|^\W*(?:[A-Z]:)?[\d\s()+./-]{8,}$/;
 
 function isLetter(lines: readonly Line[]): boolean {
@@ -163,7 +164,7 @@ function captionedAsBuyer(cell: Cell): Cell[] {
 export function findParties(lines: readonly Line[]): Parties {
   const cells = lines.flatMap((line) => line.cells);
   const inLetter = isLetter(lines);
-  const links = findLinks(lines);
+  const links = findLinks(lines).slice(0, MOST_LINKS);
   const addresses = findAddresses(lines).slice(0, MOST_ADDRESSES);
   const parties = addresses
     .map((address) => toParty(address, addresses, links, inLetter))

@@ -21,6 +21,7 @@ import type { Engines } from '@/src/features/reading/domain/imaging/Engines';
 import { toGrey, workingSizeOf } from '@/src/features/reading/domain/imaging/greyImage';
 import type { GreyImage } from '@/src/features/reading/domain/imaging/greyImage';
 import type { PlacedText } from '@/src/features/reading/domain/imaging/placement';
+import { Failure } from '@/src/utils/failure';
 
 const MODELS = join(__dirname, '../../generated/reading');
 const PDFJS = dirname(require.resolve('pdfjs-dist/package.json'));
@@ -57,16 +58,20 @@ export async function stopEngines(): Promise<void> {
   await Promise.all(workers.splice(0).map((worker) => worker.terminate()));
 }
 
+function refuse(cause: unknown): never {
+  throw new Failure('unsupported', { cause });
+}
+
 async function decode(path: string): Promise<GreyImage> {
   // A browser, too, shows what there is of a file that was cut short.
   const image = sharp(path, { autoOrient: true, failOn: 'none' });
-  const size = workingSizeOf((await image.metadata()).autoOrient);
+  const size = workingSizeOf((await image.metadata().catch(refuse)).autoOrient);
   const rgba = await image
     .resize({ ...size, fit: 'fill' })
     .toColourspace('srgb')
     .ensureAlpha()
     .raw()
-    .toBuffer();
+    .toBuffer().catch(refuse);
   return toGrey(rgba, size);
 }
 

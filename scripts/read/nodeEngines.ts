@@ -71,7 +71,8 @@ async function decode(path: string): Promise<GreyImage> {
     .toColourspace('srgb')
     .ensureAlpha()
     .raw()
-    .toBuffer().catch(refuse);
+    .toBuffer()
+    .catch(refuse);
   return toGrey(rgba, size);
 }
 

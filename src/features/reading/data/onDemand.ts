@@ -1,4 +1,4 @@
-export interface OnDemand<Resource> {
+interface OnDemand<Resource> {
   /** Starts the resource if need be, and keeps it until the task has ended. */
   use<Result>(task: (resource: Resource) => Promise<Result>): Promise<Result>;
   /** Stops it now. The next use starts another. */

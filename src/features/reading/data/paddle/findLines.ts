@@ -143,12 +143,13 @@ export async function findLines(pyramid: readonly GreyImage[], networks: Network
   }
   if (glanced.length === 0) return [];
 
-  // Print that was sideways or too small for one look misleads it, and the next look knows better.
+  // Print that was sideways, too small or too faint for one look misleads it, and the next look knows better.
   let plan = planFor(glanced, glanced, whole);
   let found = await linesIn(pyramid, plan.region, plan.scale, CLOSE_LOOK, networks);
   for (let look = 1; look < MAX_CLOSE_LOOKS && found.some(isLong); look++) {
     const next = planFor(found, [...glanced, ...found], whole);
-    if (isAligned(next.region, plan.region) && next.scale < 1.35 * plan.scale) break;
+    const ranOffTheRegion = next.region.height > 1.07 * plan.region.height;
+    if (isAligned(next.region, plan.region) && next.scale < 1.35 * plan.scale && !ranOffTheRegion) break;
     plan = next;
     found = await linesIn(pyramid, plan.region, plan.scale, CLOSE_LOOK, networks);
   }

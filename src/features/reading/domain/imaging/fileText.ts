@@ -14,7 +14,7 @@ export interface FileText {
   faults: unknown[];
 }
 
-export interface Watch {
+interface Watch {
   onPage: () => void;
   signal?: AbortSignal;
 }

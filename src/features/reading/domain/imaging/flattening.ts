@@ -1,3 +1,4 @@
+import { quantile } from '../statistics';
 import { outlineOf } from './greyImage';
 import type { Patch } from './greyImage';
 import { fractionsOf, quarterTurnsFor, turned } from './placement';
@@ -25,9 +26,7 @@ export const isLong = ({ width, height }: Size): boolean => width > LONG_LINE * 
 const longestOf = (lines: readonly Patch[]): Patch[] =>
   [...lines].sort((a, b) => b.width - a.width).slice(0, MAX_WITNESSES);
 
-export function medianOf(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
-}
+export const medianOf = (values: readonly number[]): number => quantile(values, 0.5);
 
 /** The direction that most lines share. With `period` π, opposite directions count as one. */
 export function mainAngleOf(lines: readonly Patch[], period = 2 * Math.PI): number {

@@ -1,7 +1,7 @@
 import type { TextLayer } from './textLayer';
 
 /** `thin` is sound text, but so little that the rest of the page may be a picture. */
-export type LayerQuality = 'good' | 'thin' | 'unusable';
+type LayerQuality = 'good' | 'thin' | 'unusable';
 
 const THIN_BELOW_CHARACTERS = 200;
 const MAX_SHARE_OF_JUNK = 0.1;

@@ -8,7 +8,7 @@ import type { FileText } from './fileText';
 import { shownFrameOf } from './placement';
 import type { PlacedText } from './placement';
 
-export interface ReadContext extends ReadOptions {
+interface ReadContext extends ReadOptions {
   today: CalendarDate;
   /** The text of files read before, by path. It is filled as files are read without a fault. */
   memory?: { get(path: string): FileText | undefined; set(path: string, text: FileText): unknown };

@@ -13,7 +13,7 @@ export interface Excerpt {
 }
 
 /** Reads an excerpt, and answers in its pixels. */
-export type ExcerptReader = (excerpt: Excerpt) => Promise<ReadLine[]>;
+type ExcerptReader = (excerpt: Excerpt) => Promise<ReadLine[]>;
 
 // ML Kit wants letters of 16 to 24 pixels, and shrinks a large image itself.
 const MAX_SIDE = 2048;

@@ -6,6 +6,7 @@ import type { Term } from '../languages/Vocabulary';
 import { cellAt, says, stacked, within, type Line } from '../layout/lines';
 import type { Parties } from '../parties/parties';
 import { highest } from '../statistics';
+import { matchesIn } from '../tokens/letters';
 import type { Phrase } from '../tokens/phrases';
 
 const WEIGHTS = {
@@ -51,7 +52,7 @@ function labelOf(line: Line, start: number): { phrases: Phrase[] } {
 }
 
 function numbersOn(line: Line): { number: string; start: number; labelled: boolean }[] {
-  return [...line.folded.matchAll(NUMBER)].flatMap(({ 0: number, index: start }) => {
+  return matchesIn(line.folded, NUMBER).flatMap(({ 0: number, index: start }) => {
     if (
       [...line.dates, ...line.amounts].some(
         (token) => token.start < start + number.length && start < token.end,

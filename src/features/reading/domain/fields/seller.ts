@@ -46,7 +46,7 @@ function findLink(
           link.cell.line.page === firstPage &&
           links.some((other) => other !== link && other.host === link.host),
         businessMailbox: kind === 'mail' && BUSINESS_MAILBOX.test(link.text),
-        laterPage: link.cell.line.page !== firstPage,
+        laterPage: kind === 'web' && link.cell.line.page !== firstPage,
       }),
     }));
   const best = highest(candidates, ({ score }) => score);

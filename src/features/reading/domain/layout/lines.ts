@@ -75,7 +75,7 @@ function toLine(row: readonly Box[], page: number, index: number): Line {
   const boxes = row.slice(0, MOST_CELLS);
   const text = boxes.map((box) => box.text).join('\t');
   const folded = foldInPlace(text);
-  const figures = repairDigits(folded);
+  const figures = /\d/.test(folded) ? repairDigits(folded) : '';
   const dates = findDates(figures);
   const undated = dates.reduce(
     (rest, { start, end }) => rest.slice(0, start) + '_'.repeat(end - start) + rest.slice(end),
@@ -98,7 +98,7 @@ function toLine(row: readonly Box[], page: number, index: number): Line {
   let start = 0;
   for (const box of boxes) {
     const end = start + box.text.length;
-    line.cells.push({ ...box, start, end, line, phrases: within(phrases, start, end) });
+    line.cells.push(Object.assign(box, { start, end, line, phrases: within(phrases, start, end) }));
     start = end + 1;
   }
   return line;

@@ -1,4 +1,5 @@
 import type { Frame, TextBlock } from '../TextReader';
+import { matchesIn } from '../tokens/letters';
 
 /** Text on one baseline with no wide gap inside. `x` and `y` are its centre. */
 export interface Piece {
@@ -36,7 +37,7 @@ function cut({ text, frame, slope: reported, confidence = 1 }: TextBlock): Piece
   const characterWidth = frame.width / lines.reduce((longest, line) => Math.max(longest, line.length), 1);
 
   return lines.flatMap((line, index) =>
-    [...line.matchAll(RUN)].map((run) => {
+    matchesIn(line, RUN).map((run) => {
       const width = run[0].length * characterWidth;
       const left = frame.left + run.index * characterWidth;
       const x = left + width / 2;

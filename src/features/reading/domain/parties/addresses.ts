@@ -4,7 +4,7 @@ import { POSTCODES } from '../countries';
 import { listOf, VOCABULARIES } from '../languages';
 import type { Term } from '../languages/Vocabulary';
 import { says, saysIn, stacked, within, type Cell, type Line } from '../layout/lines';
-import { countLetters, type Span } from '../tokens/letters';
+import { countLetters, matchesIn, type Span } from '../tokens/letters';
 
 export interface Address {
   /** From the street to the town. */
@@ -69,7 +69,7 @@ function localityIn({ line, text, start, end }: Cell): Locality | undefined {
     if (span && /[A-Z]/.test(text.slice(span.start + 1, span.end)))
       return { ...span, certain: /[ ,]/.test(folded) };
   }
-  for (const { 0: code, 1: digits, index } of [...folded.matchAll(POSTCODE_FIRST)].reverse()) {
+  for (const { 0: code, 1: digits, index } of matchesIn(folded, POSTCODE_FIRST).reverse()) {
     const town = TOWN.exec(text.slice(index + code.length))?.[0];
     const isLabelled = saysIn(line, start + Math.max(index - 9, 0), start + index, ...LABELS);
     if (!town || isLabelled || within(line.dates, start + index - 14, start + index + 1).length > 0) continue;

@@ -1,7 +1,7 @@
 import { getDomain, parse } from 'tldts';
 
 import { says, type Cell, type Line } from '../layout/lines';
-import { squeeze } from '../tokens/letters';
+import { matchesIn, squeeze } from '../tokens/letters';
 import { findPhrases } from '../tokens/phrases';
 
 /** A web or mail address. */
@@ -38,10 +38,10 @@ export function findLinks(lines: readonly Line[]): Link[] {
     .filter(({ folded }) => /[a-z\d] ?\. ?[a-z]{2}/.test(folded))
     .flatMap((line) =>
       line.cells.flatMap((cell) =>
-        [...closeGaps(cell.text).matchAll(LINK)].flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
+        matchesIn(closeGaps(cell.text), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
           const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
           const { domainWithoutSuffix, isIcann } = parse(host);
-          const label = isIcann || host.endsWith('.example') ? (domainWithoutSuffix ?? '') : '';
+          const label = isIcann || user || host.endsWith('.example') ? (domainWithoutSuffix ?? '') : '';
           // "PAIN.DE MIE" is an abbreviation.
           if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];
           if (

@@ -2,7 +2,7 @@ import { brandNamed, brandWithKey } from '../brands/brands';
 import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
 import { means, says, saysIn, within, type Cell, type Line } from '../layout/lines';
-import { countLetters, foldInPlace, squeeze } from '../tokens/letters';
+import { countLetters, foldInPlace, matchesIn, squeeze } from '../tokens/letters';
 import { lettersIn, type Phrase } from '../tokens/phrases';
 import { withoutParticles } from '../wording';
 import { looksLikeStreet } from './addresses';
@@ -14,6 +14,7 @@ const HEAD_ROWS = 9;
 const MOST_NAMES = 30;
 /** A text with more than this share of the vocabulary's words is a formula of receipts, not a name. */
 const FORMULA_SHARE = 0.6;
+const WORD_AND_NEXT = /[A-ZÀ-Þ][A-Za-zÀ-ÿ']{2,}(?=( [A-Z][A-Za-z']+)?)/g;
 const CAPITALISED_WORDS = /(?:(?:[A-ZÀ-Þ\d(][^\s:;|·•=]*|&|and|und|et) )*[A-ZÀ-Þ\d(&][^\s:;|·•=]* ?$|$/;
 
 /** With a figure or a colon these make a line a detail of the receipt. Alone they occur in names: T-Mobile. */
@@ -64,7 +65,7 @@ function chainsIn(cell: Cell, country?: Country): PrintedName[] {
   if (cell.text.length > LONGEST_NAME) return [];
   const namesChain = (text: string): boolean =>
     isChain(brandWithKey(foldInPlace(text).replace(/\W/g, '')), country);
-  const words = [...cell.text.matchAll(/[A-ZÀ-Þ][A-Za-zÀ-ÿ']{2,}(?=( [A-Z][A-Za-z']+)?)/g)];
+  const words = matchesIn(cell.text, WORD_AND_NEXT);
   return words.flatMap(({ 0: word, 1: next, index }): PrintedName[] => {
     const isCommon = word.length < 4 || cell.phrases.some(({ start }) => start === cell.start + index);
     const text = [next && word + next, !isCommon && word].find((name) => name && namesChain(name));

@@ -122,17 +122,24 @@ export function entriesOf(lines: readonly Line[]): Entry[] {
   const printedAlone = new Set(lines.flatMap(({ amounts }) => amounts.map(({ cents }) => cents)));
   return lines.flatMap((line) => {
     const lead = labelBefore(line, { start: 0, end: line.amounts[0]?.start ?? 0 });
-    return line.amounts.map((amount, index) => ({
-      ...amount,
-      ...labelOf(line, amount, index, lead),
-      cents:
-        amount.withoutQuantity && printedAlone.has(amount.withoutQuantity)
-          ? amount.withoutQuantity
-          : amount.cents,
-      line,
-      cell: cellAt(line, amount.start),
-      endsLine: index === line.amounts.length - 1,
-    }));
+    return line.amounts.map((amount, index) => {
+      const { start, end, negative, blurred, withoutQuantity } = amount;
+      const { role, clarity } = labelOf(line, amount, index, lead);
+      const cents = withoutQuantity && printedAlone.has(withoutQuantity) ? withoutQuantity : amount.cents;
+      const endsLine = index === line.amounts.length - 1;
+      return {
+        start,
+        end,
+        cents,
+        negative,
+        blurred,
+        role,
+        clarity,
+        line,
+        cell: cellAt(line, start),
+        endsLine,
+      };
+    });
   });
 }
 

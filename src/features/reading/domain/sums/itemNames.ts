@@ -50,6 +50,7 @@ export function isTableHead(line: Line): boolean {
 
 function nameIn(cell: Cell, end: number): ItemName | undefined {
   const printed = cell.line.text.slice(cell.start, Math.min(end, cell.start + LONGEST_NAME));
+  if (!/[A-Za-zÀ-ÿ]{2}/.test(printed)) return undefined;
   const text = printed.replace(BEFORE_NAME, '').replace(AFTER_NAME, '');
   const phrases = within(cell.phrases, cell.start, end);
   const [first] = phrases;

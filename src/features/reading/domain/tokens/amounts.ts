@@ -1,6 +1,6 @@
 import { MAX_CENTS, type Cents } from '@/src/utils/money';
 
-import type { Span } from './letters';
+import { matchesIn, type Span } from './letters';
 
 export interface PrintedAmount extends Span {
   /** Without its sign. */
@@ -12,7 +12,8 @@ export interface PrintedAmount extends Span {
   blurred?: boolean;
 }
 
-const MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥₹]|euros?|eur|chf|s?fr\.?|gbp|usd|cad|aud|rm`;
+const CLEAR_MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥₹]|euros?|eur|chf|gbp|usd|cad|aud`;
+const MARK = String.raw`${CLEAR_MARK}|s?fr\.?|rm`;
 const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3}){1,2}|\d{1,7}`;
 const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z]|$)`;
 const AMOUNT = new RegExp(
@@ -20,8 +21,8 @@ const AMOUNT = new RegExp(
     String.raw`(?!\d|[.,/:]\d|${UNIT})`,
   'g',
 );
-const MARK_BEFORE = new RegExp(String.raw`(?<![a-z])(${MARK})\s?-?$`);
-const MARK_AFTER = new RegExp(String.raw`^-?\s?(${MARK})(?![a-z\d])`);
+const MARK_BEFORE = new RegExp(String.raw`(?<![a-z])(?:${CLEAR_MARK}) ?-?$`);
+const MARK_AFTER = new RegExp(String.raw`^-? ?(?:${CLEAR_MARK})(?![a-z\d])`);
 const MINUS_BEFORE = new RegExp(String.raw`(?:(?<![\d-])[-–]|(?:^|\t)[-–] )(?:(?:${MARK}) ?)?$`);
 const CONTEXT = 8;
 /** At the end of a line: 4,421 for "4,42 1", 48:69, or 12 99. */
@@ -33,13 +34,12 @@ const toCents = (whole: string, fraction: string): Cents => Number(whole.replace
 /** The sums of money in a folded line. A whole number counts only beside a currency. */
 export function findAmounts(folded: string): PrintedAmount[] {
   const amounts: PrintedAmount[] = [];
-  for (const match of folded.matchAll(AMOUNT)) {
-    const [printed, beforePoint, fraction, bareFraction, bareWhole] = match;
-    const [start, end] = [match.index, match.index + printed.length];
+  for (const match of matchesIn(folded, AMOUNT)) {
+    const { 0: printed, 1: beforePoint, 2: fraction, 3: bareFraction, 4: bareWhole, index: start } = match;
+    const end = start + printed.length;
     const before = folded.slice(Math.max(start - CONTEXT, 0), start);
     const after = folded.slice(end, end + CONTEXT);
-    const mark = MARK_BEFORE.exec(before) ?? MARK_AFTER.exec(after);
-    if (bareWhole && (!mark || mark[0].includes('\t') || /^fr|^rm/.test(mark[1]!) || /^0\d/.test(bareWhole)))
+    if (bareWhole && (bareWhole.startsWith('0') || !(MARK_BEFORE.test(before) || MARK_AFTER.test(after))))
       continue;
 
     const whole = beforePoint ?? bareWhole ?? '0';

@@ -4,7 +4,7 @@ import { calendarDateOf, type CalendarDate } from '@/src/utils/calendar';
 import { fold } from '@/src/utils/folding';
 
 import { listOf, VOCABULARIES } from '../languages';
-import { LOOKALIKES, type Span } from './letters';
+import { LOOKALIKES, matchesIn, type Span } from './letters';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
@@ -134,12 +134,16 @@ const SPELLINGS: Spelling[] = [
   ],
 ];
 
+/** A year, three groups of digits, or a word between or before two. Most lines have none of these. */
+const MAY_HOLD_DATE =
+  /(?:19|20)\d\d|\d[ .,/-]{1,4}\d\d?[ .,/·-]{1,3}\d\d|\d[^\d\t]{0,5}[a-z][^\t]{2,12}\d\d|[a-z]\W{0,2}\d\w{0,3}\W{1,3}\d\d/;
+
 /** The dates in a folded line, from left to right. */
 export function findDates(folded: string): PrintedDate[] {
   const dates: PrintedDate[] = [];
-  if (!/\d\D*\d\D*\d/.test(folded)) return dates;
+  if (!MAY_HOLD_DATE.test(folded)) return dates;
   for (const [pattern, read] of SPELLINGS) {
-    for (const match of folded.matchAll(pattern)) {
+    for (const match of matchesIn(folded, pattern)) {
       const [start, end] = [match.index, match.index + match[0].length];
       if (dates.some((date) => date.start < end && start < date.end)) continue;
       const date = { start, end, ...read(match.slice(1)) };

@@ -6,6 +6,14 @@ export interface Span {
   end: number;
 }
 
+/** Like `matchAll`, which copies its pattern at every call: too slow, without a JIT, for every line. */
+export function matchesIn(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 const plainLetters = new Map<string, string>();
 
 function plainLetter(letter: string): string {
@@ -44,26 +52,32 @@ export const LOOKALIKES: Record<string, string> = {
 // A word, digits that may be misread letters, the ° of n°, or a tab, which no phrase runs across.
 const PART = /[A-ZÀ-Þ]*[a-zß-ÿœ]+|[A-ZÀ-ÞŒ]+|\d+|[°\t]/g;
 
-function mayBeLetters(text: string, part: string, index: number): boolean {
-  if (part >= 'A') return true;
-  const neighbours = countLetters(text.charAt(index - 1) + text.charAt(index + part.length));
-  return part !== '\t' && part.length <= neighbours;
-}
+const isLetter = (character: string): boolean => character >= 'a' && character <= 'z';
 
 export function skeletonOf(text: string, folded = foldInPlace(text)): Skeleton {
-  const skeleton: Skeleton = { letters: '', positions: [], breaks: [] };
-  for (const { 0: part, index } of text.matchAll(PART)) {
-    const isWall = !mayBeLetters(text, part, index);
-    for (let at = index; at < index + (isWall ? 1 : part.length); at++) {
-      const plain = folded.charAt(at);
-      const letters = isWall ? '#' : (LOOKALIKES[text.charAt(at)] ?? LOOKALIKES[plain] ?? plain);
-      skeleton.letters += letters;
-      for (let count = 0; count < letters.length; count++) {
-        skeleton.positions.push(at);
-        skeleton.breaks.push(at === index && count === 0);
+  let letters = '';
+  const positions: number[] = [];
+  const breaks: boolean[] = [];
+  for (const { 0: part, index } of matchesIn(text, PART)) {
+    const end = index + part.length;
+    const isWord = part >= 'A';
+    const neighbours = isWord
+      ? 0
+      : Number(isLetter(folded.charAt(index - 1))) + Number(isLetter(folded.charAt(end)));
+    const isWall = !isWord && (part === '\t' || part.length > neighbours);
+    const spelled = isWall ? '#' : folded.slice(index, end);
+    for (let offset = 0; offset < spelled.length; offset++) {
+      const letter = spelled[offset]!;
+      const alike = (isWall ? letter : (LOOKALIKES[part[offset]!] ?? LOOKALIKES[letter])) ?? letter;
+      letters += alike;
+      positions.push(index + offset);
+      breaks.push(offset === 0);
+      if (alike.length > 1) {
+        positions.push(index + offset);
+        breaks.push(false);
       }
     }
   }
-  skeleton.breaks.push(true);
-  return skeleton;
+  breaks.push(true);
+  return { letters, positions, breaks };
 }

@@ -124,15 +124,22 @@ export function findPhrases(text: string, folded?: string): Phrase[] {
   if (root.next.size === 0) learnVocabularies();
   const skeleton = skeletonOf(text, folded);
   const phrases: Phrase[] = [];
+  const { letters, breaks, positions } = skeleton;
   let lastEnd = -1;
-  for (let from = 0; from < skeleton.letters.length; from++) {
-    const match =
-      phraseAt(skeleton, from, from === lastEnd) ??
-      (skeleton.breaks[from] ? misreadWordAt(skeleton, from) : undefined);
-    if (!match || (!skeleton.breaks[from] && match.to - from === 1)) continue;
+  for (let from = 0; from < letters.length; from++) {
+    const startsWord = breaks[from];
+    if (!startsWord && from !== lastEnd) {
+      // Inside a word only a distinctive phrase can start, so a short rest is skipped.
+      const wordEnd = breaks.indexOf(true, from);
+      if (wordEnd - from < DISTINCTIVE) {
+        from = wordEnd - 1;
+        continue;
+      }
+    }
+    const match = phraseAt(skeleton, from, from === lastEnd) ?? (startsWord && misreadWordAt(skeleton, from));
+    if (!match || (!startsWord && match.to - from === 1)) continue;
     const { terms, languages, number } = match.meaning;
-    const [start, last] = [skeleton.positions[from]!, skeleton.positions[match.to - 1]!];
-    phrases.push({ start, end: last + 1, terms, languages, number });
+    phrases.push({ start: positions[from]!, end: positions[match.to - 1]! + 1, terms, languages, number });
     lastEnd = match.to;
     from = match.to - 1;
   }

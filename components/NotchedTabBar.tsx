@@ -15,6 +15,7 @@ const BUTTON_SIDE = 64;
 const BUTTON_RISE = 28;
 const NOTCH_RADIUS = BUTTON_SIDE / 2 + 7;
 const SHOULDER = 12;
+const NARROW_WINDOW = 380;
 
 /** The bar's top edge: flat, over a soft shoulder, round the button, and flat again. */
 function topEdge(width: number): string {
@@ -65,7 +66,7 @@ export function NotchedTabBar({
           color={color}
           numberOfLines={1}
           allowFontScaling={false}
-          style={styles.label}
+          style={[styles.label, width < NARROW_WINDOW && styles.narrowLabel]}
         >
           {title}
         </AppText>
@@ -107,6 +108,7 @@ const useStyles = themedStyles((palette) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: space.xs },
   // As in the system's own tab bars, the labels keep their size.
   label: { maxWidth: '100%', fontSize: 12, lineHeight: 16 },
+  narrowLabel: { fontSize: 10 },
   dot: { width: 4, height: 4, borderRadius: 2 },
   activeDot: { backgroundColor: palette.primary },
   gap: { width: BUTTON_SIDE + space.sm },

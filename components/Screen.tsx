@@ -35,7 +35,7 @@ export function TabScreen({ title, actions, children }: Props): ReactElement {
             variant="title"
             color="primary"
             maxFontSizeMultiplier={1.4}
-            style={styles.title}
+            style={styles.tabTitle}
           >
             {title}
           </AppText>
@@ -92,7 +92,8 @@ const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   column: { flex: 1, width: '100%', maxWidth: size.contentWidth, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
-  tabHeader: { paddingTop: space.lg, paddingHorizontal: space.lg },
+  tabHeader: { flexWrap: 'wrap', paddingTop: space.lg, paddingHorizontal: space.lg },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
   title: { flex: 1 },
   scroll: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingHorizontal: space.lg },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useLocale } from '@/src/infrastructure/localization/locale';
@@ -14,8 +14,9 @@ type Props = { label: string; value: string; onChange: (text: string) => void };
 export function SearchField({ label, value, onChange }: Props): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, focused && styles.focused]}>
       <Icon name="search" size={20} color="muted" />
       <TextInput
         role="searchbox"
@@ -24,6 +25,8 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -47,12 +50,15 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.inputBorder,
     backgroundColor: palette.input,
   },
+  focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     paddingHorizontal: space.xs,
-    borderRadius: radius.control,
     color: palette.text,
+    // The whole field shows the focus instead.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

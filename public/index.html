@@ -21,6 +21,15 @@
       #root {
         display: flex;
       }
+      /* A dialog hands the focus to its backdrop, which is no control. */
+      [aria-hidden='true']:focus,
+      [tabindex='-1']:focus {
+        outline: none;
+      }
+      /* The part of a date that has the focus ignores the input's text colour. */
+      .covered-date::-webkit-datetime-edit {
+        opacity: 0;
+      }
     </style>
   </head>
   <body>

@@ -2,14 +2,18 @@ import type { ComponentProps } from 'react';
 
 import type { Pill } from '@/components/Pill';
 import { useToday } from '@/components/useToday';
-import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import {
+  deadlinesOf,
+  URGENT_WITHIN_DAYS,
+  type PurchaseTerms,
+} from '@/src/features/reminders/domain/deadlines';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { nextDeadline } from '../domain/nextDeadline';
 
 const LOOKS = {
-  return: { icon: 'undo', calm: 'info', urgentWithin: 3 },
-  warranty: { icon: 'verified-user', calm: 'success', urgentWithin: 30 },
+  return: { icon: 'undo', calm: 'info' },
+  warranty: { icon: 'verified-user', calm: 'success' },
 } as const;
 
 /** Where a receipt stands today: archived, before a deadline or past them all. Null if it never had one. */
@@ -22,10 +26,10 @@ export function useStatusPill(
   if (receipt.archived) return { text: t('receipts.archived'), tone: 'neutral', icon: 'inventory-2' };
   if (next) {
     const { kind, daysLeft } = next;
-    const { icon, calm, urgentWithin } = LOOKS[kind];
+    const { icon, calm } = LOOKS[kind];
     return {
       text: t(`receipts.badge.${kind}.${daysLeft === 0 ? 'today' : 'ahead'}`, { days: daysLeft }),
-      tone: daysLeft <= urgentWithin ? 'warning' : calm,
+      tone: daysLeft <= URGENT_WITHIN_DAYS[kind] ? 'warning' : calm,
       icon,
     };
   }

@@ -26,3 +26,6 @@ export function deadlinesOf(terms: PurchaseTerms): Deadlines {
     warrantyEnd: after(Math.max(statutoryMonths, mfrWarrantyMonths)),
   };
 }
+
+/** From this many days before its end, a deadline is shown as urgent. */
+export const URGENT_WITHIN_DAYS = { return: 3, warranty: 30 } as const;

@@ -10,12 +10,10 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 
-import { deadlinesOf, type PurchaseTerms } from '../../domain/deadlines';
+import { deadlinesOf, URGENT_WITHIN_DAYS, type PurchaseTerms } from '../../domain/deadlines';
 import type { Reminder, ReminderKind } from '../../domain/reminder';
 import { useReceiptRemindersQuery } from '../reminderQueries';
 import { PermissionNotice } from './PermissionNotice';
-
-const SOON_DAYS = 30;
 
 type RowProps = {
   kind: ReminderKind;
@@ -38,7 +36,7 @@ function DeadlineRow({ kind, deadline, reminders, today }: RowProps): ReactEleme
           <Pill tone="neutral" text={t('reminders.ended')} />
         ) : (
           <Pill
-            tone={daysLeft <= SOON_DAYS ? 'warning' : 'success'}
+            tone={daysLeft <= URGENT_WITHIN_DAYS[kind] ? 'warning' : 'success'}
             text={daysLeft === 0 ? t('reminders.lastDay') : t('reminders.daysLeft', { count: daysLeft })}
           />
         )}

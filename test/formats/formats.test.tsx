@@ -1,0 +1,107 @@
+// Each numbered folder is a phone's document directory as a release wrote it. They are never changed:
+// every later migration must open them whole.
+import { cpSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { screen } from 'expo-router/testing-library';
+
+import { listDrafts, tidyStorage } from '@/src/features/capture/data/draftStore';
+import { listCategories } from '@/src/features/categories/data/categoryStore';
+import { merchantsWithClues } from '@/src/features/merchants/data/merchantStore';
+import { findReceipt } from '@/src/features/receipts/data/receiptStore';
+import { listReminders } from '@/src/features/reminders/data/reminderStore';
+import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readDb } from '@/src/infrastructure/database/database';
+import { MIGRATIONS } from '@/src/infrastructure/database/migrations';
+import { documentFiles } from '@/src/infrastructure/files/documentFiles';
+import { sha256Of } from '@/src/infrastructure/files/sha256';
+import { launchApp } from '@/test/support/app';
+import { device } from '@/test/support/standIns/device';
+
+test('every format has a sample', () => {
+  expect(readdirSync(__dirname).filter((name) => /^\d+$/.test(name))).toHaveLength(MIGRATIONS.length);
+});
+
+describe('format 1', () => {
+  const PHOTO = '5146d2d0-8b52-4bd9-ad17-0891d85aa56f';
+  const PDF = 'f3b59764-471e-4250-8d11-d518d47614d0';
+  const LINK = 'e061af54-cac9-4d5c-8888-3f5a56ea51a6';
+  const DELETED = '7181e475-2469-4b56-b4a9-def4e4a7c0c3';
+  const receipt = (id) => readDb((db) => findReceipt(db, id));
+
+  beforeEach(() => cpSync(join(__dirname, '1'), join(device.root, 'documents'), { recursive: true }));
+
+  test('the receipts open whole', async () => {
+    expect(await receipt(PHOTO)).toMatchObject({
+      merchantName: 'Elektro Grünwald',
+      product: 'Wasserkocher Köln WK-200',
+      amount: 4990,
+      currency: 'EUR',
+      purchaseDate: '2024-03-10',
+      orderNumber: '48213',
+      mfrWarrantyMonths: 120,
+      returnDays: 14,
+      statutoryMonths: 24,
+      notes: 'Gift, “as new” 🎁',
+      source: 'photo',
+      archived: false,
+      pages: [{ kind: 'image', bytes: 67852 }],
+    });
+    expect(await receipt(PDF)).toMatchObject({
+      amount: 4250,
+      subTotals: [1250, 3000],
+      pages: [{ kind: 'pdf', pageCount: 2 }],
+    });
+    expect(await receipt(LINK)).toMatchObject({
+      amount: null,
+      orderUrl: 'https://shop.example/orders/17',
+      categoryId: '00000000-0000-4000-8000-000000000002',
+      archived: true,
+    });
+    expect(await receipt(DELETED)).toBeNull();
+  });
+
+  test('the files of receipts and of the draft survive the tidying at launch', async () => {
+    await tidyStorage();
+    const [{ draft }] = await readDb(listDrafts);
+    expect(draft.texts).toMatchObject({
+      merchant: 'Harbour Audio',
+      amount: '138.00',
+      notes: 'Not saved yet',
+    });
+
+    const pages = [await receipt(PHOTO), await receipt(PDF), draft].flatMap((owner) => owner.pages);
+    expect(pages).toHaveLength(3);
+    for (const page of pages)
+      expect(await sha256Of(await documentFiles.read(page.localPath))).toBe(page.sha256);
+  });
+
+  test('merchants, categories, reminders and settings open whole', async () => {
+    expect(await readDb((db) => merchantsWithClues(db, ['phone:15550123']))).toMatchObject([
+      { name: 'Elektro Grünwald', address: 'Lindenstraße 12, 04109 Leipzig', phone: '0341 5550123' },
+    ]);
+    expect((await readDb(listCategories)).map(({ name }) => name)).toEqual([
+      null,
+      'Kitchen',
+      null,
+      null,
+      null,
+      null,
+      'Toys',
+    ]);
+    expect(await readDb((db) => listReminders(db, PHOTO))).toMatchObject([
+      { kind: 'warranty', deadline: '2034-03-10', state: 'scheduled' },
+    ]);
+    expect(await readDb(readSettings)).toMatchObject({
+      language: 'fr',
+      defaultReturnDays: 30,
+      reminderTime: '18:30',
+      unlocked: true,
+    });
+  });
+
+  test('the app starts on it', async () => {
+    await launchApp();
+    expect(await screen.findByText('Papeterie Sommer', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});

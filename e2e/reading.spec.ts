@@ -20,10 +20,6 @@ test('loads no engine at start-up, and OCR while the user is still picking', asy
 });
 
 test('reads a photo on a server that sends no isolation headers', async ({ page }) => {
-  await page.route('/', async (route) => {
-    const body = await (await route.fetch()).body();
-    await route.fulfill({ body, contentType: 'text/html' });
-  });
   await page.goto('/');
   expect(await page.evaluate(() => crossOriginIsolated)).toBe(false);
   await importFile(page, fixturePath('slip.jpg'));

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/src/utils/calendar';
 
 import { findCountry } from './countries';
-import { parseEInvoice, withEInvoice } from './eInvoice';
+import { parseEmbeddedInvoice, withEmbeddedInvoice } from './embeddedInvoice';
 import { findCurrency } from './fields/currency';
 import { findDate } from './fields/date';
 import { findMerchant } from './fields/merchant';
@@ -55,7 +55,7 @@ export function extractReceipt(
   if (!first) return { fields: {}, seller: {}, invoices: [], invoiceCount: 0 };
 
   const { lines } = first;
-  const stated = invoices.length === 1 ? embeddedXml.map(parseEInvoice).find(Boolean) : undefined;
+  const stated = invoices.length === 1 ? embeddedXml.map(parseEmbeddedInvoice).find(Boolean) : undefined;
   const language = findLanguage(lines);
   const country = findCountry(lines, language);
   const printed = invoices.map((invoice) => findCurrency(invoice.lines, invoice.total?.entry, country));
@@ -88,7 +88,7 @@ export function extractReceipt(
     warrantyMonths: findWarranty(periods, items[0]?.cell.line),
     returnDays: findReturnDays(periods),
   };
-  const fields = stated ? withEInvoice(read, stated, lines, today) : read;
+  const fields = stated ? withEmbeddedInvoice(read, stated, lines, today) : read;
   const totals = invoices.flatMap(({ total, number, lines: [firstLine] }, index) => {
     const [amount, currency] = stated ? [fields.amount, fields.currency] : [total, currencies[index]];
     return amount

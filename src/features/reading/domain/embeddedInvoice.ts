@@ -9,7 +9,7 @@ import type { Finding, FoundFields } from './TextReader';
 import { countLetters, squeeze } from './tokens/letters';
 
 /** What a PDF's embedded ZUGFeRD or Factur-X data states. */
-export interface EInvoice {
+export interface EmbeddedInvoice {
   seller?: string;
   total: Cents;
   currency?: string;
@@ -32,7 +32,7 @@ function textAt(node: unknown, ...path: RegExp[]): string | undefined {
   return typeof found === 'string' && found !== '' ? found : undefined;
 }
 
-export function parseEInvoice(xml: string): EInvoice | undefined {
+export function parseEmbeddedInvoice(xml: string): EmbeddedInvoice | undefined {
   if (xml.length > LONGEST_XML) return undefined;
   let root: unknown;
   try {
@@ -70,9 +70,9 @@ function confirmed<Value>(
 }
 
 /** Takes each value of the embedded data that the page prints too. The page is what the buyer was shown. */
-export function withEInvoice(
+export function withEmbeddedInvoice(
   fields: FoundFields,
-  stated: EInvoice,
+  stated: EmbeddedInvoice,
   lines: readonly Line[],
   today: CalendarDate,
 ): FoundFields {

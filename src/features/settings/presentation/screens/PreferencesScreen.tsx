@@ -14,7 +14,7 @@ import { changeSettings } from '../../data/settingsStore';
 import { LanguageRow } from '../components/LanguageRow';
 import { NumberSettingRow } from '../components/NumberSettingRow';
 import { ReminderTimeRow } from '../components/ReminderTimeRow';
-import { useSettingsQuery } from '../useStoredSettings';
+import { useSettingsQuery } from '../settingsQueries';
 
 /** `children` are the groups of features that build on the settings, such as sync. */
 export function PreferencesScreen({ children }: { children: ReactNode }): ReactElement {

@@ -12,8 +12,3 @@ export const { useSettingsQuery } = queries.injectEndpoints({
     }),
   }),
 });
-
-/** Undefined for the moment that the first read takes. */
-export function useStoredSettings(): Settings | undefined {
-  return useSettingsQuery().data;
-}

@@ -1,6 +1,6 @@
 import type { Vocabulary } from './Vocabulary';
 
-export const de: Vocabulary = {
+export const germanWords: Vocabulary = {
   spokenIn: ['DE', 'AT', 'CH'],
   homeCountry: 'DE',
   terms: {

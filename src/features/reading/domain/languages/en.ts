@@ -1,6 +1,6 @@
 import type { Vocabulary } from './Vocabulary';
 
-export const en: Vocabulary = {
+export const englishWords: Vocabulary = {
   spokenIn: ['US', 'GB', 'IE', 'CA', 'AU', 'MY'],
   terms: {
     grandTotal: `grand total, order total, invoice total, total amount, invoice amount, total to pay, to pay,

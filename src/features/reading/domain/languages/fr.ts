@@ -1,6 +1,6 @@
 import type { Vocabulary } from './Vocabulary';
 
-export const fr: Vocabulary = {
+export const frenchWords: Vocabulary = {
   spokenIn: ['FR', 'BE', 'CH', 'CA'],
   homeCountry: 'FR',
   terms: {

@@ -1,9 +1,9 @@
-import { de } from './de';
-import { en } from './en';
-import { fr } from './fr';
+import { germanWords } from './de';
+import { englishWords } from './en';
+import { frenchWords } from './fr';
 import type { Vocabulary } from './Vocabulary';
 
-export const VOCABULARIES: readonly Vocabulary[] = [de, en, fr];
+export const VOCABULARIES: readonly Vocabulary[] = [germanWords, englishWords, frenchWords];
 
 export function listOf(list: string): string[] {
   return list.split(/,\s*/).filter(Boolean);

@@ -1,5 +1,5 @@
-import { usePathname } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,9 +43,7 @@ export function SheetPanel({ title, onClose, children }: Props): ReactElement {
 /** The same sheet over the current screen. Render it only while it is open. */
 export function Sheet(props: Props): ReactElement | null {
   // A share or a notification can open another screen meanwhile; the sheet waits behind it.
-  const pathname = usePathname();
-  const [openedOn] = useState(pathname);
-  if (pathname !== openedOn) return null;
+  if (!useIsFocused()) return null;
 
   return (
     <Modal

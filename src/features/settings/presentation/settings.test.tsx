@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { readDb } from '@/src/infrastructure/database/database';
 import { launchApp, press } from '@/test/support/app';
@@ -45,4 +46,15 @@ test('the language starts as the first of the device’s that the app speaks, an
   getLocales.mockReturnValue(english);
   fireEvent.press(screen.getByRole('radio', { name: 'Français' }));
   expect(await screen.findByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
+});
+
+test('an open sheet waits behind a screen that comes over it, with what was typed', async () => {
+  await launchApp('/settings');
+  await press('Default return window, 14 days');
+  fireEvent.changeText(screen.getByLabelText('Days'), '21');
+  await act(async () => router.push('/unlock'));
+  expect(screen.queryByLabelText('Days', { includeHiddenElements: true })).toBeNull();
+
+  await press('Back');
+  expect(await screen.findByLabelText('Days')).toHaveDisplayValue('21');
 });

@@ -6,4 +6,7 @@ const config = getDefaultConfig(__dirname);
 // copied into the phone apps.
 config.resolver.assetExts.push('wasm', 'onnx', 'worker');
 
+// Metro's cache is shared by all projects on a computer, and Expo caches the PDF web view under its full path.
+config.cacheVersion = __dirname;
+
 module.exports = config;

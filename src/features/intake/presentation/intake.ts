@@ -2,8 +2,7 @@ import { startLinkDraft } from '@/src/features/capture/data/draftStore';
 import { receiptHref, reviewHref, unlockHref } from '@/src/features/capture/presentation/captureLinks';
 import { askAlreadySaved, importFiles } from '@/src/features/capture/presentation/importFiles';
 import { proposeMerchant } from '@/src/features/merchants/data/merchantMatching';
-import { readQuota } from '@/src/features/unlock/data/quotaStore';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
+import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
 import { readDb } from '@/src/infrastructure/database/database';
 
 import { findLinkDraft, findSavedLink } from '../data/knownLinks';
@@ -20,7 +19,7 @@ export interface Destination {
 /** At the free limit the draft is kept, and waits behind Unlock. */
 async function toDraft(draftId: string): Promise<Destination> {
   const review = reviewHref(draftId);
-  return { draftId, href: allowsNewReceipt(await readDb(readQuota)) ? review : unlockHref(review) };
+  return { draftId, href: (await hasFreeSlot()) ? review : unlockHref(review) };
 }
 
 export async function takeInLink(link: OrderLink): Promise<Destination | null> {

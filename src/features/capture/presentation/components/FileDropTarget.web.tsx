@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { readQuota } from '@/src/features/unlock/data/quotaStore';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
-import { readDb } from '@/src/infrastructure/database/database';
+import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';
@@ -36,7 +34,7 @@ async function addToOpenDraft(draftId: string, files: IncomingFile[]): Promise<v
 async function beginDraft(files: IncomingFile[], inPlace: boolean): Promise<void> {
   const href = await startDraftFromFiles(files);
   if (!href) return;
-  const blocked = href.startsWith('/review') && !allowsNewReceipt(await readDb(readQuota));
+  const blocked = href.startsWith('/review') && !(await hasFreeSlot());
   router[inPlace ? 'replace' : 'push'](blocked ? unlockHref(href) : href);
 }
 

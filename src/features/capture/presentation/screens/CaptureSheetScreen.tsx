@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { goBack } from '@/components/Screen';
 import { SheetPanel } from '@/components/Sheet';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
-import { useQuota } from '@/src/features/unlock/presentation/useQuota';
+import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
@@ -60,9 +59,11 @@ function CaptureChoices(): ReactElement {
 }
 
 export function CaptureSheetScreen(): ReactElement | null {
-  const quota = useQuota();
-  if (!quota) return null;
-  return allowsNewReceipt(quota) ? <CaptureChoices /> : <Redirect href={unlockHref('/capture')} />;
+  // Not the cached quota, which still says "full" for a moment after unlocking. If this fails, Save checks again.
+  const [allowed, setAllowed] = useState<boolean>();
+  useEffect(() => void hasFreeSlot().then(setAllowed, () => setAllowed(true)), []);
+  if (allowed === undefined) return null;
+  return allowed ? <CaptureChoices /> : <Redirect href={unlockHref('/capture')} />;
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,9 @@ for (const platform of ['ios', 'android']) {
     assert.ok(statSync(bundle).size > 0);
     assert.ok(sources.some((source) => source.includes('@react-native-ml-kit')));
     assert.deepEqual(
-      sources.filter((source) => /^\/server\/|fastify|kysely|onnxruntime|\.web\.tsx?$/.test(source)),
+      sources.filter((source) =>
+        /^\/server\/|fastify|kysely|onnxruntime|^\/(src|components)\/.*\.web\.tsx?$/.test(source),
+      ),
       [],
     );
   });

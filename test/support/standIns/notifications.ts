@@ -30,6 +30,7 @@ export function resetNotifications() {
   });
 }
 
+export const PermissionStatus = { DENIED: 'denied' };
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 

@@ -105,3 +105,11 @@ test('permission is asked for once, at the first receipt with a deadline ahead',
   await askPermissionIfNeeded();
   expect(notifications.timesAsked).toBe(1);
 });
+
+test('notifications that are switched off count as denied, whatever the permission says', async () => {
+  notifications.permission = { granted: true, status: 'denied', canAskAgain: true };
+  const id = await seedReceipt(returnOnly);
+  await reconcileReminders();
+  expect(held()).toEqual([]);
+  expect(await readDb((db) => listReminders(db, id))).toMatchObject([{ handedOver: false }]);
+});

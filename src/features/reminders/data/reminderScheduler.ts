@@ -8,8 +8,13 @@ import type { PermissionState, ReminderScheduler } from '../domain/ReminderSched
 const CHANNEL = 'deadlines';
 
 // Android 13 reports "denied" before it has ever asked, so `canAskAgain` decides.
-function stateOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionState {
-  if (granted) return 'granted';
+function stateOf({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionState {
+  // It also reports the permission as granted while the app's notifications are switched off.
+  if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

@@ -4,7 +4,7 @@ import { plusDays, today, toLocalMoment, type CalendarDate } from '@/src/utils/c
 
 import { useForeground } from './useForeground';
 
-/** Today's date, which moves on at midnight and when the app comes back. Use it once a screen, not once a row. */
+/** Today's date, which moves on at midnight and when the app comes back. */
 export function useToday(): CalendarDate {
   const [day, setDay] = useState(today);
   const refresh = useCallback(() => setDay(today()), []);

@@ -18,6 +18,7 @@ const FEATURES = [
 ];
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**', 'e2e/**'];
+const PURE_MESSAGE = 'Domain code is pure: it imports other domain code, src/shops and src/utils.';
 const feature = (name) => `./src/features/${name}`;
 
 const zones = [
@@ -30,17 +31,22 @@ const zones = [
     target: FEATURES.map((name) => `${feature(name)}/domain`),
     from: [
       ...FEATURES.flatMap((name) => [`${feature(name)}/data`, `${feature(name)}/presentation`]),
-      './src/infrastructure',
       './components',
     ],
-    message: 'Domain code is pure: it imports other domain code and src/utils.',
+    message: PURE_MESSAGE,
+  },
+  {
+    target: [...FEATURES.map((name) => `${feature(name)}/domain`), './src/shops'],
+    from: './src/infrastructure',
+    except: ['./pdf/PdfFile.ts'],
+    message: PURE_MESSAGE,
   },
   {
     target: FEATURES.map((name) => `${feature(name)}/data`),
     from: [...FEATURES.map((name) => `${feature(name)}/presentation`), './components'],
     message: 'Data code knows no screen.',
   },
-  { target: ['./components', './src/infrastructure', './src/utils'], from: './src/features' },
+  { target: ['./components', './src/infrastructure', './src/shops', './src/utils'], from: './src/features' },
   { target: ['./src/infrastructure', './src/utils'], from: './components' },
   { target: './src/utils', from: './src/infrastructure' },
   { target: ['./components', './src/features', './src/infrastructure'], from: ['./src/shell', './app'] },
@@ -89,7 +95,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/features/*/domain/**/*.ts', 'src/utils/**/*.ts'],
+    files: ['src/features/*/domain/**/*.ts', 'src/{shops,utils}/**/*.ts'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

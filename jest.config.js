@@ -19,7 +19,7 @@ const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/public/'];
 // Pure rules run once, on plain Node. Whatever touches the device runs under both phone presets.
 const PURE = [
   'src/**/domain/**/*.test.ts',
-  'src/utils/**/*.test.ts',
+  'src/{shops,utils}/**/*.test.ts',
   'server/**/*.test.ts',
   'test/node/**/*.test.ts',
 ];
@@ -39,7 +39,7 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/{src,components,test}/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['/domain/', '<rootDir>/src/utils/', '<rootDir>/test/node/'],
+      testPathIgnorePatterns: ['/domain/', '<rootDir>/src/(shops|utils)/', '<rootDir>/test/node/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
       moduleNameMapper: alias,
       modulePathIgnorePatterns,

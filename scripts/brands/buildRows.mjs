@@ -6,7 +6,7 @@ import { tsImport } from 'tsx/esm/api';
 
 import { WEB_SHOPS } from './webShops.mjs';
 
-const { nameKey } = await tsImport('../../src/features/reading/domain/brands/nameKey.ts', import.meta.url);
+const { nameKey } = await tsImport('../../src/shops/nameKey.ts', import.meta.url);
 
 const COUNTRIES = ['de', 'at', 'ch', 'fr', 'be', 'lu', 'gb', 'ie', 'us', 'ca'];
 const SAME_COUNTRY = { fx: 'fr', uk: 'gb', conus: 'us', aldi: 'de' };

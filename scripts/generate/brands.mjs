@@ -7,7 +7,7 @@ const INPUTS = [
   'node_modules/name-suggestion-index/package.json',
   'scripts/brands/buildRows.mjs',
   'scripts/brands/webShops.mjs',
-  'src/features/reading/domain/brands/nameKey.ts',
+  'src/shops/nameKey.ts',
   'src/utils/folding.ts',
   'src/utils/wordSet.ts',
 ];

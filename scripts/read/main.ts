@@ -1,29 +1,32 @@
 // Reads receipts with the app's own code, and prints one line of JSON for each.
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
 import { readSharedLink } from '@/src/features/intake/domain/sharedLink';
+import type { Engines } from '@/src/features/reading/domain/imaging/Engines';
+import { createJudge } from '@/src/features/reading/domain/judging/judge';
+import { MODELS } from '@/src/features/reading/domain/judging/models';
 
-import { stopEngines } from './nodeEngines';
+import { chooseEngines } from './chooseEngines';
+import { located, print, runCommand } from './command';
+import { explain } from './explain';
 import { readReceiptFile } from './readFile';
 import { errorOf, reportOf } from './report';
 
 const USAGE = `Usage: npm run -s read -- FILE...          PDFs, images, .txt or .json
-       npm run -s read -- --links FILE     lines of {"id": …, "shared": "text"}`;
+       npm run -s read -- --links FILE     lines of {"id": …, "shared": "text"}
+
+  --why            prints the rows, and each field's candidates with their signs and probabilities
+  --cache FOLDER   keeps what OCR found, for the next run`;
 
 /** While one file is being decoded, the others keep the OCR threads busy. */
 const FILES_AT_ONCE = 3;
 
 const share = z.object({ id: z.unknown(), shared: z.string() });
 
-// npm runs a script in the project's folder, not in the one where the command was typed.
-const located = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
-const print = (line: object): boolean => process.stdout.write(`${JSON.stringify(line)}\n`);
-
-async function printReceipts(files: string[]): Promise<void> {
+async function printReceipts(engines: Engines<unknown>, files: string[]): Promise<void> {
   const left = files.values();
   const lanes = Array.from({ length: FILES_AT_ONCE }, async () => {
     for (const file of left) {
@@ -31,7 +34,7 @@ async function printReceipts(files: string[]): Promise<void> {
       try {
         print({
           file,
-          ...reportOf(await readReceiptFile(located(file))),
+          ...reportOf(await readReceiptFile(engines, located(file))),
           ms: Math.round(performance.now() - start),
         });
       } catch (error) {
@@ -41,7 +44,6 @@ async function printReceipts(files: string[]): Promise<void> {
     }
   });
   await Promise.all(lanes);
-  await stopEngines();
 }
 
 async function printLinks(file: string): Promise<void> {
@@ -62,21 +64,22 @@ async function printLinks(file: string): Promise<void> {
   }
 }
 
-async function main(): Promise<void> {
-  // Libraries write their warnings with it, and stdout is for JSON alone.
-  console.log = console.error;
-  // The reader of a pipe, such as `head`, may leave early.
-  process.stdout.on('error', () => process.exit());
+async function printReasons(engines: Engines<unknown>, file: string): Promise<void> {
+  const reasons: string[] = [];
+  const judge = createJudge(MODELS, (hearing) => reasons.push(explain(hearing)));
+  const result = await readReceiptFile(engines, located(file), { judge });
+  process.stdout.write(`${[result.text, ...reasons].join('\n\n')}\n\n`);
+  print({ file, ...reportOf(result) });
+}
+
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { links: { type: 'string' } },
+    options: { links: { type: 'string' }, cache: { type: 'string' }, why: { type: 'boolean' } },
   });
   if (values.links === undefined && positionals.length === 0) throw new Error(USAGE);
   if (values.links !== undefined) await printLinks(values.links);
-  await printReceipts(positionals);
-}
-
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(2);
+  const engines = chooseEngines({ cache: values.cache && located(values.cache) });
+  if (!values.why) return printReceipts(engines, positionals);
+  for (const file of positionals) await printReasons(engines, file);
 });

@@ -5,14 +5,13 @@ import { z } from 'zod';
 
 import { fileKindOf } from '@/src/features/capture/domain/fileKind';
 import { extractReceipt } from '@/src/features/reading/domain/extractReceipt';
-import { readFiles } from '@/src/features/reading/domain/imaging/readFiles';
+import type { Engines } from '@/src/features/reading/domain/imaging/Engines';
+import { readFiles, type ReadContext } from '@/src/features/reading/domain/imaging/readFiles';
 import { pagesFromPlainText } from '@/src/features/reading/domain/plainText';
 import type { OCRResult, TextPage } from '@/src/features/reading/domain/TextReader';
 import { today } from '@/src/utils/calendar';
 import { Failure } from '@/src/utils/failure';
 import { MAX_FILE_BYTES, MAX_PAGES } from '@/src/utils/limits';
-
-import { nodeEngines } from './nodeEngines';
 
 const frame = z.object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() });
 const block = z.object({
@@ -40,7 +39,11 @@ function kindOf(bytes: Uint8Array, path: string): 'pdf' | 'image' | ((text: stri
   }
 }
 
-export async function readReceiptFile(path: string): Promise<Omit<OCRResult, 'pages'>> {
+export async function readReceiptFile<Picture>(
+  engines: Engines<Picture>,
+  path: string,
+  options: Pick<ReadContext, 'judge' | 'memory'> = {},
+): Promise<Omit<OCRResult, 'pages' | 'unread'>> {
   const entry = await stat(path);
   if (!entry.isFile()) throw new Failure('unsupported');
   if (entry.size > MAX_FILE_BYTES) throw new Failure('too-large');
@@ -50,9 +53,10 @@ export async function readReceiptFile(path: string): Promise<Omit<OCRResult, 'pa
   if (typeof kind === 'function') {
     const pages = kind(new TextDecoder().decode(bytes));
     if (pages.length > MAX_PAGES) throw new Failure('too-many-pages');
-    return extractReceipt(pages, { today: today() });
+    return extractReceipt(pages, { ...options, today: today() });
   }
-  const { result, faults } = await readFiles(nodeEngines, [{ kind, localPath: path, pageCount: 1 }], {
+  const { result, faults } = await readFiles(engines, [{ kind, localPath: path, pageCount: 1 }], {
+    ...options,
     today: today(),
   });
   if (faults.length > 0 && result.pages.every(({ blocks }) => blocks.length === 0)) throw faults[0];

@@ -3,7 +3,14 @@ import { failureCodeOf } from '@/src/utils/failure';
 import type { FailureCode } from '@/src/utils/failure';
 import { toDecimalString } from '@/src/utils/money';
 
-export function reportOf({ fields, seller, invoices, invoiceCount }: Omit<OCRResult, 'pages'>): object {
+export function reportOf({
+  fields,
+  seller,
+  invoices,
+  invoiceCount,
+  items,
+  consumable,
+}: Omit<OCRResult, 'pages' | 'unread'>): object {
   return {
     merchant: fields.merchant?.value ?? null,
     product: fields.product?.value ?? null,
@@ -14,7 +21,14 @@ export function reportOf({ fields, seller, invoices, invoiceCount }: Omit<OCRRes
     warrantyMonths: fields.warrantyMonths?.value ?? null,
     returnDays: fields.returnDays?.value ?? null,
     invoiceCount,
-    subTotals: invoices.length > 1 ? invoices.map(({ amount }) => toDecimalString(amount)) : [],
+    subTotals:
+      invoices.length > 1 ? invoices.map((invoice) => toDecimalString(invoice.fields.amount!.value)) : [],
+    items: items.map(({ name, amount, serial }) => ({
+      name,
+      amount: amount === null ? null : toDecimalString(amount),
+      serial,
+    })),
+    consumable,
     contact: {
       address: seller.address ?? null,
       phone: seller.phone ?? null,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CaptureService } from '@/src/features/capture/presentation/CaptureService';
 import { ShareService } from '@/src/features/intake/presentation/ShareService';
-import { PdfEngineMount } from '@/src/features/reading/presentation/PdfEngineMount';
+import { PdfEngineMount } from '@/src/infrastructure/pdf/PdfEngineMount';
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
 import { SyncService } from '@/src/features/sync/presentation/SyncService';
 

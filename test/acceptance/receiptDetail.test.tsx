@@ -31,7 +31,10 @@ test('Detail shows every field, and its merchant opens the merchant page', async
   const { app } = await openDetail({
     merchantId,
     amount: 4250,
-    subTotals: [1250, 3000],
+    subTotals: [
+      { amount: 1250, leftOut: false },
+      { amount: 3000, leftOut: false },
+    ],
     orderNumber: 'A-1',
     notes: 'A gift',
   });

@@ -49,7 +49,10 @@ describe('format 1', () => {
     });
     expect(await receipt(PDF)).toMatchObject({
       amount: 4250,
-      subTotals: [1250, 3000],
+      subTotals: [
+        { amount: 1250, leftOut: false },
+        { amount: 3000, leftOut: false },
+      ],
       pages: [{ kind: 'pdf', pageCount: 2 }],
     });
     expect(await receipt(LINK)).toMatchObject({

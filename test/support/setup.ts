@@ -24,8 +24,8 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 jest.mock('expo-image-manipulator', () => require('./standIns/imageManipulator'));
 jest.mock('@/src/features/reading/data/ocr', () => require('./standIns/reading'));
-jest.mock('@/src/features/reading/data/pdf/pdfHost', () => require('./standIns/reading'));
-jest.mock('@/src/features/reading/presentation/PdfEngineView', () => 'PdfEngineView');
+jest.mock('@/src/infrastructure/pdf/pdfHost', () => require('./standIns/reading'));
+jest.mock('@/src/infrastructure/pdf/PdfEngineView', () => 'PdfEngineView');
 afterEach(() => require('./standIns/reading').resetReading());
 
 jest.mock('expo-notifications', () => require('./standIns/notifications'));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { countPdfPages } from '@/src/features/reading/data/pdfDocuments';
+import { countPdfPages } from '@/src/infrastructure/pdf/pdfDocuments';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
 import { removeAttachmentFiles, writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';

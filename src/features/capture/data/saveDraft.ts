@@ -28,7 +28,14 @@ export async function saveDraft(id: string, { merchant, ...values }: FormValues)
       orderNumber: values.orderNumber || null,
       categoryId: values.categoryId || null,
       statutoryMonths: (saved ?? (await readSettings(db))).statutoryMonths,
-      subTotals: subTotalsOf(draft.invoices, values.amount, values.currency),
+      subTotals: subTotalsOf(draft.invoices, values.amount, values.currency).map((amount) => ({
+        amount,
+        leftOut: false,
+      })),
+      items: null,
+      seller: null,
+      origins: {},
+      consumable: false,
       source: draft.source,
       pages: pagesToSave(draft, saved?.pages ?? []),
     });

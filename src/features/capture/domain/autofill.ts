@@ -39,7 +39,8 @@ function evidenceOf({ value, doubtful, runnersUp, place }: Finding<string>, deci
 function invoicesOf(result: Pick<OCRResult, 'invoices'>, earlier: readonly DraftInvoice[]): DraftInvoice[] {
   if (result.invoices.length < 2) return [];
   const leftOut = earlier.filter((invoice) => invoice.leftOut);
-  return result.invoices.map(({ amount, currency, number }) => {
+  return result.invoices.map(({ fields, number }) => {
+    const [amount, currency] = [fields.amount?.value ?? 0, fields.currency?.value];
     const match = leftOut.findIndex((invoice) => invoice.amount === amount && invoice.number === number);
     if (match >= 0) leftOut.splice(match, 1);
     return { amount, currency, number, leftOut: match >= 0 };

@@ -1,8 +1,9 @@
-import type { InvoiceTotal, PagePlace, SellerDetails } from '@/src/features/reading/domain/TextReader';
+import type { PagePlace } from '@/src/features/reading/domain/TextReader';
 import type { Attachment, Receipt, ReceiptSource } from '@/src/features/receipts/domain/receipt';
 import { Failure } from '@/src/utils/failure';
 import type { Language } from '@/src/utils/language';
 import { MAX_PAGES } from '@/src/utils/limits';
+import type { SellerDetails, SubTotal } from '@/src/utils/receiptParts';
 
 import { FIELD_NAMES, textsOf, type FieldName, type FormTexts } from './receiptForm';
 
@@ -16,7 +17,7 @@ export interface FieldEvidence {
   place?: PagePlace;
 }
 
-export type DraftInvoice = Omit<InvoiceTotal, 'firstPage'> & { leftOut: boolean };
+export type DraftInvoice = SubTotal;
 
 /** A capture or an edit that is not saved yet. It is stored after every change. */
 export interface Draft {
@@ -67,7 +68,7 @@ export function editDraftOf(receipt: Receipt, language: Language): Draft {
     savedHashes: receipt.pages.map((page) => page.sha256),
     pages: receipt.pages,
     decided: FIELD_NAMES.filter((name) => texts[name === 'currency' ? 'amount' : name] !== ''),
-    invoices: receipt.subTotals.map((amount) => ({ amount, leftOut: false })),
+    invoices: receipt.subTotals,
   };
 }
 

@@ -118,7 +118,13 @@ test('an invoice can be left out of the sum', async () => {
   await toggle('Invoice 3, €5.00');
   await screen.findByText('3 invoices found, 2 in the total');
   await save();
-  expect(await receiptOf(id)).toMatchObject({ amount: 4250, subTotals: [1250, 3000] });
+  expect(await receiptOf(id)).toMatchObject({
+    amount: 4250,
+    subTotals: [
+      { amount: 1250, leftOut: false },
+      { amount: 3000, leftOut: false },
+    ],
+  });
 });
 
 test("the seller's details fill the merchant's empty fields, except those left out", async () => {

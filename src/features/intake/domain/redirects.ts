@@ -1,7 +1,7 @@
 import { parse } from 'tldts';
 
-import { isServiceHost } from '@/src/features/merchants/domain/shopSite';
-import { parseWebAddress, type WebAddress } from '@/src/features/merchants/domain/webAddress';
+import { isServiceHost } from '@/src/shops/shopSite';
+import { parseWebAddress, type WebAddress } from '@/src/shops/webAddress';
 import { wordSet } from '@/src/utils/wordSet';
 
 import { decoded, queryValues } from './queryValues';

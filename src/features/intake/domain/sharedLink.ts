@@ -1,8 +1,8 @@
 import { find } from 'linkifyjs';
 
-import { shopSiteAt } from '@/src/features/merchants/domain/shopSite';
-import { parseWebAddress, type WebAddress } from '@/src/features/merchants/domain/webAddress';
-import { brandAtHost } from '@/src/features/reading/domain/brands/brands';
+import { shopSiteAt } from '@/src/shops/shopSite';
+import { parseWebAddress, type WebAddress } from '@/src/shops/webAddress';
+import { brandAtHost } from '@/src/shops/brands';
 import { MAX_SHARED_CHARACTERS } from '@/src/utils/limits';
 
 import { mentionsOrder, orderNumberIn } from './orderNumber';

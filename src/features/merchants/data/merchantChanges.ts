@@ -2,7 +2,7 @@ import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database
 import { Failure } from '@/src/utils/failure';
 import { fold } from '@/src/utils/folding';
 
-import { shopKey } from '../domain/chains';
+import { shopKey } from '@/src/shops/chains';
 import { withClues } from '../domain/clues';
 import type { KnownMerchant, Merchant, MerchantContact } from '../domain/merchant';
 import type { MerchantEdit } from '../domain/merchantForm';

@@ -7,7 +7,7 @@ import { insertStamp, updateStamp } from '@/src/infrastructure/database/stamps';
 import { Failure } from '@/src/utils/failure';
 import { fold } from '@/src/utils/folding';
 
-import { shopKey } from '../domain/chains';
+import { shopKey } from '@/src/shops/chains';
 import { clue } from '../domain/clues';
 import { firstContact, tidyName, type KnownMerchant } from '../domain/merchant';
 import { combineMerchants } from '../domain/merging';

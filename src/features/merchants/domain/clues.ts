@@ -1,7 +1,7 @@
 import type { KnownMerchant, Merchant } from './merchant';
-import { shopKey } from './chains';
-import { isMarketplace, shopSiteAt, type ShopSite } from './shopSite';
-import { parseWebAddress } from './webAddress';
+import { shopKey } from '@/src/shops/chains';
+import { isMarketplace, shopSiteAt, type ShopSite } from '@/src/shops/shopSite';
+import { parseWebAddress } from '@/src/shops/webAddress';
 
 /**
  * A clue is `kind:value`. `name` and `site` mirror a merchant's own name and website. The others are learned

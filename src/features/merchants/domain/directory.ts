@@ -1,4 +1,4 @@
-import { beforeLegalForm } from '@/src/features/reading/domain/brands/nameKey';
+import { beforeLegalForm } from '@/src/shops/nameKey';
 import { fold } from '@/src/utils/folding';
 
 const LETTERS_FROM = 30;

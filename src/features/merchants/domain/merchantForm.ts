@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { tidyName, type Merchant } from './merchant';
-import { parseWebAddress } from './webAddress';
+import { parseWebAddress } from '@/src/shops/webAddress';
 
 const LONGEST = { name: 200, address: 300, phone: 40, email: 254, website: 500 };
 

@@ -1,6 +1,6 @@
 import { fold } from '@/src/utils/folding';
 
-import { shopKey } from './chains';
+import { shopKey } from '@/src/shops/chains';
 import { clue, phoneKey, withClues } from './clues';
 import {
   CONTACT_FIELDS,

@@ -1,11 +1,11 @@
-import { nameKey } from '@/src/features/reading/domain/brands/nameKey';
-import type { SellerDetails } from '@/src/features/reading/domain/TextReader';
+import { nameKey } from '@/src/shops/nameKey';
+import type { SellerDetails } from '@/src/utils/receiptParts';
 
-import { areRivals, chainOf, isCommonWording, shopKey } from './chains';
+import { areRivals, chainOf, isCommonWording, shopKey } from '@/src/shops/chains';
 import { clue, kindOf, phoneKey, siteOf, vatKey, withClues, type ClueKind } from './clues';
-import { isIntermediary } from './intermediaries';
+import { isIntermediary } from '@/src/shops/intermediaries';
 import { firstContact, type KnownMerchant, type MerchantContact } from './merchant';
-import { isMarketplace, type ShopSite } from './shopSite';
+import { isMarketplace, type ShopSite } from '@/src/shops/shopSite';
 
 /** What a receipt says about who sold it. */
 export interface ShopEvidence {

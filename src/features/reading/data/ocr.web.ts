@@ -10,11 +10,11 @@ import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
 import { stopIfAborted } from '../domain/imaging/fileText';
 import type { PlacedText } from '../domain/imaging/placement';
-import { assetAddress } from './assetAddress';
+import { assetAddress } from '@/src/infrastructure/files/assetAddress';
 import type { OcrPlatform } from './OcrPlatform';
-import { createOnDemand } from './onDemand';
+import { createOnDemand } from '@/src/utils/onDemand';
 import type { PageWorker } from './paddle/pageWorker';
-import { downloadScript } from './workerScripts';
+import { downloadScript } from '@/src/infrastructure/files/workerScripts';
 
 const IDLE_MS = 120_000;
 

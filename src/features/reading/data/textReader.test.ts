@@ -2,8 +2,8 @@ import { writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles'
 import { fixtureBytes } from '@/test/support/fixtures';
 import { engine, pdfShowing } from '@/test/support/standIns/reading';
 
-import { pdfHost } from './pdf/pdfHost';
-import { countPdfPages, pdfPageImageUri } from './pdfDocuments';
+import { pdfHost } from '@/src/infrastructure/pdf/pdfHost';
+import { countPdfPages, pdfPageImageUri } from '@/src/infrastructure/pdf/pdfDocuments';
 import { textReader } from './textReader';
 
 async function stored(name: string, pageCount = 1) {

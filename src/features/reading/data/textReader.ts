@@ -8,7 +8,7 @@ import type { FileText } from '../domain/imaging/fileText';
 import { readFiles } from '../domain/imaging/readFiles';
 import type { TextReader } from '../domain/TextReader';
 import { ocr } from './ocr';
-import { pdfHost } from './pdf/pdfHost';
+import { pdfHost } from '@/src/infrastructure/pdf/pdfHost';
 
 /** A stored file never changes, so adding or moving a page of a draft reads only what is new. */
 const memory = new LRUCache<string, FileText>({

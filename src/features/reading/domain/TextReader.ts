@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@/src/utils/calendar';
+import type { Language } from '@/src/utils/language';
 import type { Cents } from '@/src/utils/money';
+import type { ReceiptItem, SellerDetails } from '@/src/utils/receiptParts';
 
 export interface Frame {
   left: number;
@@ -22,7 +24,11 @@ export interface TextBlock {
 export interface TextPage {
   text: string;
   blocks: TextBlock[];
+  /** `exact` is a text layer or typed text. Where it is left out, OCR is assumed. */
+  source?: TextSource;
 }
+
+export type TextSource = 'exact' | 'ocr';
 
 /** Where a value was read. `page` counts from 0 over all files; the frame is in fractions of the page as shown. */
 export interface PagePlace {
@@ -38,6 +44,8 @@ export interface Finding<Value> {
   doubtful: boolean;
   runnersUp: Value[];
   place?: PagePlace;
+  /** The printed sentence that states a period. */
+  sentence?: string;
 }
 
 export interface FoundFields {
@@ -51,34 +59,50 @@ export interface FoundFields {
   returnDays?: Finding<number>;
 }
 
-/** The seller's details, never the buyer's. */
-export interface SellerDetails {
-  address?: string;
-  phone?: string;
-  email?: string;
-  website?: string;
-  vatNumber?: string;
-}
+/** The kind of goods, by the names of the default categories. */
+export type GoodsKind = 'electronics' | 'household' | 'furniture' | 'clothing' | 'tools' | 'leisure';
 
-export interface InvoiceTotal {
-  amount: Cents;
-  currency?: string;
-  number?: string;
-  firstPage: number;
-}
-
-export interface OCRResult {
-  pages: TextPage[];
-  /** `amount` is the sum of the invoices in `currency`; those in another currency are listed, never added. */
+/** All that one invoice says, or several taken together. */
+export interface Purchase {
   fields: FoundFields;
   seller: SellerDetails;
-  invoices: InvoiceTotal[];
+  /** Review marks these, and they start unticked. */
+  doubtfulDetails: (keyof SellerDetails)[];
+  /** Where the merchant sold through a marketplace, its name. */
+  marketplace?: string;
+  /** In the order of the page. */
+  items: ReceiptItem[];
+  /** It reads as a meal or fuel. */
+  consumable: boolean;
+  goods?: GoodsKind;
+  /** Only one that is later than the purchase. */
+  deliveryDate?: CalendarDate;
+  language?: Language;
+  /** A slip that is no purchase, and so has no amount. */
+  looksLike?: 'refund' | 'gift';
+}
+
+export interface FoundInvoice extends Purchase {
+  number?: string;
+  firstPage: number;
+  lastPage: number;
+}
+
+/** Its own values are `combineInvoices(invoices)`. */
+export interface OCRResult extends Purchase {
+  pages: TextPage[];
+  /** A line for each printed row, and a form feed between pages. */
+  text: string;
+  /** Where there are several, each has an amount. */
+  invoices: FoundInvoice[];
   invoiceCount: number;
+  /** The pages that could not be read, from 0. `engine` is no fault of the page. */
+  unread: { page: number; cause: 'page' | 'engine' }[];
 }
 
 /** A stored file to read; `localPath` is a path of `documentFiles`. */
 export interface PageSource {
-  kind: 'image' | 'pdf';
+  kind: 'image' | 'pdf' | 'text';
   localPath: string;
   pageCount: number;
 }

@@ -5,7 +5,7 @@ import { readText, TODAY } from './testing/read';
 const invoice = (number, total, title = 'Rechnung') =>
   `Werkstatt Lind\n${title} Nr. ${number} vom 04.03.2025\nErsatzteil  ${total}\nGesamtbetrag  ${total}`;
 const extract = (...pages) => extractReceipt(pagesFromPlainText(pages.join('\f')), { today: TODAY });
-const totals = (...pages) => extract(...pages).invoices.map(({ amount }) => amount);
+const totals = (...pages) => extract(...pages).invoices.map(({ fields }) => fields.amount?.value);
 
 describe('several invoices', () => {
   it('acceptance check 3: invoices of 12.50 and 30.00 are found and summed to 42.50', () => {
@@ -13,8 +13,8 @@ describe('several invoices', () => {
       invoiceCount: 2,
       fields: { amount: { value: 4250, doubtful: false } },
       invoices: [
-        { amount: 1250, currency: 'EUR', number: 'R-101', firstPage: 0 },
-        { amount: 3000, currency: 'EUR', number: 'R-102', firstPage: 1 },
+        { fields: { amount: { value: 1250 }, currency: { value: 'EUR' } }, number: 'R-101', firstPage: 0 },
+        { fields: { amount: { value: 3000 }, currency: { value: 'EUR' } }, number: 'R-102', firstPage: 1 },
       ],
     });
   });
@@ -63,7 +63,10 @@ describe('several invoices', () => {
   it('lists other currencies without adding them', () => {
     expect(extract(invoice('R-101', '12,50 EUR'), invoice('R-102', '30.00 CHF'))).toMatchObject({
       fields: { amount: { value: 1250, doubtful: true }, currency: { value: 'EUR' } },
-      invoices: [{ currency: 'EUR' }, { amount: 3000, currency: 'CHF' }],
+      invoices: [
+        { fields: { currency: { value: 'EUR' } } },
+        { fields: { amount: { value: 3000 }, currency: { value: 'CHF' } } },
+      ],
     });
   });
 

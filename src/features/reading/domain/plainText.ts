@@ -8,6 +8,7 @@ const LINE_PITCH = 20;
 export function pagesFromPlainText(text: string): TextPage[] {
   return text.split('\f').map((page) => ({
     text: page,
+    source: 'exact',
     blocks: page
       .split(/\r\n|[\r\n]/)
       .map((line, index) => ({

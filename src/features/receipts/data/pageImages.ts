@@ -1,4 +1,4 @@
-import { pdfPageImageUri } from '@/src/features/reading/data/pdfDocuments';
+import { pdfPageImageUri } from '@/src/infrastructure/pdf/pdfDocuments';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
 import type { ShownPage } from '../domain/pages';

@@ -7,7 +7,7 @@ import { updateStamp } from '@/src/infrastructure/database/stamps';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { clearSharedFiles } from '@/src/infrastructure/files/shareFile';
 
-import { replacePages } from './receiptStore';
+import { replacePages } from './attachmentStore';
 
 type Columns = typeof receipts.$inferSelect;
 type Content = Omit<Columns, 'id' | 'updatedAt' | 'updatedBy' | 'queued'>;
@@ -30,6 +30,10 @@ const TOMBSTONE: Content = {
   notes: '',
   archived: false,
   subTotals: [],
+  items: null,
+  seller: null,
+  origins: {},
+  consumable: false,
   source: 'manual',
   createdAt: 0,
 };

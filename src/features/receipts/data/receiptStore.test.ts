@@ -5,11 +5,20 @@ import { seedMerchant, seedReceipt } from '@/test/support/seed';
 import { findReceipt } from './receiptStore';
 
 test('a receipt comes back as it was saved, with its merchant’s name', async () => {
-  const id = await seedReceipt({ merchantId: await seedMerchant('Müller'), subTotals: [1250, 3740] });
+  const id = await seedReceipt({
+    merchantId: await seedMerchant('Müller'),
+    subTotals: [
+      { amount: 1250, leftOut: false },
+      { amount: 3740, leftOut: false },
+    ],
+  });
   expect(await readDb((db) => findReceipt(db, id))).toMatchObject({
     merchantName: 'Müller',
     amount: 4990,
-    subTotals: [1250, 3740],
+    subTotals: [
+      { amount: 1250, leftOut: false },
+      { amount: 3740, leftOut: false },
+    ],
     archived: false,
   });
 });

@@ -1,11 +1,14 @@
 import type { PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import type { Language } from '@/src/utils/language';
 import type { Cents } from '@/src/utils/money';
+import type { Origins, ReceiptItem, SellerEvidence, SubTotal } from '@/src/utils/receiptParts';
 
 export type ReceiptSource = 'camera' | 'scan' | 'photo' | 'pdf' | 'link' | 'manual';
 
 export interface Attachment {
   id: string;
-  kind: 'image' | 'pdf';
+  /** `text` is shared text (text/plain) or a saved mail (message/rfc822). */
+  kind: 'image' | 'pdf' | 'text';
   mimeType: string;
   /** Relative to the document directory. No two attachments share a file. */
   localPath: string;
@@ -27,13 +30,31 @@ export interface ReceiptContent extends PurchaseTerms {
   orderUrl: string | null;
   categoryId: string | null;
   notes: string;
-  subTotals: Cents[];
+  /** Empty for a single invoice. Those that are not left out add up to the amount, unless that was typed. */
+  subTotals: SubTotal[];
+  /** Null leaves it to the transcript. */
+  items: ReceiptItem[] | null;
+  seller: SellerEvidence | null;
+  origins: Origins;
+  /** It reads as a meal or fuel. */
+  consumable: boolean;
   source: ReceiptSource;
   pages: Attachment[];
 }
 
+/** What was read from a receipt's pages. */
+export interface Transcript {
+  /** A line for each printed row, and a form feed between pages. */
+  text: string;
+  items: ReceiptItem[];
+  language: Language | null;
+}
+
 export interface Receipt extends ReceiptContent {
   id: string;
+  items: ReceiptItem[];
+  /** The language that it is printed in. */
+  language: Language | null;
   merchantName: string | null;
   archived: boolean;
   createdAt: number;

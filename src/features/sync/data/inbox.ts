@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { randomUUID } from 'expo-crypto';
 
 import { draftFilePaths } from '@/src/features/capture/data/draftStore';
-import { replacePages } from '@/src/features/receipts/data/receiptStore';
+import { replacePages } from '@/src/features/receipts/data/attachmentStore';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
 import { replanReminders } from '@/src/features/reminders/data/reminderStore';
 import type { Db } from '@/src/infrastructure/database/database';

@@ -15,7 +15,7 @@ const months = z.int().min(0).max(MAX_WARRANTY_MONTHS);
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 const pageSchema = z.object({
-  kind: z.enum(['image', 'pdf']),
+  kind: z.enum(['image', 'pdf', 'text']),
   mimeType: z.string().regex(/^[\w.+-]{1,50}\/[\w.+-]{1,50}$/),
   pageCount: z.int().min(1).max(MAX_PAGES),
   bytes: z.int().min(0).max(MAX_FILE_BYTES),
@@ -37,7 +37,7 @@ const receiptContent = z.object({
   statutoryMonths: months,
   notes: text,
   archived: z.boolean(),
-  subTotals: z.array(z.int()),
+  subTotals: z.array(z.object({ amount: z.int(), leftOut: z.boolean() })),
   source: z.enum(['camera', 'scan', 'photo', 'pdf', 'link', 'manual']),
   createdAt: moment,
   pages: z.array(pageSchema).max(MAX_PAGES),

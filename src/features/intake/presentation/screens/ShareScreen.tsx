@@ -10,7 +10,7 @@ import { LoadingPlaceholder } from '@/components/Placeholder';
 import { Row, RowGroup } from '@/components/Row';
 import { StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
-import { parseWebAddress } from '@/src/features/merchants/domain/webAddress';
+import { parseWebAddress } from '@/src/shops/webAddress';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { readSharedLink } from '../../domain/sharedLink';

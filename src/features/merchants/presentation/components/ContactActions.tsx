@@ -14,7 +14,7 @@ import { space } from '@/src/infrastructure/theme/tokens';
 import { MAP_SEARCH } from '../../data/systemMap';
 import { callLink, mailLink, mapLink } from '../../domain/contactLinks';
 import type { ContactField } from '../../domain/merchant';
-import { parseWebAddress } from '../../domain/webAddress';
+import { parseWebAddress } from '@/src/shops/webAddress';
 import { mailAbout } from '../mailAbout';
 import type { MerchantPage } from '../merchantQueries';
 import { WriteSheet } from './WriteSheet';

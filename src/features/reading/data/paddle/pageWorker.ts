@@ -4,7 +4,7 @@ import { expose, wrap } from 'comlink';
 import { toGrey, workingSizeOf } from '../../domain/imaging/greyImage';
 import type { GreyImage } from '../../domain/imaging/greyImage';
 import type { PlacedText } from '../../domain/imaging/placement';
-import { download, downloadScript } from '../workerScripts';
+import { download, downloadScript } from '@/src/infrastructure/files/workerScripts';
 import { MAX_THREADS, poolOf } from './networks';
 import type { Networks, NetworkThread } from './networks';
 import { recognisePage } from './recognisePage';

@@ -75,7 +75,9 @@ function supersededSums(entries: readonly Entry[], steps: readonly Step[], lastS
 function isShaky({ cents, printed, proof }: Claim, bestProof: number, entries: readonly Entry[]): boolean {
   if (proof > 0 || printed.length > 1) return false;
   return (
-    bestProof > 0 || printed[0]!.cell.confidence < CLEARLY_READ || areTwins(cents, expectedTotal(entries))
+    bestProof > 0 ||
+    (printed[0]!.cell.confidence ?? 1) < CLEARLY_READ ||
+    areTwins(cents, expectedTotal(entries))
   );
 }
 

@@ -43,7 +43,7 @@ export function findCurrency(
   const dollar = [...[...named.values()].flat(), local].find((code) => DOLLARS.includes(code)) ?? 'USD';
 
   const marksOn = (line: Line): string[] => {
-    const isSignFromOcr = !says(line, 'currency') && line.cells.some(({ confidence }) => confidence < 1);
+    const isSignFromOcr = !says(line, 'currency') && line.source === 'ocr';
     const codes = line.text.includes('$') ? [dollar] : (named.get(line) ?? []);
     return codes.map((code) =>
       isSignFromOcr && LOOK_ALIKE.includes(code) && LOOK_ALIKE.includes(local) ? local : code,

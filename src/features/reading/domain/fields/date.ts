@@ -127,6 +127,6 @@ export function findDate(
   const hasTwin = strong.some(
     ({ value, cell }) => distance(value, finding.value) === 1 && TIME.test(cell!.line.folded),
   );
-  const isShaky = !again && (hasTwin || printed!.cell!.confidence < CLEARLY_READ);
+  const isShaky = !again && (hasTwin || (printed!.cell!.confidence ?? 1) < CLEARLY_READ);
   return { ...finding, doubtful: finding.doubtful || isShaky || guesses.has(finding.value) };
 }

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
-import { brandAtHost, brandNamed } from '../brands/brands';
-import { nameKey } from '../brands/nameKey';
+import { brandAtHost, brandNamed } from '@/src/shops/brands';
+import { nameKey } from '@/src/shops/nameKey';
 import { decide, weigh, type Candidate } from '../evidence';
 import { says, type Cell, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
@@ -105,7 +105,7 @@ function weighWording(name: PrintedName, isWebAddress: boolean, { parties }: Sur
     strayDigits: letters.replace(/\D/g, '').length > letters.length / 3 || /^\d+-/.test(name.text),
     fragment: letters.length < 4 || isOnlyTrade(name),
     webAddress: isWebAddress,
-    poorlyRead: name.cell.confidence < 0.8,
+    poorlyRead: (name.cell.confidence ?? 1) < 0.8,
   });
 }
 

@@ -18,5 +18,5 @@ export function findProduct(items: readonly Item[], language?: Vocabulary): Find
     cell,
   }));
   const finding = decide(candidates, { least: 0, sure: 0, lead: 0 });
-  return finding && { ...finding, doubtful: items[0]!.cell.confidence < CLEARLY_READ };
+  return finding && { ...finding, doubtful: (items[0]!.cell.confidence ?? 1) < CLEARLY_READ };
 }

@@ -1,9 +1,10 @@
+import type { SellerDetails } from '@/src/utils/receiptParts';
+
 import { weigh } from '../evidence';
 import { says, type Line } from '../layout/lines';
 import { sharesName, type Link } from '../parties/links';
 import type { Parties, Setting } from '../parties/parties';
 import { highest } from '../statistics';
-import type { SellerDetails } from '../TextReader';
 import { squeeze } from '../tokens/letters';
 import { polish } from '../wording';
 import { findPhone } from './phone';

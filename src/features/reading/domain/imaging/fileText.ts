@@ -1,5 +1,7 @@
+import type { PdfFile } from '@/src/infrastructure/pdf/PdfFile';
+
 import type { PageSource } from '../TextReader';
-import type { Engines, PdfFile } from './Engines';
+import type { Engines } from './Engines';
 import { qualityOf } from './layerQuality';
 import { NO_TEXT } from './placement';
 import type { PlacedText } from './placement';

@@ -1,4 +1,4 @@
-import type { TextLayer } from './textLayer';
+import type { TextLayer } from '@/src/infrastructure/pdf/PdfFile';
 
 /** `thin` is sound text, but so little that the rest of the page may be a picture. */
 type LayerQuality = 'good' | 'thin' | 'unusable';

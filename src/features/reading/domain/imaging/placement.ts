@@ -20,6 +20,8 @@ export interface PlacedText {
   blocks: PlacedBlock[];
   /** Clockwise quarter turns that make the shown page's text upright. */
   quarterTurns: number;
+  /** It comes from a text layer, where no letter is misread. */
+  isExact?: boolean;
 }
 
 export const NO_TEXT: PlacedText = { blocks: [], quarterTurns: 0 };

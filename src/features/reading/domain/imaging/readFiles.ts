@@ -1,15 +1,12 @@
-import type { CalendarDate } from '@/src/utils/calendar';
-
-import { extractReceipt } from '../extractReceipt';
-import type { Finding, FoundFields, OCRResult, PageSource, ReadOptions } from '../TextReader';
+import { extractReceipt, type ExtractionContext } from '../extractReceipt';
+import type { Finding, FoundFields, OCRResult, PageSource, ReadOptions, TextPage } from '../TextReader';
 import type { Engines } from './Engines';
 import { fileTextOf, firstPageAsSeen, stopIfAborted } from './fileText';
 import type { FileText } from './fileText';
 import { shownFrameOf } from './placement';
 import type { PlacedText } from './placement';
 
-interface ReadContext extends ReadOptions {
-  today: CalendarDate;
+export interface ReadContext extends ReadOptions, Pick<ExtractionContext, 'today' | 'judge'> {
   /** The text of files read before, by path. It is filled as files are read without a fault. */
   memory?: { get(path: string): FileText | undefined; set(path: string, text: FileText): unknown };
 }
@@ -31,17 +28,17 @@ function onShownPage(
 }
 
 function understand(placed: readonly PlacedText[], embeddedXml: string[], context: ReadContext): OCRResult {
-  const pages = placed.map(({ blocks }) => ({
+  const pages = placed.map(({ blocks, isExact }): TextPage => ({
+    source: isExact ? 'exact' : 'ocr',
     text: blocks.map(({ text }) => text).join('\n'),
     blocks: blocks.map(({ text, frame, confidence }) => ({ text, frame, confidence, slope: 0 })),
   }));
-  const { today, knownMerchants } = context;
-  const found = extractReceipt(pages, { today, knownMerchants, embeddedXml });
-  const findings = Object.entries(found.fields).flatMap(
-    ([name, finding]: [string, Finding<unknown> | undefined]) =>
-      finding ? [[name, onShownPage(finding, placed)]] : [],
-  );
-  return { ...found, pages, fields: Object.fromEntries(findings) as FoundFields };
+  const { today, knownMerchants, judge } = context;
+  const found = extractReceipt(pages, { today, knownMerchants, judge, embeddedXml });
+  const shown = (fields: FoundFields): FoundFields =>
+    Object.fromEntries(Object.entries(fields).map(([name, finding]) => [name, onShownPage(finding, placed)]));
+  const invoices = found.invoices.map((invoice) => ({ ...invoice, fields: shown(invoice.fields) }));
+  return { ...found, pages, invoices, fields: shown(found.fields), unread: [] };
 }
 
 /** The one way from stored files to fields, on a phone, in a browser and on the command line. */

@@ -1,18 +1,7 @@
+import type { TextLayer, TextRun } from '@/src/infrastructure/pdf/PdfFile';
+
 import { cornersOf, fractionsOf, quarterTurnsFor, turned } from './placement';
-import type { PlacedBlock, PlacedText, Point, Size } from './placement';
-
-/** A piece of a PDF's text layer. It starts on its baseline at `x, y` of the page as shown. */
-export interface TextRun extends Point {
-  text: string;
-  angle: number;
-  length: number;
-  fontSize: number;
-  fontWidth: number;
-}
-
-export interface TextLayer extends Size {
-  runs: TextRun[];
-}
+import type { PlacedBlock, PlacedText } from './placement';
 
 // In font sizes.
 const ASCENT = 0.8;
@@ -86,5 +75,5 @@ export function placeTextLayer(layer: TextLayer): PlacedText {
     blocks.push({ ...block, frame: { ...block.frame, left: 0, top } });
     top += 1.5 * block.frame.height;
   }
-  return { blocks, quarterTurns };
+  return { blocks, quarterTurns, isExact: true };
 }

@@ -1,3 +1,5 @@
+import type { Language } from '@/src/utils/language';
+
 /** What a printed word or phrase tells the reader. */
 export type Term =
   // Labels of amounts
@@ -83,6 +85,7 @@ export type Term =
  * case, accents, spaces and punctuation play no part in matching, and the longest phrase wins.
  */
 export interface Vocabulary {
+  code: Language;
   spokenIn: string[];
   /** Where a receipt in this language is taken to be from if it gives no other sign. */
   homeCountry?: string;

@@ -1,6 +1,7 @@
 import type { Vocabulary } from './Vocabulary';
 
 export const germanWords: Vocabulary = {
+  code: 'de',
   spokenIn: ['DE', 'AT', 'CH'],
   homeCountry: 'DE',
   terms: {

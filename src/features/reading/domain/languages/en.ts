@@ -1,6 +1,7 @@
 import type { Vocabulary } from './Vocabulary';
 
 export const englishWords: Vocabulary = {
+  code: 'en',
   spokenIn: ['US', 'GB', 'IE', 'CA', 'AU', 'MY'],
   terms: {
     grandTotal: `grand total, order total, invoice total, total amount, invoice amount, total to pay, to pay,

@@ -1,6 +1,7 @@
 import type { Vocabulary } from './Vocabulary';
 
 export const frenchWords: Vocabulary = {
+  code: 'fr',
   spokenIn: ['FR', 'BE', 'CH', 'CA'],
   homeCountry: 'FR',
   terms: {

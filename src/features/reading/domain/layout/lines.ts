@@ -1,6 +1,6 @@
 import type { Term } from '../languages/Vocabulary';
 import { highest } from '../statistics';
-import type { PagePlace, TextPage } from '../TextReader';
+import type { PagePlace, TextPage, TextSource } from '../TextReader';
 import { findAmounts, type PrintedAmount } from '../tokens/amounts';
 import { findDates, type PrintedDate } from '../tokens/dates';
 import { repairDigits } from '../tokens/digits';
@@ -19,6 +19,7 @@ export interface Line {
   /** Counts from 0 on each page. */
   row: number;
   y: number;
+  source: TextSource;
   /** The cells, with a tab between them. */
   text: string;
   folded: string;
@@ -71,7 +72,7 @@ export function termsOf(phrases: readonly Phrase[]): Set<Term> {
   return new Set(phrases.flatMap(({ terms }) => terms));
 }
 
-function toLine(row: readonly Box[], page: number, index: number): Line {
+function toLine(row: readonly Box[], page: number, index: number, source: TextSource): Line {
   const boxes = row.slice(0, MOST_CELLS);
   const text = boxes.map((box) => box.text).join('\t');
   const folded = foldInPlace(text);
@@ -85,6 +86,7 @@ function toLine(row: readonly Box[], page: number, index: number): Line {
   const line: Line = {
     page,
     row: index,
+    source,
     y: boxes[0]!.y,
     text,
     folded,
@@ -104,8 +106,8 @@ function toLine(row: readonly Box[], page: number, index: number): Line {
   return line;
 }
 
-export function linesOf({ blocks }: TextPage, page: number): Line[] {
-  const lines = rebuildRows(blocks).map((row, index) => toLine(row, page, index));
+export function linesOf({ blocks, source = 'ocr' }: TextPage, page: number): Line[] {
+  const lines = rebuildRows(blocks, source).map((row, index) => toLine(row, page, index, source));
   lines.forEach((line, index) => Object.assign(line, { previous: lines[index - 1], next: lines[index + 1] }));
   return lines;
 }

@@ -8,7 +8,7 @@ export interface Piece {
   x: number;
   y: number;
   slope?: number;
-  confidence: number;
+  confidence?: number;
 }
 
 /** Prose is cut to this length, which keeps every pattern's work on a line bounded. */
@@ -29,7 +29,7 @@ function isDrawable({ left, top, width, height }: Frame): boolean {
   return [left, top, width, height].every((measure) => Math.abs(measure) < 1e9) && width > 0 && height > 1e-9;
 }
 
-function cut({ text, frame, slope: reported, confidence = 1 }: TextBlock): Piece[] {
+function cut({ text, frame, slope: reported, confidence }: TextBlock): Piece[] {
   const slope = Math.abs(reported ?? NaN) < 1 ? reported : undefined;
   const lines = tidy(text).split('\n');
   const drop = Math.min(Math.abs(slope ?? 0) * frame.width, frame.height * 0.9);

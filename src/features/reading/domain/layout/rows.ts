@@ -1,5 +1,5 @@
 import { highest, quantile } from '../statistics';
-import type { Frame, TextBlock } from '../TextReader';
+import type { Frame, TextBlock, TextSource } from '../TextReader';
 import { enclosing, piecesOf, type Piece } from './pieces';
 import { findSlopes } from './slopes';
 
@@ -10,7 +10,8 @@ export interface Box {
   right: number;
   y: number;
   size: number;
-  confidence: number;
+  /** Only where the engine reports one. */
+  confidence?: number;
   /** Where it stands on the page as given. */
   frame: Frame;
 }
@@ -85,7 +86,7 @@ function splitIntoRows(boxes: readonly Box[], rows: Box[][] = []): Box[][] {
   return splitIntoRows(boxes.slice(cut), rows);
 }
 
-function joinWords(row: readonly Box[]): Box[] {
+function joinWords(row: readonly Box[], source: TextSource): Box[] {
   const cells: Box[] = [];
   row.forEach((box, index) => {
     const cell = cells.at(-1);
@@ -95,13 +96,13 @@ function joinWords(row: readonly Box[]): Box[] {
     const isLetterSpaced = /^[A-Z]{2}$/.test(previous.text + box.text);
     if (gap > (isLetterSpaced ? LETTER_SPACING : COLUMN_GAP)) return cells.push(box);
     // PDFs break words where the kerning changes; boxes from OCR overlap between whole words.
-    const space = Math.abs(gap) < WORD_GAP && box.confidence === 1 ? '' : ' ';
+    const space = Math.abs(gap) < WORD_GAP && source === 'exact' ? '' : ' ';
     cells[cells.length - 1] = {
       ...cell,
       text: cell.text + space + box.text,
       right: Math.max(cell.right, box.right),
       size: box.text.length > cell.text.length ? box.size : cell.size,
-      confidence: Math.min(cell.confidence, box.confidence),
+      confidence: cell.confidence && Math.min(cell.confidence, box.confidence ?? 1),
       frame: enclosing(cell.frame, box.frame),
     };
   });
@@ -109,7 +110,7 @@ function joinWords(row: readonly Box[]): Box[] {
 }
 
 /** A page's rows from top to bottom, each with its cells from left to right. */
-export function rebuildRows(blocks: readonly TextBlock[]): Box[][] {
+export function rebuildRows(blocks: readonly TextBlock[], source: TextSource): Box[][] {
   const boxes = straighten(piecesOf(blocks)).sort((a, b) => a.y - b.y);
-  return boxes.length > 0 ? splitIntoRows(boxes).map(joinWords) : [];
+  return boxes.length > 0 ? splitIntoRows(boxes).map((row) => joinWords(row, source)) : [];
 }

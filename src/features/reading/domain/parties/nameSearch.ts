@@ -1,4 +1,4 @@
-import { brandNamed, brandWithKey } from '../brands/brands';
+import { brandNamed, brandWithKey } from '@/src/shops/brands';
 import type { Country } from '../countries';
 import type { Term } from '../languages/Vocabulary';
 import { means, says, saysIn, within, type Cell, type Line } from '../layout/lines';

@@ -1,4 +1,4 @@
-import { brandNamed } from '../brands/brands';
+import { brandNamed } from '@/src/shops/brands';
 import { means, says, saysIn, within, type Cell, type Line } from '../layout/lines';
 import { countLetters } from '../tokens/letters';
 import { lettersIn, type Phrase } from '../tokens/phrases';

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
-import { brandAtHost, brandKeys, brandStarting, brandWithKey, type Brand } from '../brands/brands';
-import { nameKey } from '../brands/nameKey';
+import { brandAtHost, brandKeys, brandStarting, brandWithKey, type Brand } from '@/src/shops/brands';
+import { nameKey } from '@/src/shops/nameKey';
 import type { Country } from '../countries';
 import { says } from '../layout/lines';
 import { grouped } from '../statistics';

@@ -25,7 +25,7 @@ export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
         {orderNumber ? <ValueRow label={t('receipts.facts.orderNumber')} value={orderNumber} /> : null}
         {category && <ValueRow label={t('receipts.facts.category')} value={category.name} />}
         {subTotals.length > 1 &&
-          subTotals.map((cents, index) => (
+          subTotals.map(({ amount: cents }, index) => (
             <ValueRow
               key={index}
               label={t('receipts.facts.invoice', { number: index + 1 })}

@@ -1,0 +1,3 @@
+import type { Step } from '../Step';
+
+export const SYNC_STEPS: Step[] = [];

@@ -23,3 +23,11 @@ test.each([
   expect(locale.formatMoney(123450, 'EUR')).toBe(money);
   expect(locale.formatDate('2024-03-12')).toBe(date);
 });
+
+test.each(['%{date}', '{{date}}', '$& $1 _#$#_'])('a value such as %s stays text', (name) => {
+  const { t } = localeFor('en');
+  expect(t('receipts.pageOf', { page: name, pages: '%{page}', date: 'today' })).toBe(
+    `Page ${name} of %{page}`,
+  );
+  expect(t('receipts.pageOf', { page: '%{pages}', pages: name })).toBe(`Page %{pages} of ${name}`);
+});

@@ -22,6 +22,9 @@ export const TEXTS: Record<Language, typeof english> = { de: german, en: english
 
 const catalogue = new I18n(TEXTS, { enableFallback: false });
 catalogue.pluralization.register('fr', (_catalogue, count) => [count < 2 ? 'one' : 'other']);
+// In one pass. The library's goes over the text once for each placeholder, and so expands those in users' text.
+catalogue.interpolate = (_catalogue, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder));
 
 export function translatorFor(language: Language): Translate {
   return (key, values) => catalogue.t(key, { ...values, locale: language });

@@ -3,10 +3,10 @@ import type { CalendarDate } from '@/src/utils/calendar';
 import { combineInvoices } from './combineInvoices';
 import { findCountry } from './countries';
 import { parseEmbeddedInvoice } from './embeddedInvoice';
+import { slipsOn } from './grouping/sideBySide';
 import { splitIntoInvoices, type Invoice } from './invoices';
 import { createJudge, type Judge } from './judging/judge';
 import { findLanguage } from './languages/detection';
-import { linesOf } from './layout/lines';
 import { readInvoice } from './readInvoice';
 import type { OCRResult, TextPage } from './TextReader';
 
@@ -30,8 +30,8 @@ export function extractReceipt(
   pages: readonly TextPage[],
   { today, knownMerchants = [], embeddedXml = [], judge = createJudge() }: ExtractionContext,
 ): Omit<OCRResult, 'pages' | 'unread'> {
-  const pageLines = pages.map(linesOf);
-  const purchases = purchasesAmong(splitIntoInvoices(pageLines));
+  const slips = pages.map(slipsOn);
+  const purchases = purchasesAmong(splitIntoInvoices(slips.flat()));
   const stated = purchases.length === 1 ? embeddedXml.map(parseEmbeddedInvoice).find(Boolean) : undefined;
   const invoices = purchases.map((invoice) => {
     const language = findLanguage(invoice.lines);
@@ -40,7 +40,14 @@ export function extractReceipt(
   });
   return {
     ...combineInvoices(invoices),
-    text: pageLines.map((lines) => lines.map(({ text }) => text).join('\n')).join('\f'),
+    text: slips
+      .map((onPage) =>
+        onPage
+          .flat()
+          .map(({ text }) => text)
+          .join('\n'),
+      )
+      .join('\f'),
     invoices,
     invoiceCount: invoices.filter(({ fields }) => fields.amount).length,
   };

@@ -1,3 +1,5 @@
+import type { CalendarDate } from '@/src/utils/calendar';
+
 import { findTotal, type Total } from './fields/amount';
 import { findReferences, type Reference } from './fields/orderNumber';
 import { means, says, type Cell, type Line } from './layout/lines';
@@ -18,6 +20,8 @@ export interface Invoice {
   isCreditNote: boolean;
 }
 
+/** A number this long does not come again by chance. */
+export const UNIQUE_NUMBER_LENGTH = 5;
 const TITLE_ROWS = 25;
 const CARD_SLIP_ROWS = 8;
 /** Letters that a title may have besides known words, such as those of its number. */
@@ -28,7 +32,7 @@ function isCreditNoteTitle({ phrases, start, text, line }: Cell): boolean {
   return opens && line.amounts.length === 0 && countLetters(text) - lettersIn(phrases) < SPARE_LETTERS;
 }
 
-function numberOf(references: readonly Reference[], kind: Reference['kind']): string | undefined {
+export function numberOf(references: readonly Reference[], kind: Reference['kind']): string | undefined {
   const ofKind = references.filter((reference) => reference.kind === kind);
   return highest(ofKind, ({ score }) => score)?.value;
 }
@@ -36,7 +40,7 @@ function numberOf(references: readonly Reference[], kind: Reference['kind']): st
 const statesTotal = ({ total }: Pick<Invoice, 'total'>): boolean =>
   total?.entry !== undefined && plays(total.entry, ...TOTALS);
 
-function readPage(lines: Line[]): Invoice {
+export function readPage(lines: Line[]): Invoice {
   const entries = entriesOf(lines);
   const references = findReferences(lines);
   const total = findTotal(entries);
@@ -57,26 +61,52 @@ function closesPurchase(total: Entry, { entries, lines }: Invoice): boolean {
   return total.line !== lines[0] && !isSummary;
 }
 
+/** Whether the page has a total that ends a purchase. */
+export function closesWithTotal(page: Invoice): boolean {
+  return statesTotal(page) && closesPurchase(page.total!.entry!, page);
+}
+
+export interface PageNumber {
+  page: number;
+  of?: number;
+}
+
 /** From "Page 2" at the start of a cell, or "page 2 of 3" anywhere. */
-function pageNumbersIn({ phrases, start, line }: Cell): number[] {
+function pageNumbersIn({ phrases, start, line }: Cell): PageNumber[] {
   return phrases
     .filter((phrase) => means(phrase, 'page'))
     .flatMap((phrase) => {
-      const [, number, ofAll] =
-        /^[\s:]*(\d+)( ?(?:\/|[a-z]{2,3}) ?\d)?/.exec(line.folded.slice(phrase.end)) ?? [];
-      return number && (ofAll || phrase.start === start) ? [Number(number)] : [];
+      const [, page, of] =
+        /^[\s:]*(\d+)(?: ?(?:\/|[a-z]{2,3}) ?(\d+))?/.exec(line.folded.slice(phrase.end)) ?? [];
+      return page && (of || phrase.start === start)
+        ? [{ page: Number(page), of: Number(of) || undefined }]
+        : [];
     });
 }
 
-function saysItContinues({ lines, entries }: Invoice): boolean {
-  const numbers = lines.flatMap(({ cells }) => cells.flatMap(pageNumbersIn));
-  return entries[0]?.role === 'carryOver' || (numbers.length > 0 && !numbers.includes(1));
+/** The lowest, since a page may also point to the next. */
+export function pageNumberOf({ lines }: Invoice): PageNumber | undefined {
+  return highest(
+    lines.flatMap(({ cells }) => cells.flatMap(pageNumbersIn)),
+    ({ page }) => -page,
+  );
+}
+
+export function saysItContinues(page: Invoice): boolean {
+  return page.entries[0]?.role === 'carryOver' || (pageNumberOf(page)?.page ?? 1) > 1;
+}
+
+export function daysOf({ lines }: Invoice): CalendarDate[] {
+  return lines.flatMap(({ dates }) =>
+    dates.flatMap(({ readings }) => Object.values(readings).find(Boolean) ?? []),
+  );
 }
 
 /** The same total again is a copy or a summary, unless the day or the ticket is another. */
 function isOtherVisit(page: Invoice, earlier: Invoice): boolean {
-  const daysOf = ({ lines }: Invoice): (string | undefined)[] =>
-    lines.flatMap(({ dates }) => dates.map(({ readings }) => Object.values(readings).find(Boolean)));
+  const [order, earlierOrder] = [page, earlier].map(({ references }) => numberOf(references, 'order'));
+  // An order's confirmation and its invoice are days apart. A counter's short order numbers come again.
+  if (order && order === earlierOrder && order.length >= UNIQUE_NUMBER_LENGTH) return false;
   const [days, earlierDays] = [daysOf(page), new Set(daysOf(earlier))];
   const [ticket, earlierTicket] = [page, earlier].map(({ references }) => numberOf(references, 'ticket'));
   const isOtherDay = days.length > 0 && earlierDays.size > 0 && !days.some((day) => earlierDays.has(day));
@@ -85,8 +115,7 @@ function isOtherVisit(page: Invoice, earlier: Invoice): boolean {
 
 function hasOwnTotal(page: Invoice, before: readonly Invoice[]): boolean {
   const earlier = before.findLast(statesTotal);
-  if (!earlier || !statesTotal(page) || saysItContinues(page) || !closesPurchase(page.total!.entry!, page))
-    return false;
+  if (!earlier || !closesWithTotal(page) || saysItContinues(page)) return false;
   const earlierTotal = earlier.total!.value;
   if (page.total!.value === earlierTotal) return isOtherVisit(page, earlier);
   const takesItUp = (entry: Entry): boolean =>

@@ -17,6 +17,7 @@ const USAGE = `Usage: npm run -s fit -- SET.jsonl...
 
   --only FIELD,FIELD   leaves the other fields' models as they are
   --cross-validate     writes nothing, and prints each file as read by models fitted without its layout
+  --phone              reads images as phones do
   --cache FOLDER       keeps what OCR found, for the next run`;
 
 const MODEL_FOLDER = join(__dirname, '../../src/features/reading/domain/judging/models');
@@ -75,12 +76,12 @@ async function printCrossValidated(
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { only: { type: 'string' }, 'cross-validate': { type: 'boolean' }, cache: { type: 'string' } },
+    options: { only: { type: 'string' }, 'cross-validate': { type: 'boolean' }, cache: { type: 'string' }, phone: { type: 'boolean' } },
   });
   const fields = (values.only?.split(',') ?? Object.keys(MODELS)) as JudgedField[];
   if (positionals.length === 0 || !fields.every((field) => field in MODELS)) throw new Error(USAGE);
 
-  const engines = chooseEngines({ cache: values.cache && located(values.cache) });
+  const engines = chooseEngines({ cache: values.cache && located(values.cache), phone: values.phone });
   const files = positionals.map(located).flatMap(readSet);
   const documents = [...files.map((file) => fileDocument(engines, file)), ...sampleDocuments()];
   const examples = [...(await gatherExamples(documents, fields))].filter(([, some]) => some.length > 0);

@@ -19,6 +19,7 @@ const USAGE = `Usage: npm run -s read -- FILE...          PDFs, images, .txt or 
        npm run -s read -- --links FILE     lines of {"id": …, "shared": "text"}
 
   --why            prints the rows, and each field's candidates with their signs and probabilities
+  --phone          reads images as phones do: in tiles, and with no confidence from the engine
   --cache FOLDER   keeps what OCR found, for the next run`;
 
 /** While one file is being decoded, the others keep the OCR threads busy. */
@@ -75,11 +76,11 @@ async function printReasons(engines: Engines<unknown>, file: string): Promise<vo
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { links: { type: 'string' }, cache: { type: 'string' }, why: { type: 'boolean' } },
+    options: { links: { type: 'string' }, cache: { type: 'string' }, phone: { type: 'boolean' }, why: { type: 'boolean' } },
   });
   if (values.links === undefined && positionals.length === 0) throw new Error(USAGE);
   if (values.links !== undefined) await printLinks(values.links);
-  const engines = chooseEngines({ cache: values.cache && located(values.cache) });
+  const engines = chooseEngines({ cache: values.cache && located(values.cache), phone: values.phone });
   if (!values.why) return printReceipts(engines, positionals);
   for (const file of positionals) await printReasons(engines, file);
 });

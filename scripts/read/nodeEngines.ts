@@ -14,10 +14,12 @@ import sharp from 'sharp';
 
 import { MAX_THREADS, poolOf } from '@/src/features/reading/data/paddle/networks';
 import type { Networks, NetworkThread } from '@/src/features/reading/data/paddle/networks';
-import { recognisePage } from '@/src/features/reading/data/paddle/recognisePage';
+import { recogniseLines } from '@/src/features/reading/data/paddle/recogniseLines';
 import { openPdfFile } from '@/src/infrastructure/pdf/openPdfFile';
 import type { PdfRuntime } from '@/src/infrastructure/pdf/openPdfFile';
 import type { Engines } from '@/src/features/reading/domain/imaging/Engines';
+import { flatten } from '@/src/features/reading/domain/imaging/flattening';
+import type { ReadLine } from '@/src/features/reading/domain/imaging/flattening';
 import { toGrey, workingSizeOf } from '@/src/features/reading/domain/imaging/greyImage';
 import type { GreyImage } from '@/src/features/reading/domain/imaging/greyImage';
 import type { PlacedText } from '@/src/features/reading/domain/imaging/placement';
@@ -76,8 +78,8 @@ async function decode(path: string): Promise<GreyImage> {
   return toGrey(rgba, size);
 }
 
-async function recognise(image: GreyImage): Promise<PlacedText> {
-  return recognisePage(image, await (networks ??= startNetworks()));
+export async function linesOn(image: GreyImage): Promise<ReadLine[]> {
+  return recogniseLines(image, await (networks ??= startNetworks()));
 }
 
 export async function pdfRuntime(): Promise<PdfRuntime<Canvas>> {
@@ -88,9 +90,13 @@ export async function pdfRuntime(): Promise<PdfRuntime<Canvas>> {
   };
 }
 
+export function enginesWith(recognise: (image: GreyImage) => Promise<PlacedText>): Engines<Canvas> {
+  return {
+    openPdf: async (path) => openPdfFile(new Uint8Array(await readFile(path)), await pdfRuntime()),
+    recogniseFile: async (path) => recognise(await decode(path)),
+    recognisePicture: (canvas) => recognise(toGrey(canvas.data(), canvas)),
+  };
+}
+
 /** The browser's engines under Node, for files anywhere on this computer. */
-export const nodeEngines: Engines<Canvas> = {
-  openPdf: async (path) => openPdfFile(new Uint8Array(await readFile(path)), await pdfRuntime()),
-  recogniseFile: async (path) => recognise(await decode(path)),
-  recognisePicture: (canvas) => recognise(toGrey(canvas.data(), canvas)),
-};
+export const nodeEngines = enginesWith(async (image) => flatten(await linesOn(image), image));

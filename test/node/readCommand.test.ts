@@ -54,6 +54,14 @@ test('reads photos however they lie, a dark screenshot and a scan, with their ac
   });
 }, 240_000);
 
+test('reads a sideways photo and a dark screenshot as phones do', async () => {
+  const sideways = scratch('turned.jpg', await sharp(fixturePath('slip.jpg')).rotate(90).toBuffer());
+  expect(read('--phone', sideways, fixturePath('screenshot.png'))).toMatchObject({
+    'turned.jpg': SLIP,
+    'screenshot.png': { amount: '1234.50', date: '2024-03-12' },
+  });
+}, 240_000);
+
 test('knows files by their content, and goes on after those that it refuses', async () => {
   const long = await PDFDocument.create();
   for (let page = 0; page < 201; page++) long.addPage();

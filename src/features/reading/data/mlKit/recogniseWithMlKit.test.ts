@@ -9,6 +9,13 @@ import { recogniseWithMlKit } from './recogniseWithMlKit';
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
 
+// The blurhashes of plain white and of #121212.
+const [LIGHT, DARK] = ['00TSUA', '0025[U'];
+let mockBlurhash = LIGHT;
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: async () => ({ release() {} }), generateBlurhashAsync: async () => mockBlurhash },
+}));
+
 /** A file that is a PNG of this size as far as its header goes. */
 function imageFile({ width, height }) {
   const bytes = fixtureBytes('screenshot.png');
@@ -58,8 +65,9 @@ function follow(start, { size, steps }) {
 }
 
 /** Answers in the shape of the native modules: each line in a block of its own, and only what is large enough. */
-function show(size, lines, { onlyUpright = false, shape = (line) => line } = {}) {
-  TextRecognition.recognize.mockImplementation(async (uri) => {
+function show(size, lines, { onlyUpright = false, onlyNegative = false, shape = (line) => line } = {}) {
+  TextRecognition.recognize.mockImplementation(async (uri, _script, negative) => {
+    if (onlyNegative && !negative) return { text: '', blocks: [] };
     expect(new File(uri).exists).toBe(true);
     const { width, height, steps } = savedImages.get(uri);
     const blocks = lines.flatMap(({ text, corners }) => {
@@ -96,7 +104,10 @@ function expectRows({ blocks }, rows) {
 
 const PHOTO = { width: 3024, height: 4032 };
 
-beforeEach(() => TextRecognition.recognize.mockReset());
+beforeEach(() => {
+  TextRecognition.recognize.mockReset();
+  mockBlurhash = LIGHT;
+});
 
 /** Every reading, whatever its end, leaves no file and no native image behind. */
 const recognise = (uri, signal?) =>
@@ -137,6 +148,23 @@ test('takes the frame where Android gives no corners, and drops a line that has 
   const lines = slipIn(PHOTO, { rows: 10, lineHeight: 70 });
   const shape = ({ cornerPoints, frame, ...line }) => (line.text === 'stray' ? line : { ...line, frame });
   expectRows(await recognise(show(PHOTO, [...lines, { ...lines[0], text: 'stray' }], { shape })), 10);
+});
+
+test.each([true, false])('reads a dark image, whose print is light: %s', async (onlyNegative) => {
+  mockBlurhash = DARK;
+  const lines = slipIn(PHOTO, { rows: 10, lineHeight: 70 });
+  expectRows(await recognise(show(PHOTO, lines, { onlyNegative })), 10);
+  expect(TextRecognition.recognize.mock.calls.map(([, , negative]) => negative)).toEqual([false, true]);
+});
+
+test.each([
+  [0.71, 0.71],
+  [0, undefined],
+  [undefined, undefined],
+])('takes a reported confidence of %s as %s', async (reported, confidence) => {
+  const shape = (line) => ({ ...line, confidence: reported });
+  const { blocks } = await recognise(show(PHOTO, slipIn(PHOTO, { rows: 30, lineHeight: 22 }), { shape }));
+  expect(new Set(blocks.map((block) => block.confidence))).toEqual(new Set([confidence]));
 });
 
 test('finds nothing on a blank page', async () => {

@@ -1,13 +1,14 @@
 // The browser's worker that holds a page's pixels and shares its work out to the networks' workers.
 import { expose, wrap } from 'comlink';
 
+import { flatten } from '../../domain/imaging/flattening';
 import { toGrey, workingSizeOf } from '../../domain/imaging/greyImage';
 import type { GreyImage } from '../../domain/imaging/greyImage';
 import type { PlacedText } from '../../domain/imaging/placement';
 import { download, downloadScript } from '@/src/infrastructure/files/workerScripts';
 import { MAX_THREADS, poolOf } from './networks';
 import type { Networks, NetworkThread } from './networks';
-import { recognisePage } from './recognisePage';
+import { recogniseLines } from './recogniseLines';
 
 export interface PageWorker {
   load(addresses: Record<'script' | 'runtime' | 'detector' | 'recogniser', string>): Promise<void>;
@@ -42,5 +43,8 @@ expose({
     });
     networks = poolOf(await Promise.all(threads));
   },
-  recognise: (bitmap) => recognisePage(greyOf(bitmap), networks),
+  async recognise(bitmap) {
+    const image = greyOf(bitmap);
+    return flatten(await recogniseLines(image, networks), image);
+  },
 } satisfies PageWorker);

@@ -5,11 +5,22 @@ import { outlineOf } from './greyImage';
 import { bottomOf, frameAround, quarterTurnsFor, rightOf, sharedArea, turned } from './placement';
 import type { PlacedText, Size } from './placement';
 
-/** A part of an image as an engine is shown it: cut out, resized to `size`, then turned clockwise. */
-export interface Excerpt {
+interface View {
+  /** Clockwise. */
+  quarterTurns: number;
+  /** Light and dark are exchanged. */
+  isNegative: boolean;
+}
+
+/** A part of an image as an engine is shown it: cut out, resized to `size`, then turned. */
+export interface Excerpt extends View {
   crop: Frame;
   size: Size;
-  quarterTurns: number;
+}
+
+export interface WholeImage extends Size {
+  /** The mean, from 0 for black to 1 for white. */
+  brightness: number;
 }
 
 /** Reads an excerpt, and answers in its pixels. */
@@ -24,6 +35,8 @@ const MAX_ENLARGEMENT = 3;
 const MIN_OVERVIEW_WIDTH = 700;
 const TILE_OVERLAP = 240;
 const ENOUGH_LETTERS = 40;
+/** Below this it may be a screenshot in dark mode, or as well a slip on a dark table. */
+const DARK = 0.35;
 
 const WORD = /[a-zà-ÿ]{3,}|\d+[.,]\d\d/gi;
 
@@ -32,7 +45,7 @@ const worthOf = (lines: readonly ReadLine[]): number =>
   lines.reduce((sum, { text }) => sum + (text.match(WORD)?.join('').length ?? 0), 0);
 
 /** Overlapping tiles down the length of the text, so that no line is cut across. */
-function excerptsOf(region: Frame, scale: number, quarterTurns: number, isTall: boolean): Excerpt[] {
+function excerptsOf(region: Frame, scale: number, view: View, isTall: boolean): Excerpt[] {
   const length = isTall ? region.height : region.width;
   const overlap = TILE_OVERLAP / scale;
   const count = Math.max(1, Math.ceil((length - overlap) / (MAX_SIDE / scale - overlap) - 1e-6));
@@ -44,7 +57,7 @@ function excerptsOf(region: Frame, scale: number, quarterTurns: number, isTall: 
       ? { ...region, top: region.top + from, height: extent }
       : { ...region, left: region.left + from, width: extent };
     const size = { width: Math.ceil(crop.width * scale), height: Math.ceil(crop.height * scale) };
-    return { crop, size, quarterTurns };
+    return { crop, size, ...view };
   });
 }
 
@@ -54,7 +67,7 @@ function inImage(line: ReadLine, { crop, size, quarterTurns }: Excerpt): ReadLin
   const offset = turned({ x: line.centre.x - seen.width / 2, y: line.centre.y - seen.height / 2 }, angle);
   const shrink = crop.width / size.width;
   return {
-    text: line.text,
+    ...line,
     centre: {
       x: crop.left + crop.width * (0.5 + offset.x / size.width),
       y: crop.top + crop.height * (0.5 + offset.y / size.height),
@@ -104,19 +117,23 @@ function regionAround(lines: readonly ReadLine[], image: Size, lineHeight: numbe
 
 /**
  * Reads an image through an engine that takes whole pictures. An overview finds the text and its direction.
- * Where that is sideways or small, a second look sees it upright, enlarged and in tiles.
+ * Where that is sideways or small, a second look sees it upright, enlarged and in tiles. A dark image is also
+ * tried as its negative, which is dark print on light.
  */
-export async function readInTiles(image: Size, read: ExcerptReader): Promise<PlacedText> {
+export async function readInTiles(image: WholeImage, read: ExcerptReader): Promise<PlacedText> {
   const [short, long] = [Math.min(image.width, image.height), Math.max(image.width, image.height)];
   const whole = { left: 0, top: 0, width: image.width, height: image.height };
   const scale = Math.min(MAX_ENLARGEMENT, Math.max(Math.min(1, MAX_SIDE / long), MIN_OVERVIEW_WIDTH / short));
   const isTall = image.height >= image.width;
 
   let lines: ReadLine[] = [];
-  let turnsSeen = 0;
-  for (const turns of [0, 1, 3, 2]) {
-    const found = await readTiles(excerptsOf(whole, scale, turns, isTall), read, isTall);
-    if (worthOf(found) > worthOf(lines)) [lines, turnsSeen] = [found, turns];
+  let seen: View = { quarterTurns: 0, isNegative: false };
+  for (const quarterTurns of [0, 1, 3, 2]) {
+    for (const isNegative of image.brightness < DARK ? [false, true] : [false]) {
+      const view = { quarterTurns, isNegative };
+      const found = await readTiles(excerptsOf(whole, scale, view, isTall), read, isTall);
+      if (worthOf(found) > worthOf(lines)) [lines, seen] = [found, view];
+    }
     if (worthOf(lines) >= ENOUGH_LETTERS) break;
   }
   if (lines.length === 0) return flatten([], image);
@@ -132,8 +149,9 @@ export async function readInTiles(image: Size, read: ExcerptReader): Promise<Pla
     GOOD_LINE_HEIGHT / lineHeight,
     (1.5 * MAX_SIDE) / (isUpright ? region.width : region.height),
   );
-  if (turns !== turnsSeen || (lineHeight * scale < MIN_LINE_HEIGHT && closer > 1.2 * scale)) {
-    const again = await readTiles(excerptsOf(region, closer, turns, isUpright), read, isUpright);
+  if (turns !== seen.quarterTurns || (lineHeight * scale < MIN_LINE_HEIGHT && closer > 1.2 * scale)) {
+    const view = { ...seen, quarterTurns: turns };
+    const again = await readTiles(excerptsOf(region, closer, view, isUpright), read, isUpright);
     if (worthOf(again) >= 0.9 * worthOf(lines)) lines = again;
   }
   return flatten(lines, image);

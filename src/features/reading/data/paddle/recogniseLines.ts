@@ -1,8 +1,7 @@
-import { flatten, medianOf } from '../../domain/imaging/flattening';
+import { medianOf } from '../../domain/imaging/flattening';
+import type { ReadLine } from '../../domain/imaging/flattening';
 import { cutOut, pyramidOf, stretchContrast } from '../../domain/imaging/greyImage';
 import type { GreyImage, Patch } from '../../domain/imaging/greyImage';
-import { NO_TEXT } from '../../domain/imaging/placement';
-import type { PlacedText } from '../../domain/imaging/placement';
 import { findLines, upsideDown } from './findLines';
 import type { LineReading, Networks } from './networks';
 
@@ -92,8 +91,8 @@ function legible<Line extends SeenLine>(lines: readonly Line[]): Line[] {
 }
 
 /** Reads a photo, scan or screenshot that lies at any angle. */
-export async function recognisePage(image: GreyImage, networks: Networks): Promise<PlacedText> {
-  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return NO_TEXT;
+export async function recogniseLines(image: GreyImage, networks: Networks): Promise<ReadLine[]> {
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return [];
   const pyramid = pyramidOf(image);
   const read = lineReaderFor(pyramid, networks);
   const found = await findLines(pyramid, networks);
@@ -108,5 +107,5 @@ export async function recognisePage(image: GreyImage, networks: Networks): Promi
       height: INK_HEIGHT * line.height,
     })),
   );
-  return flatten(legible(readings), image);
+  return legible(readings);
 }

@@ -12,6 +12,7 @@ export type FailureCode =
   | 'merchant-in-use'
   | 'not-found'
   | 'page-missing'
+  | 'page-damaged'
   | 'open-elsewhere'
   | 'newer-data'
   | 'unexpected';

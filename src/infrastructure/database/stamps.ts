@@ -15,7 +15,7 @@ export async function deviceId(db: Db): Promise<string> {
   return id;
 }
 
-/** Spread into every insert of a receipt, merchant or category. */
+/** Spread into every insert of a record that syncs. */
 export async function insertStamp(db: Db): Promise<Stamp<number>> {
   return { updatedAt: Date.now(), updatedBy: await deviceId(db), queued: true };
 }
@@ -25,3 +25,9 @@ export async function updateStamp(db: Db): Promise<Stamp<SQL>> {
   const stamp = await insertStamp(db);
   return { ...stamp, updatedAt: sql`max(${stamp.updatedAt}, updated_at + 1)` };
 }
+
+/**
+ * Spread into an update that is not the user's own edit of that record. The result beats the version that it
+ * changes and nothing else, so it cannot undo an edit that is still waiting on another device.
+ */
+export const repairStamp = { updatedBy: sql`updated_by || '+'`, queued: true };

@@ -12,6 +12,8 @@ export const failures = {
   'not-found': 'Diesen Eintrag gibt es nicht mehr.',
   'page-missing':
     'Diese Seite ist nicht auf diesem Gerät. Wenn sie von einem anderen stammt, synchronisiere und versuche es erneut.',
+  'page-damaged':
+    'Die Datei dieser Seite ist beschädigt. Stelle eine Sicherung wieder her oder hänge die Seite neu an.',
   'open-elsewhere': 'Die App ist in einem anderen Tab geöffnet. Schließe ihn und versuche es erneut.',
   'newer-data': 'Deine Belege stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen.',
   unexpected: 'Etwas ist schiefgegangen. Bitte versuche es erneut.',

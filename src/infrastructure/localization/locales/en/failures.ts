@@ -11,6 +11,7 @@ export const failures = {
   'merchant-in-use': 'This merchant still has receipts. Move or delete them first.',
   'not-found': 'This entry no longer exists.',
   'page-missing': "This page isn't on this device. If it was added on another one, sync and try again.",
+  'page-damaged': "This page's file is damaged. Restore a backup, or attach the page again.",
   'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
   'newer-data': 'Your receipts were saved by a newer version. Update the app to open them.',
   unexpected: 'Something went wrong. Please try again.',

@@ -12,6 +12,8 @@ export const failures = {
   'not-found': 'Cet élément n’existe plus.',
   'page-missing':
     'Cette page n’est pas sur cet appareil. Si elle vient d’un autre, synchronisez puis réessayez.',
+  'page-damaged':
+    'Le fichier de cette page est endommagé. Restaurez une sauvegarde ou joignez de nouveau la page.',
   'open-elsewhere': 'L’app est ouverte dans un autre onglet. Fermez-le, puis réessayez.',
   'newer-data': 'Vos reçus proviennent d’une version plus récente. Mettez l’app à jour pour les ouvrir.',
   unexpected: 'Une erreur est survenue. Veuillez réessayer.',

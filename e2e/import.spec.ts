@@ -51,7 +51,7 @@ test.beforeEach(async ({ page }) => {
 
 test('each file that cannot be taken is refused with its cause, and leaves nothing', async ({ page }) => {
   const CANNOT_OPEN = "This PDF can't be opened";
-  const UNSUPPORTED = /neither a PDF nor an image/;
+  const UNSUPPORTED = /not a PDF, an image or an email/;
   const refusals = [
     ['Import PDF', await invoiceWith({ ballast: 31 * MB }), /larger than 30 MB/],
     ['Import PDF', named('empty.pdf', ''), CANNOT_OPEN],

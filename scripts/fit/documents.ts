@@ -13,7 +13,7 @@ export interface Document {
   file?: string;
   layout: string;
   truth: Truth;
-  read(judge: Judge): ReturnType<typeof readReceiptFile>;
+  read(judge: Judge): Promise<ReturnType<typeof extractReceipt>>;
 }
 
 export function fileDocument(engines: Engines<unknown>, { path, layout, truth }: LabelledFile): Document {

@@ -10,7 +10,7 @@ export function reportOf({
   invoiceCount,
   items,
   consumable,
-}: Omit<OCRResult, 'pages' | 'unread'>): object {
+}: Omit<OCRResult, 'pages' | 'unread' | 'printed'>): object {
   return {
     merchant: fields.merchant?.value ?? null,
     product: fields.product?.value ?? null,

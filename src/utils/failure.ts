@@ -6,6 +6,7 @@ export type FailureCode =
   | 'too-many-pixels'
   | 'unsupported'
   | 'unreadable'
+  | 'reader-unavailable'
   | 'storage-full'
   | 'quota-reached'
   | 'name-taken'

@@ -9,6 +9,8 @@ const EXTENSIONS: Record<string, string> = {
   'application/pdf': 'pdf',
   'image/jpeg': 'jpg',
   'image/png': 'png',
+  'message/rfc822': 'eml',
+  'text/plain': 'txt',
 };
 
 // A file is written before the row that names it; the sweep must not take it in between.

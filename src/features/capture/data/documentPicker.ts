@@ -14,7 +14,7 @@ export async function pickDocuments(type: string[]): Promise<IncomingFile[]> {
   return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size }));
 }
 
-/** Also takes images, since a shop's invoice in Files or mail is sometimes one. */
+/** Also takes images and saved mails, since a shop's invoice is sometimes one of those. */
 export function pickPdfs(): Promise<IncomingFile[]> {
-  return pickDocuments(['application/pdf', 'image/*']);
+  return pickDocuments(['application/pdf', 'image/*', 'message/rfc822']);
 }

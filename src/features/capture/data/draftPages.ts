@@ -26,7 +26,7 @@ export interface PageTarget {
 export type RefusedFile = { file: IncomingFile; error: unknown };
 
 async function attach({ draftId, source, replacing }: PageTarget, page: Attachment): Promise<void> {
-  const begunBy: ReceiptSource = source ?? (page.kind === 'pdf' ? 'pdf' : 'photo');
+  const begunBy: ReceiptSource = source ?? (page.kind === 'image' ? 'photo' : 'pdf');
   let taken = false;
   try {
     await changeDraft(

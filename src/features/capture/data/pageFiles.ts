@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { countPdfPages } from '@/src/infrastructure/pdf/pdfDocuments';
+import { openTextFile } from '@/src/features/reading/data/textFiles';
+import { pageCountOf } from '@/src/features/reading/domain/mail/textFile';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
 import { removeAttachmentFiles, writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
@@ -14,7 +16,13 @@ import type { PhotoEncoding } from './DecodedPhoto';
 import { decodePhoto } from './decodePhoto';
 import { bytesAt, sizeAt } from './incomingFiles';
 
-type Content = { bytes: Bytes; mimeType: string };
+type Content = Pick<Attachment, 'kind' | 'mimeType'> & { bytes: Bytes };
+
+const PAGE_COUNTERS: Record<Attachment['kind'], (localPath: string) => Promise<number>> = {
+  image: async () => 1,
+  pdf: countPdfPages,
+  text: (localPath) => openTextFile(localPath).then(pageCountOf),
+};
 
 // Encoding again can push a file past the size limit. The next step is taken only then.
 const PNG: PhotoEncoding = { mimeType: 'image/png', quality: 1 };
@@ -29,17 +37,20 @@ export async function readIncoming({ uri, size }: IncomingFile): Promise<Bytes> 
   return bytes;
 }
 
-/** The content to store: a PDF as it is, a photo upright and without its location. */
+/** The content to store: a PDF or a mail as it is, a photo upright and without its location. */
 async function contentOf(bytes: Bytes, name: IncomingFile['name'], turnClockwise = false): Promise<Content> {
   const kind = fileKindOf(bytes, name);
-  if (kind === 'pdf') return { bytes, mimeType: 'application/pdf' };
+  if (kind === 'pdf') return { bytes, kind, mimeType: 'application/pdf' };
+  if (kind === 'mail') return { bytes, kind: 'text', mimeType: 'message/rfc822' };
 
   const photo = await decodePhoto(bytes, turnClockwise);
   try {
-    if (!turnClockwise && isBareImage(bytes, kind)) return { bytes, mimeType: `image/${kind}` };
+    if (!turnClockwise && isBareImage(bytes, kind))
+      return { bytes, kind: 'image', mimeType: `image/${kind}` };
     for (const encoding of kind === 'png' || kind === 'gif' ? [PNG, ...JPEG_STEPS] : JPEG_STEPS) {
       const encoded = await photo.encode(encoding);
-      if (encoded.length <= MAX_FILE_BYTES) return { bytes: encoded, mimeType: encoding.mimeType };
+      if (encoded.length <= MAX_FILE_BYTES)
+        return { bytes: encoded, kind: 'image', mimeType: encoding.mimeType };
     }
     throw new Failure('too-large');
   } finally {
@@ -47,12 +58,11 @@ async function contentOf(bytes: Bytes, name: IncomingFile['name'], turnClockwise
   }
 }
 
-async function store({ bytes, mimeType }: Content, sourceSha256: string): Promise<Attachment> {
-  const kind = mimeType === 'application/pdf' ? 'pdf' : 'image';
+async function store({ bytes, kind, mimeType }: Content, sourceSha256: string): Promise<Attachment> {
   const sha256 = await sha256Of(bytes);
   const localPath = await writeAttachmentFile(bytes, mimeType);
   try {
-    const pageCount = kind === 'pdf' ? await countPdfPages(localPath) : 1;
+    const pageCount = await PAGE_COUNTERS[kind](localPath);
     return {
       id: randomUUID(),
       kind,
@@ -73,6 +83,12 @@ async function store({ bytes, mimeType }: Content, sourceSha256: string): Promis
 export async function storeIncoming(file: IncomingFile): Promise<Attachment> {
   const bytes = await readIncoming(file);
   return store(await contentOf(bytes, file.name), await sha256Of(bytes));
+}
+
+/** Writes shared text to the app's storage as a page. No row names it yet. */
+export async function storeText(text: string): Promise<Attachment> {
+  const bytes = new TextEncoder().encode(text);
+  return store({ bytes, kind: 'text', mimeType: 'text/plain' }, await sha256Of(bytes));
 }
 
 /** Writes a copy of a photo, turned a quarter clockwise. The original may belong to a saved receipt. */

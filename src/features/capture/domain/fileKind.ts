@@ -17,13 +17,30 @@ const PDF_HEADER_REACH = 1024;
 
 const latin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
 
+// Enough for the long trail of servers and signatures that comes before a mail's sender.
+const MAIL_HEADER_REACH = 65_536;
+const FIRST_HEADER = /^(?:\xef\xbb\xbf)?\s*(?:From [^\n]+\n)?[\w-]+:/;
+const SECOND_HEADER = /^(?:date|subject|to|message-id|mime-version|received):/im;
+
+function isMail(bytes: Uint8Array): boolean {
+  const start = Array.from(bytes.subarray(0, MAIL_HEADER_REACH), (byte) => String.fromCharCode(byte)).join(
+    '',
+  );
+  const [headers = ''] = start.trimStart().split(/\n\r?\n/, 1);
+  return (
+    FIRST_HEADER.test(headers) && /^(?:\xef\xbb\xbf)?from:/im.test(headers) && SECOND_HEADER.test(headers)
+  );
+}
+
 /** Tells by content alone, and refuses an oversized image before anything decodes it. */
-export function fileKindOf(bytes: Uint8Array, name?: string | null): ImageType | 'pdf' {
+export function fileKindOf(bytes: Uint8Array, name?: string | null): ImageType | 'pdf' | 'mail' {
   const image = imageDimensionsFromData(bytes);
   if (image) {
     if (image.width * image.height > MAX_PIXELS) throw new Failure('too-many-pixels');
     return image.type;
   }
+  // A mail can hold a PDF's header as it is.
+  if (isMail(bytes)) return 'mail';
   if (latin1(bytes.subarray(0, PDF_HEADER_REACH)).includes('%PDF-')) return 'pdf';
   throw new Failure(/\.pdf$/i.test(name ?? '') ? 'pdf-cannot-open' : 'unsupported');
 }

@@ -136,7 +136,7 @@ describe('Choose photo', () => {
     await launchApp();
     phone.willPickPhotos(first, { name: 'notes.jpg', bytes: 'no image' }, second);
     await capture('Choose photo');
-    await screen.findByText(/notes.jpg\s+This file is neither a PDF nor an image/);
+    await screen.findByText(/notes.jpg\s+This file is not a PDF, an image or an email/);
     await press('OK');
     await inReview();
     expect(pageButtons()).toHaveLength(2);

@@ -97,7 +97,9 @@ export interface OCRResult extends Purchase {
   invoices: FoundInvoice[];
   invoiceCount: number;
   /** The pages that could not be read, from 0. `engine` is no fault of the page. */
-  unread: { page: number; cause: 'page' | 'engine' }[];
+  unread: { page: number; cause: 'page' | 'engine' | 'stopped' }[];
+  /** For each page, the part of it that bears print. */
+  printed: (PagePlace | null)[];
 }
 
 /** A stored file to read; `localPath` is a path of `documentFiles`. */
@@ -113,6 +115,8 @@ export interface ReadOptions {
   /** Called as each page starts; `page` counts from 1. */
   onProgress?: (page: number, pageCount: number) => void;
   signal?: AbortSignal;
+  /** Ends the reading early, with the result of the pages read so far. */
+  stop?: AbortSignal;
 }
 
 export interface TextReader {

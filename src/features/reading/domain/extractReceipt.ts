@@ -29,7 +29,7 @@ function purchasesAmong(invoices: readonly Invoice[]): Invoice[] {
 export function extractReceipt(
   pages: readonly TextPage[],
   { today, knownMerchants = [], embeddedXml = [], judge = createJudge() }: ExtractionContext,
-): Omit<OCRResult, 'pages' | 'unread'> {
+): Omit<OCRResult, 'pages' | 'unread' | 'printed'> {
   const slips = pages.map(slipsOn);
   const purchases = purchasesAmong(splitIntoInvoices(slips.flat()));
   const stated = purchases.length === 1 ? embeddedXml.map(parseEmbeddedInvoice).find(Boolean) : undefined;

@@ -1,7 +1,8 @@
+import { openTextFile } from '@/src/features/reading/data/textFiles';
 import { pdfPageImageUri } from '@/src/infrastructure/pdf/pdfDocuments';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
-import type { ShownPage } from '../domain/pages';
+import { pagesOf, type ShownPage } from '../domain/pages';
 
 /** An image of the page. A PDF's page is drawn `width` pixels wide; a photo comes as it is. */
 export function pageImageUri(
@@ -9,4 +10,18 @@ export function pageImageUri(
   width: number,
 ): Promise<string> {
   return kind === 'pdf' ? pdfPageImageUri(localPath, pageIndex, width) : documentFiles.uriOf(localPath);
+}
+
+/** Either an image's address, or text that is never to be taken for markup. */
+export type PageContent = { uri: string; text?: undefined } | { text: string; uri?: undefined };
+
+/** What a page of any kind shows. A mail shows the pages of its attached invoice, and then its own text. */
+export async function pageContentOf(
+  page: Pick<ShownPage, 'kind' | 'localPath' | 'pageIndex'>,
+  width: number,
+): Promise<PageContent> {
+  if (page.kind !== 'text') return { uri: await pageImageUri(page, width) };
+  const { enclosed, text } = await openTextFile(page.localPath);
+  const inner = pagesOf(enclosed.map((file) => ({ ...file, id: file.localPath })))[page.pageIndex];
+  return inner ? pageContentOf(inner, width) : { text };
 }

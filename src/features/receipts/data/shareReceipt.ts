@@ -13,7 +13,7 @@ import { fileNameOf } from '../domain/fileName';
 import type { Attachment, Receipt } from '../domain/receipt';
 import { summaryHtml } from '../domain/summaryHtml';
 import { inlineImage } from './inlineImage';
-import { pageImageUri } from './pageImages';
+import { pageContentOf } from './pageImages';
 import { sharePrinted } from './sharePrinted';
 
 // Small print stays legible when the reader zooms in, and the PDF stays small enough to mail.
@@ -25,9 +25,10 @@ async function requireFile(localPath: string): Promise<void> {
   if (!(await documentFiles.exists(localPath))) throw new Failure('page-missing');
 }
 
-async function firstPageDataUri({ kind, localPath, mimeType }: Attachment): Promise<string> {
+async function firstPageDataUri({ kind, localPath, mimeType }: Attachment): Promise<string | null> {
   await requireFile(localPath);
-  const uri = await pageImageUri({ kind, localPath, pageIndex: 0 }, PDF_PAGE_WIDTH);
+  const { uri } = await pageContentOf({ kind, localPath, pageIndex: 0 }, PDF_PAGE_WIDTH);
+  if (!uri) return null;
   // As a JPEG, the transparent ground of a PNG would turn black.
   const format = mimeType === 'image/png' ? 'png' : 'jpeg';
   return inlineImage(uri, { format, quality: 0.85, maxPixels: MAX_IMAGE_PIXELS });
@@ -60,15 +61,16 @@ export async function shareSummary(receipt: Receipt, locale: Locale): Promise<vo
     ['warrantyEnd', warrantyEnd && formatDate(warrantyEnd)],
   ] as const;
 
+  const dataUri = first && (await firstPageDataUri(first));
   const html = summaryHtml({
     language,
     title: t('receipts.summary.title'),
     heading: merchantName ?? product,
     contactLines: await contactLinesOf(merchantId),
     facts: facts.flatMap(([name, value]) => (value ? [{ label: t(`receipts.facts.${name}`), value }] : [])),
-    image: first
+    image: dataUri
       ? {
-          dataUri: await firstPageDataUri(first),
+          dataUri,
           caption: t('receipts.pageOf', { page: 1, pages: pageCount }),
         }
       : null,

@@ -7,7 +7,8 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 
 import type { ShownPage } from '../../domain/pages';
-import { usePageUri, type PageDetail } from '../usePageUri';
+import { usePageContent, type PageDetail } from '../usePageContent';
+import { TextSheetView } from './TextSheetView';
 
 export type Size = { width: number; height: number };
 
@@ -20,7 +21,7 @@ type Props = Pick<ImageProps, 'contentFit' | 'contentPosition'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/** One page of an image or PDF attachment. It fills the box that `style` gives it. */
+/** One page of an attachment. It fills the box that `style` gives it. */
 export function PageImage({
   page,
   detail = 'preview',
@@ -32,10 +33,10 @@ export function PageImage({
 }: Props): ReactElement {
   const { t } = useLocale();
   const { accent } = usePalette();
-  const { uri, failed: missing } = usePageUri(page, detail);
+  const { uri, text, failed: missing } = usePageContent(page, detail);
   const [brokenUri, setBrokenUri] = useState<string>();
 
-  const failed = missing || uri === brokenUri;
+  const failed = missing || (uri !== undefined && uri === brokenUri);
   const name = failed ? t('receipts.pageMissing') : label;
   return (
     <View
@@ -46,7 +47,8 @@ export function PageImage({
       style={[styles.box, style]}
     >
       {failed && <Icon name="broken-image" color="muted" size={detail === 'thumbnail' ? 24 : 48} />}
-      {!failed && !uri && <ActivityIndicator aria-hidden color={accent} />}
+      {!failed && !uri && text === undefined && <ActivityIndicator aria-hidden color={accent} />}
+      {text !== undefined && <TextSheetView text={text} cropped={contentFit === 'cover'} onSize={onSize} />}
       {!failed && uri && (
         <Image
           source={{ uri }}

@@ -11,7 +11,9 @@ import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { ShownPage } from '../../domain/pages';
+import { usePageContent } from '../usePageContent';
 import type { Size } from './PageImage';
+import { ScrollingText } from './viewer/ScrollingText';
 import { ZoomPager } from './viewer/ZoomPager';
 
 type Props = { pages: ShownPage[]; initialIndex?: number; onClose: () => void };
@@ -24,6 +26,7 @@ export function PageViewer({ pages, initialIndex = 0, onClose }: Props): ReactEl
   const [chosen, setChosen] = useState(initialIndex);
   const [stage, setStage] = useState<Size | null>(null);
   const index = Math.max(0, Math.min(chosen, pages.length - 1));
+  const { text } = usePageContent(pages[index]?.kind === 'text' ? pages[index] : undefined, 'full');
 
   return (
     <Modal
@@ -66,7 +69,11 @@ export function PageViewer({ pages, initialIndex = 0, onClose }: Props): ReactEl
           onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
           style={styles.stage}
         >
-          {stage && <ZoomPager pages={pages} index={index} onIndexChange={setChosen} stage={stage} />}
+          {text === undefined ? (
+            stage && <ZoomPager pages={pages} index={index} onIndexChange={setChosen} stage={stage} />
+          ) : (
+            <ScrollingText text={text} label={t('receipts.page', { page: index + 1 })} />
+          )}
         </View>
       </GestureHandlerRootView>
     </Modal>

@@ -42,6 +42,8 @@ export interface SellerEvidence {
   marketplace?: string;
   /** Those that were ticked in Review. */
   details: SellerDetails;
+  /** The keys under which the database indexes this evidence, as `kind:value`. */
+  clues?: string[];
 }
 
 /** Where a value came from, in falling rank. */

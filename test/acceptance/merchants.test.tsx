@@ -158,7 +158,7 @@ test('renaming onto an existing name merges receipts and contact details', async
   await seedReceipt({ merchantId: absorbed });
   await openPage('Kaffeehaus');
   await press('Edit');
-  await type('Name', 'CAFE MUSTER');
+  await type('Name', 'CAFÉ MUSTER');
   await type('Email', 'info@example.com');
   await press('Save');
   await screen.findByText('“Café Muster” already exists');

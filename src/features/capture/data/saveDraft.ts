@@ -1,4 +1,5 @@
 import { resolveMerchant } from '@/src/features/merchants/data/merchantMatching';
+import { sellerEvidenceOf } from '@/src/features/merchants/domain/evidence';
 import { findReceipt, putReceipt } from '@/src/features/receipts/data/receiptStore';
 import { readSettings } from '@/src/features/settings/data/settingsStore';
 import { writeDb } from '@/src/infrastructure/database/database';
@@ -33,8 +34,8 @@ export async function saveDraft(id: string, { merchant, ...values }: FormValues)
         leftOut: false,
       })),
       items: null,
-      seller: null,
-      origins: {},
+      seller: sellerEvidenceOf(shop) ?? saved?.seller ?? null,
+      origins: Object.fromEntries(draft.decided.map((field) => [field, 'typed'])),
       consumable: false,
       source: draft.source,
       pages: pagesToSave(draft, saved?.pages ?? []),

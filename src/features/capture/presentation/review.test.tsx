@@ -144,7 +144,12 @@ test("the seller's details fill the merchant's empty fields, except those left o
 });
 
 test('a saved merchant is suggested, and brings its category and return window', async () => {
-  await seedReceipt({ merchantId: await seedMerchant('Bauhof Krause'), categoryId: TOOLS, returnDays: 30 });
+  await seedReceipt({
+    merchantId: await seedMerchant('Bauhof Krause'),
+    categoryId: TOOLS,
+    returnDays: 30,
+    origins: { categoryId: 'typed', returnDays: 'typed' },
+  });
   await launchApp();
   await capture('Enter by hand');
   await type('Merchant', 'kra');

@@ -1,13 +1,20 @@
 import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';
-import { Failure } from '@/src/utils/failure';
-import { fold } from '@/src/utils/folding';
-
 import { shopKey } from '@/src/shops/chains';
+import { Failure } from '@/src/utils/failure';
+
 import { withClues } from '../domain/clues';
-import type { KnownMerchant, Merchant, MerchantContact } from '../domain/merchant';
+import { isSameName, type KnownMerchant, type Merchant, type MerchantContact } from '../domain/merchant';
 import type { MerchantEdit } from '../domain/merchantForm';
 import { formerNameClue } from '../domain/merging';
-import { deleteMerchant, findMerchant, mergeMerchants, merchantsNamed, putMerchant } from './merchantStore';
+import {
+  countFewReceipts,
+  deleteMerchant,
+  findMerchant,
+  mergeMerchants,
+  merchantNamed,
+  merchantsNear,
+  putMerchant,
+} from './merchantStore';
 
 // What the user does to a merchant, each as one transaction. Reminders name the merchant, so they listen too.
 
@@ -17,32 +24,38 @@ export async function requireMerchant(db: Db, id: string): Promise<KnownMerchant
   return merchant;
 }
 
-export const haveSameName = (one: { name: string }, other: { name: string }): boolean =>
-  fold(one.name) === fold(other.name);
+const isHidden = async (db: Db, merchant: KnownMerchant): Promise<boolean> =>
+  merchant.origin !== 'edited' && (await countFewReceipts(db, merchant.id)) === 0;
 
 /** The other merchant that a new name is, or is another spelling of. */
-export async function findNamesake(merchant: Merchant, name: string): Promise<Merchant | null> {
-  const others = (await readDb((db) => merchantsNamed(db, name))).filter(({ id }) => id !== merchant.id);
-  const isNewShop = shopKey(name) !== shopKey(merchant.name);
-  return others.find((other) => isNewShop || haveSameName(other, { name })) ?? null;
+export function findNamesake(merchant: Merchant, name: string): Promise<Merchant | null> {
+  return readDb(async (db) => {
+    const holder = await merchantNamed(db, name);
+    if (holder && holder.id !== merchant.id && !(await isHidden(db, holder))) return holder;
+    const key = shopKey(name);
+    if (key === shopKey(merchant.name)) return null;
+    return (await merchantsNear(db, name)).find((other) => shopKey(other.name) === key) ?? null;
+  });
 }
 
 /** Only the given fields change, so one that sync filled meanwhile stays. */
 export function editMerchant(id: string, changes: Partial<MerchantEdit>): Promise<void> {
   return writeDb(['merchants', 'receipts', 'reminders'], async (db) => {
     const before = await requireMerchant(db, id);
-    const after = { ...before, ...changes };
-    const [holder] = await merchantsNamed(db, after.name);
-    if (holder && holder.id !== id && haveSameName(holder, after)) throw new Failure('name-taken');
-    await putMerchant(db, withClues(after, [...before.clues, ...formerNameClue(before.name, after.name)]));
+    const after = { ...before, ...changes, origin: 'edited' } as const;
+    const edited = withClues(after, [...before.clues, ...formerNameClue(before.name, after.name)]);
+    const holder = isSameName(before.name, after.name) ? null : await merchantNamed(db, after.name);
+    if (!holder) return putMerchant(db, edited);
+    if (!(await isHidden(db, holder))) throw new Failure('name-taken');
+    return mergeMerchants(db, edited, holder);
   });
 }
 
 /** `contact` is what the user settled on for the merged merchant. */
 export function joinMerchants(keptId: string, absorbedId: string, contact: MerchantContact): Promise<void> {
   return writeDb(['merchants', 'receipts', 'reminders'], async (db) => {
-    const kept = { ...(await requireMerchant(db, keptId)), ...contact };
-    await mergeMerchants(db, kept, await requireMerchant(db, absorbedId));
+    const kept = { ...(await requireMerchant(db, keptId)), ...contact, origin: 'edited' } as const;
+    await mergeMerchants(db, kept, { ...(await requireMerchant(db, absorbedId)), ...contact });
   });
 }
 

@@ -1,102 +1,108 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Db } from '@/src/infrastructure/database/database';
-import { categories, merchants, receipts } from '@/src/infrastructure/database/schema';
+import { receipts } from '@/src/infrastructure/database/schema';
+import { shopKey } from '@/src/shops/chains';
+import { areNearKeys } from '@/src/shops/nearNames';
 
-import type { KnownMerchant, Merchant } from '../domain/merchant';
-import { clashingFields, formerNameClue } from '../domain/merging';
-import { bestMatch, cluesIn, learn, type ShopEvidence } from '../domain/recognition';
+import { kindOf, withClues } from '../domain/clues';
+import { cluesIn, readNameOf, type ShopEvidence } from '../domain/evidence';
+import { isSameName, type KnownMerchant, type Merchant } from '../domain/merchant';
+import { combineMerchants } from '../domain/merging';
+import { recognise, type Candidate, type Recognition } from '../domain/recognition';
+import { habitsOf, type MerchantHabits } from './merchantHabits';
 import {
   blankMerchant,
+  countFewReceipts,
   findMerchant,
-  mergeMerchants,
-  merchantsNamed,
+  merchantNamed,
+  merchantsNear,
   merchantsWithClues,
+  merchantsWithIds,
   putMerchant,
-  receiptsOf,
 } from './merchantStore';
+import { asShown, profileOf, sightingsOf } from './sellerRows';
 
-/** A saved merchant, with the category and return window of the receipt last saved for it. */
-export interface MerchantProposal extends Merchant {
-  categoryId: string | null;
-  returnDays: number | null;
+/** A saved merchant as its page shows it. `doubtful` where little but a near name speaks for it. */
+export interface MerchantProposal extends Merchant, MerchantHabits {
+  doubtful: boolean;
 }
 
-async function proposalOf(db: Db, { clues: _clues, ...merchant }: KnownMerchant): Promise<MerchantProposal> {
-  const [last] = await db
-    .select({ categoryId: categories.id, returnDays: receipts.returnDays })
-    .from(receipts)
-    .leftJoin(categories, and(eq(categories.id, receipts.categoryId), eq(categories.deleted, false)))
-    .where(receiptsOf(merchant.id))
-    .orderBy(desc(receipts.createdAt), desc(sql`${receipts}.rowid`))
-    .limit(1);
-  return { ...merchant, categoryId: last?.categoryId ?? null, returnDays: last?.returnDays ?? null };
+async function proposalOf(db: Db, { merchant, doubtful }: Recognition<Merchant>): Promise<MerchantProposal> {
+  return { ...(await asShown(db, merchant)), ...(await habitsOf(db, merchant.id)), doubtful };
 }
 
-/** The saved merchant that a receipt or link is from, with all that corrections have taught. */
-export async function proposeMerchant(db: Db, evidence: ShopEvidence): Promise<MerchantProposal | null> {
-  const found = cluesIn(evidence);
-  const named = evidence.printedName ? await merchantsNamed(db, evidence.printedName) : [];
-  const merchant = bestMatch(found, [...named, ...(await merchantsWithClues(db, found))]) ?? named[0];
-  return merchant ? proposalOf(db, merchant) : null;
+async function candidatesFor(db: Db, shop: ShopEvidence): Promise<Candidate[]> {
+  const clues = cluesIn(shop).filter((one) => kindOf(one) !== 'postcode');
+  const sightings = await sightingsOf(db, clues);
+  const found = [
+    ...(await merchantsNear(db, readNameOf(shop))),
+    ...(await merchantsWithClues(db, [...clues, ...clues.map((one) => one.replace(/^domain:/, 'site:'))])),
+    ...(await merchantsWithIds(
+      db,
+      sightings.map(({ merchantId }) => merchantId),
+    )),
+  ];
+  const candidates: Candidate[] = [];
+  for (const merchant of new Map(found.map((one) => [one.id, one])).values()) {
+    const own = sightings.filter(({ merchantId }) => merchantId === merchant.id);
+    const { sellers } = await profileOf(db, merchant);
+    candidates.push({
+      ...merchant,
+      sellers: [...own.map(({ seller }) => seller), ...sellers],
+      correctedAt: Math.max(0, ...own.map(({ correctedAt }) => correctedAt)),
+    });
+  }
+  return candidates;
+}
+
+/** The saved merchant that a receipt or link is from, going by the receipts that are filed under each. */
+export async function proposeMerchant(db: Db, shop: ShopEvidence): Promise<MerchantProposal | null> {
+  const match = recognise(shop, await candidatesFor(db, shop));
+  return match && proposalOf(db, match);
 }
 
 /** The saved merchant that a typed name will be saved under. */
 export async function proposeForName(db: Db, name: string): Promise<MerchantProposal | null> {
-  const [merchant] = await merchantsNamed(db, name);
-  return merchant ? proposalOf(db, merchant) : null;
+  const merchant = await merchantNamed(db, name);
+  return merchant && proposalOf(db, { merchant, doubtful: false });
 }
 
-// A merchant is written in the same transaction as its first receipt, just before it.
-const SAME_SAVE_MS = 5000;
-
-/** The merchant that reading this receipt made and nothing has touched since, if its name was only misread. */
-async function misnamedMerchant(
-  db: Db,
-  receiptId: string,
-  chosen: KnownMerchant,
-): Promise<KnownMerchant | null> {
-  const [made] = await db
-    .select({ id: merchants.id })
+/** The merchant whose only receipt is being saved under another spelling of its name. */
+async function respelledMerchant(db: Db, receiptId: string, name: string): Promise<KnownMerchant | null> {
+  const [saved] = await db
+    .select({ id: receipts.merchantId })
     .from(receipts)
-    .innerJoin(merchants, eq(merchants.id, receipts.merchantId))
-    .where(
-      and(
-        eq(receipts.id, receiptId),
-        ne(receipts.source, 'manual'),
-        ne(merchants.id, chosen.id),
-        sql`${receipts.createdAt} - ${merchants.updatedAt} BETWEEN 0 AND ${SAME_SAVE_MS}`,
-      ),
-    );
-  const former = made && (await findMerchant(db, made.id));
-  if (!former || formerNameClue(former.name, chosen.name).length === 0) return null;
-  const firstTwo = await db.select({ id: receipts.id }).from(receipts).where(receiptsOf(former.id)).limit(2);
-  return firstTwo.length === 1 ? former : null;
+    .where(eq(receipts.id, receiptId));
+  const former = saved?.id ? await findMerchant(db, saved.id) : null;
+  if (!former || !areNearKeys(shopKey(former.name), shopKey(name))) return null;
+  return (await countFewReceipts(db, former.id)) === 1 ? former : null;
 }
 
-interface MerchantChoice extends ShopEvidence {
+export interface MerchantChoice extends ShopEvidence {
   /** What the merchant field holds. It must not be blank. */
   name: string;
-  /** The receipt being saved. If it was saved before under another merchant, that is a correction too. */
+  /** A typed name is kept as it is. */
+  isTyped?: boolean;
+  /** The receipt being saved. */
   receiptId?: string;
 }
 
-/** Finds or creates the merchant, fills its empty contact fields and learns. Call it before the receipt is put. */
+/** Finds or creates the merchant, and changes none that exists. Call it before the receipt is put. */
 export async function resolveMerchant(
   db: Db,
-  { name, receiptId, ...evidence }: MerchantChoice,
+  { name, isTyped = false, receiptId, ...shop }: MerchantChoice,
 ): Promise<string> {
-  const [chosen = blankMerchant(name)] = await merchantsNamed(db, name);
-  const others = (await merchantsWithClues(db, cluesIn(evidence))).filter((other) => other.id !== chosen.id);
-  const before = [chosen, ...others];
-  const isNew = !(await findMerchant(db, chosen.id));
-  for (const [index, merchant] of learn(evidence, chosen, others).entries()) {
-    const hasChanged = JSON.stringify(merchant) !== JSON.stringify(before[index]);
-    if (hasChanged || (isNew && index === 0)) await putMerchant(db, merchant);
-  }
+  const namesake = await merchantNamed(db, name);
+  if (namesake) return namesake.id;
 
-  const former = receiptId ? await misnamedMerchant(db, receiptId, chosen) : null;
-  const kept = former && (await findMerchant(db, chosen.id));
-  if (kept && clashingFields(kept, former).length === 0) await mergeMerchants(db, kept, former);
-  return chosen.id;
+  // Its shop may have been saved since the receipt was read.
+  const isAsRead = !isTyped && isSameName(name, readNameOf(shop));
+  const match = isAsRead ? recognise(shop, await candidatesFor(db, shop)) : null;
+  if (match && !match.doubtful) return match.merchant.id;
+
+  const merchant = withClues({ ...blankMerchant(name), origin: isAsRead ? 'read' : 'typed' } as const, []);
+  const former = receiptId ? await respelledMerchant(db, receiptId, name) : null;
+  await putMerchant(db, former ? combineMerchants(merchant, former) : merchant);
+  return merchant.id;
 }

@@ -5,7 +5,7 @@ import { merchants, receipts } from '@/src/infrastructure/database/schema';
 import type { CalendarDate } from '@/src/utils/calendar';
 import { fold } from '@/src/utils/folding';
 
-import { isLiveMerchant } from './merchantStore';
+import { isShownMerchant, merchantsNear } from './merchantStore';
 
 export interface MerchantRow {
   id: string;
@@ -30,9 +30,9 @@ export function listMerchantRows(db: Db): Promise<MerchantRow[]> {
     })
     .from(merchants)
     .leftJoin(receipts, and(eq(receipts.merchantId, id), eq(receipts.deleted, false)))
-    .where(isLiveMerchant)
-    .groupBy(nameFolded)
-    .orderBy(nameFolded);
+    .where(isShownMerchant)
+    .groupBy(nameFolded, id)
+    .orderBy(nameFolded, id);
 }
 
 /** Where `text` stands in a name, from 1, or 0. Spaces and hyphens do not count: "media m" finds MediaMarkt. */
@@ -40,14 +40,15 @@ function placeInName(text: string): SQL<number> {
   return sql`instr(replace(replace(${merchants.nameFolded}, ' ', ''), '-', ''), ${fold(text).replace(/[ -]/g, '')})`;
 }
 
-/** Saved names that hold `text`: first those that begin with it, then the most recently changed. */
+/** Saved names that begin with `text`, those that hold it, and those that are near it. */
 export async function suggestMerchantNames(db: Db, text: string): Promise<string[]> {
   const place = placeInName(text);
   const rows = await db
     .select({ name: merchants.name })
     .from(merchants)
-    .where(and(isLiveMerchant, sql`${place} > 0`, sql`${merchants.name} <> ${text.trim()}`))
+    .where(and(isShownMerchant, sql`${place} > 0`, sql`${merchants.name} <> ${text.trim()}`))
     .orderBy(sql`${place} > 1`, desc(merchants.updatedAt))
     .limit(SUGGESTIONS);
-  return rows.map((row) => row.name);
+  const near = (await merchantsNear(db, text)).filter(({ name }) => name !== text.trim());
+  return [...new Set([...rows, ...near].map(({ name }) => name))].slice(0, SUGGESTIONS);
 }

@@ -4,25 +4,33 @@ import { randomUUID } from 'expo-crypto';
 import type { Db } from '@/src/infrastructure/database/database';
 import { merchantClues, merchants, receipts } from '@/src/infrastructure/database/schema';
 import { insertStamp, updateStamp } from '@/src/infrastructure/database/stamps';
+import { shopKey } from '@/src/shops/chains';
+import { areNearKeys, slipsAllowedIn } from '@/src/shops/nearNames';
 import { Failure } from '@/src/utils/failure';
 import { fold } from '@/src/utils/folding';
 
-import { shopKey } from '@/src/shops/chains';
-import { clue } from '../domain/clues';
-import { firstContact, tidyName, type KnownMerchant } from '../domain/merchant';
+import { firstContact, isSameName, tidyName, type KnownMerchant } from '../domain/merchant';
 import { combineMerchants } from '../domain/merging';
 
-const { id, name, address, phone, email, website, clues } = merchants;
+const { id, name, origin, address, phone, email, website, clues } = merchants;
 
-export const isLiveMerchant = eq(merchants.deleted, false);
+const isLiveMerchant = eq(merchants.deleted, false);
+
+/** A merchant that only a receipt made goes with its last receipt. It is hidden, as deleting would stamp it. */
+export const isShownMerchant = sql`${isLiveMerchant} AND (${origin} = 'edited' OR EXISTS (
+  SELECT 1 FROM receipts AS own WHERE own.merchant_id = merchants.id AND own.deleted = 0))`;
 
 /** The most recently changed first. */
 function selectMerchants(db: Db, condition: SQL): Promise<KnownMerchant[]> {
   return db
-    .select({ id, name, address, phone, email, website, clues })
+    .select({ id, name, origin, address, phone, email, website, clues })
     .from(merchants)
     .where(and(isLiveMerchant, condition))
     .orderBy(desc(merchants.updatedAt), id);
+}
+
+export function listMerchants(db: Db): Promise<KnownMerchant[]> {
+  return selectMerchants(db, isLiveMerchant);
 }
 
 /** Null for a merchant that is unknown or deleted. */
@@ -50,21 +58,40 @@ export async function merchantsWithClues(db: Db, wanted: string[]): Promise<Know
   return selectMerchants(db, inArray(id, holders));
 }
 
-/** The merchant of that very name, then those with another spelling of it. */
-export async function merchantsNamed(db: Db, wanted: string): Promise<KnownMerchant[]> {
-  const exact = await selectMerchants(db, eq(merchants.nameFolded, fold(wanted)));
-  const alike = await merchantsWithClues(db, clue('name', shopKey(wanted)));
-  return [...exact, ...alike.filter((other) => other.id !== exact[0]?.id)];
+/** Without the hidden ones. */
+export async function merchantsWithIds(db: Db, ids: readonly string[]): Promise<KnownMerchant[]> {
+  if (ids.length === 0) return [];
+  return selectMerchants(db, sql`${inArray(id, [...new Set(ids)])} AND ${isShownMerchant}`);
+}
+
+/** The merchant of that name but for case, also if it is hidden. */
+export async function merchantNamed(db: Db, wanted: string): Promise<KnownMerchant | null> {
+  const alike = await selectMerchants(db, eq(merchants.nameFolded, fold(tidyName(wanted))));
+  return alike.find((merchant) => isSameName(merchant.name, wanted)) ?? null;
+}
+
+/** The merchants whose name is another spelling of `wanted`, or differs from it by a slip. */
+export async function merchantsNear(db: Db, wanted: string): Promise<KnownMerchant[]> {
+  const key = shopKey(wanted);
+  const savedKey = sql<string>`substr(${merchantClues.clue}, length('name:') + 1)`;
+  const named = await db
+    .select({ id: merchantClues.merchantId, key: savedKey })
+    .from(merchantClues)
+    .where(
+      sql`${merchantClues.clue} GLOB 'name:*' AND abs(length(${savedKey}) - ${key.length}) <= ${slipsAllowedIn(key)}`,
+    );
+  const ids = named.filter((other) => areNearKeys(key, other.key)).map((other) => other.id);
+  return merchantsWithIds(db, ids);
 }
 
 export async function listMerchantNames(db: Db): Promise<string[]> {
-  const rows = await db.select({ name }).from(merchants).where(isLiveMerchant);
+  const rows = await db.select({ name }).from(merchants).where(isShownMerchant);
   return rows.map((row) => row.name);
 }
 
 /** Not stored until it is given to `putMerchant`. */
 export function blankMerchant(typedName: string): KnownMerchant {
-  return { id: randomUUID(), name: tidyName(typedName), ...firstContact(), clues: [] };
+  return { id: randomUUID(), name: tidyName(typedName), origin: 'edited', ...firstContact(), clues: [] };
 }
 
 export async function putMerchant(db: Db, merchant: KnownMerchant): Promise<void> {
@@ -78,6 +105,16 @@ export async function putMerchant(db: Db, merchant: KnownMerchant): Promise<void
 export const receiptsOf = (merchantId: string): SQL | undefined =>
   and(eq(receipts.merchantId, merchantId), eq(receipts.deleted, false));
 
+/** Stops counting at two. */
+export async function countFewReceipts(db: Db, merchantId: string): Promise<number> {
+  const found = await db
+    .select({ id: receipts.merchantId })
+    .from(receipts)
+    .where(receiptsOf(merchantId))
+    .limit(2);
+  return found.length;
+}
+
 async function bury(db: Db, merchantId: string, mergedInto: string | null): Promise<void> {
   await db
     .update(merchants)
@@ -85,17 +122,14 @@ async function bury(db: Db, merchantId: string, mergedInto: string | null): Prom
     .where(eq(id, merchantId));
 }
 
-/** Moves all receipts of `absorbed` to `kept`, which also gets its clues and the contact fields that it lacks. */
+/** `kept` gets the typed details that it lacks. The receipts follow without a stamp: nobody edited them. */
 export async function mergeMerchants(db: Db, kept: KnownMerchant, absorbed: KnownMerchant): Promise<void> {
   await bury(db, absorbed.id, kept.id);
   await putMerchant(db, combineMerchants(kept, absorbed));
-  await db
-    .update(receipts)
-    .set({ merchantId: kept.id, ...(await updateStamp(db)) })
-    .where(receiptsOf(absorbed.id));
+  await db.update(receipts).set({ merchantId: kept.id }).where(receiptsOf(absorbed.id));
 }
 
 export async function deleteMerchant(db: Db, merchantId: string): Promise<void> {
-  if ((await db.$count(receipts, receiptsOf(merchantId))) > 0) throw new Failure('merchant-in-use');
+  if ((await countFewReceipts(db, merchantId)) > 0) throw new Failure('merchant-in-use');
   await bury(db, merchantId, null);
 }

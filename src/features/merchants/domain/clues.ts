@@ -1,13 +1,14 @@
-import type { KnownMerchant, Merchant } from './merchant';
 import { shopKey } from '@/src/shops/chains';
 import { isMarketplace, shopSiteAt, type ShopSite } from '@/src/shops/shopSite';
 import { parseWebAddress } from '@/src/shops/webAddress';
 
+import type { Merchant } from './merchant';
+
 /**
- * A clue is `kind:value`. `name` and `site` mirror a merchant's own name and website. The others are learned
- * from its receipts: `printed` is another name under which they were read.
+ * A clue is `kind:value`. `name` and `site` mirror a merchant's own name and website, and `printed` is a name
+ * under which it was read. `place` is a postcode with a house number.
  */
-export type ClueKind = 'name' | 'site' | 'printed' | 'vat' | 'phone' | 'domain';
+export type ClueKind = 'name' | 'site' | 'printed' | 'vat' | 'phone' | 'domain' | 'place' | 'postcode';
 
 const KEPT_OF_A_KIND = 12;
 const LONGEST_CLUE = 120;
@@ -15,6 +16,8 @@ const LONGEST_CLUE = 120;
 const PHONE_DIGITS = 8;
 
 export const kindOf = (clue: string): ClueKind => clue.slice(0, clue.indexOf(':')) as ClueKind;
+export const valuesOf = (clues: readonly string[], kind: ClueKind): string[] =>
+  clues.filter((one) => kindOf(one) === kind).map((one) => one.slice(kind.length + 1));
 const isLearned = (clue: string): boolean => !['name', 'site'].includes(kindOf(clue));
 
 /** No clue where there is no value. */
@@ -32,6 +35,18 @@ export function vatKey(vatNumber: string | undefined): string | undefined {
   return key.length >= 8 ? key : undefined;
 }
 
+// The last one, as a house number of four digits comes before it. The second form is British.
+const POSTCODE = /\b(?:\d{4,5}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})\b/g;
+
+export function addressClues(address: string | null | undefined): string[] {
+  const text = address?.toUpperCase() ?? '';
+  const postcode = text.match(POSTCODE)?.pop();
+  if (!postcode) return [];
+  const houseNumber = /\d+/.exec(text.slice(0, text.lastIndexOf(postcode)))?.[0];
+  const key = postcode.replace(' ', '');
+  return [...clue('postcode', key), ...clue('place', houseNumber && `${key}/${houseNumber}`)];
+}
+
 /** The shop behind a link, a website or a mail address. */
 export function siteOf(address: string | null | undefined): ShopSite | null {
   const host = address && parseWebAddress(address.replace(/^[^\s/@:]+@/, ''))?.host;
@@ -46,7 +61,10 @@ function ownDomain(website: string | null): string | undefined {
 }
 
 /** The merchant with the clues of its present name and website, and the newest of each kind of `learned`. */
-export function withClues(merchant: Merchant, learned: readonly string[]): KnownMerchant {
+export function withClues<Shop extends Merchant>(
+  merchant: Shop,
+  learned: readonly string[],
+): Shop & { clues: string[] } {
   const counts = new Map<ClueKind, number>();
   const isRecent = (one: string): boolean => {
     const count = (counts.get(kindOf(one)) ?? 0) + 1;

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
-import { tidyName, type Merchant } from './merchant';
 import { parseWebAddress } from '@/src/shops/webAddress';
+import { cleanText } from '@/src/utils/cleanText';
+
+import { tidyName, type Merchant } from './merchant';
 
 const LONGEST = { name: 200, address: 300, phone: 40, email: 254, website: 500 };
 
 /** Each has a sentence under `merchants.problems`. */
 export type MerchantProblem = 'required' | 'tooLong' | 'phone' | 'email' | 'website';
-
-// Contacts and mail apps wrap a copied number or address in direction marks.
-const unmarked = (text: string): string =>
-  text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
 
 const PHONE = /^\(?\+?[\d\s()./\u2010-\u2015-]+(?:(?:ext\.?|x|poste|dw\.?|durchwahl)\s*\d+)?$/i;
 const isPhone = (text: string): boolean => PHONE.test(text) && /^\d{3,20}$/.test(text.replace(/\D/g, ''));
@@ -20,18 +18,14 @@ const isEmail = (text: string): boolean =>
 function optional(field: Exclude<keyof typeof LONGEST, 'name'>, isValid: (text: string) => boolean) {
   return z
     .string()
-    .overwrite((text) => unmarked(text).replace(/^(?:mailto|tel):/i, ''))
+    .overwrite((text) => cleanText(text).replace(/^(?:mailto|tel):/i, ''))
     .max(LONGEST[field], { error: 'tooLong', abort: true })
     .refine((text) => text === '' || isValid(text), field)
     .transform((text) => text || null);
 }
 
 export const merchantForm = z.object({
-  name: z
-    .string()
-    .overwrite((text) => tidyName(unmarked(text)))
-    .min(1, 'required')
-    .max(LONGEST.name, 'tooLong'),
+  name: z.string().overwrite(tidyName).min(1, 'required').max(LONGEST.name, 'tooLong'),
   address: optional('address', () => true),
   phone: optional('phone', isPhone),
   email: optional('email', isEmail),

@@ -1,15 +1,18 @@
+import { chainOf, shopKey } from '@/src/shops/chains';
 import { fold } from '@/src/utils/folding';
 
-import { shopKey } from '@/src/shops/chains';
 import { clue, phoneKey, withClues } from './clues';
+import { canStandFor } from './evidence';
 import {
   CONTACT_FIELDS,
   firstContact,
+  isSameName,
   type ContactField,
   type KnownMerchant,
   type MerchantContact,
+  type MerchantProfile,
 } from './merchant';
-import { canStandFor } from './recognition';
+import { couldBeOneShop, knownCluesOf } from './recognition';
 
 /** The clue by which receipts that print a merchant's former name still find it. */
 export function formerNameClue(former: string, name: string): string[] {
@@ -20,7 +23,19 @@ export function formerNameClue(former: string, name: string): string[] {
 /** `kept` with the contact fields that it lacks and every clue of `absorbed`. */
 export function combineMerchants(kept: KnownMerchant, absorbed: KnownMerchant): KnownMerchant {
   const learned = [...kept.clues, ...absorbed.clues, ...formerNameClue(absorbed.name, kept.name)];
-  return withClues({ id: kept.id, name: kept.name, ...firstContact(kept, absorbed) }, learned);
+  const origin = absorbed.origin === 'edited' ? absorbed.origin : kept.origin;
+  return withClues({ id: kept.id, name: kept.name, origin, ...firstContact(kept, absorbed) }, learned);
+}
+
+/** Merchants can only be one by `wouldHaveJoined` where this is equal. */
+export const joinKey = ({ name }: KnownMerchant): string => shopKey(name) || fold(name);
+
+/** Whether two merchants from two devices would be one, had their receipts been saved on one device. */
+export function wouldHaveJoined(one: MerchantProfile, other: MerchantProfile): boolean {
+  if (isSameName(one.name, other.name)) return true;
+  const areAsRead = [one, other].every(({ origin, sellers }) => origin === 'read' && sellers.length > 0);
+  if (!areAsRead || joinKey(one) !== joinKey(other)) return false;
+  return chainOf(one.name) !== undefined || couldBeOneShop(knownCluesOf(one), knownCluesOf(other));
 }
 
 function comparable(field: ContactField, value: string): string {

@@ -1,152 +1,136 @@
-import { nameKey } from '@/src/shops/nameKey';
-import type { SellerDetails } from '@/src/utils/receiptParts';
-
 import { areRivals, chainOf, isCommonWording, shopKey } from '@/src/shops/chains';
-import { clue, kindOf, phoneKey, siteOf, vatKey, withClues, type ClueKind } from './clues';
-import { isIntermediary } from '@/src/shops/intermediaries';
-import { firstContact, type KnownMerchant, type MerchantContact } from './merchant';
-import { isMarketplace, type ShopSite } from '@/src/shops/shopSite';
+import { nameKey } from '@/src/shops/nameKey';
+import { areNearKeys } from '@/src/shops/nearNames';
 
-/** What a receipt says about who sold it. */
-export interface ShopEvidence {
-  /** The name as the reader found it, before any correction. */
-  printedName?: string | null;
-  seller?: SellerDetails;
-  /** The order link. */
-  url?: string | null;
+import { valuesOf, type ClueKind } from './clues';
+import { cluesIn, detailClues, holdsName, lessonsOf, readNameOf, type ShopEvidence } from './evidence';
+import { isSameName, type MerchantProfile } from './merchant';
+
+export interface Candidate extends MerchantProfile {
+  /** When the user last typed this merchant on a receipt like the one in question, or 0. */
+  correctedAt: number;
 }
 
-/** What marks a shop besides its name. Each outweighs a name, which is easily misread. */
-const MARKS = ['vat', 'phone', 'domain'] as const;
-const WEIGHTS = { vat: 10, phone: 8, domain: 8, printed: 7, name: 6 };
-
-function sitesOf({ seller, url }: ShopEvidence): ShopSite[] {
-  return [url, seller?.website, seller?.email].flatMap((address) => siteOf(address) ?? []);
+export interface Recognition<Shop> {
+  merchant: Shop;
+  /** Review marks it "check this". */
+  doubtful: boolean;
 }
 
-const printedNameOf = ({ printedName, url }: ShopEvidence): string =>
-  printedName || (siteOf(url)?.name ?? '');
+/** 1 where two shops share a mark, -1 where theirs differ, 0 where either has none. */
+type Agreement = Record<'vat' | 'domain' | 'phone' | 'address', number>;
 
-const numberClues = ({ seller }: ShopEvidence): string[] => [
-  ...clue('vat', vatKey(seller?.vatNumber)),
-  ...clue('phone', phoneKey(seller?.phone)),
-];
-
-const holdsName = (name: string, part: string): boolean => nameKey(name).includes(shopKey(part));
-
-/** Not a marketplace that the shop sells on, nor another chain. */
-const isOwnSite = (site: ShopSite, name: string): boolean =>
-  isMarketplace(site) ? holdsName(name, site.name) : !areRivals(site.name, name);
-
-/** Every clue that could lead from this receipt to a saved merchant. */
-export function cluesIn(evidence: ShopEvidence): string[] {
-  const printed = printedNameOf(evidence);
-  const key = shopKey(printed);
-  const domains = sitesOf(evidence)
-    .filter((site) => !printed || isOwnSite(site, printed))
-    .flatMap(({ domain }) => [...clue('domain', domain), ...clue('site', domain)]);
-  return [...new Set([...clue('name', key), ...clue('printed', key), ...numberClues(evidence), ...domains])];
+/** All that a merchant is known by: its own record, and the receipts that are filed under it. */
+export function knownCluesOf(merchant: MerchantProfile): string[] {
+  return [
+    ...merchant.clues.map((one) => one.replace(/^site:/, 'domain:')),
+    ...detailClues(merchant),
+    ...merchant.sellers.flatMap((seller) => lessonsOf(seller, merchant.name)),
+  ];
 }
 
-/** A merchant's own website counts as one of its domains. */
-const valuesOf = (clues: readonly string[], kind: ClueKind): string[] =>
-  clues.map((one) => one.replace(/^site:/, 'domain:')).filter((one) => kindOf(one) === kind);
-
-/** 1 where receipt and merchant share a clue of that kind, -1 where theirs differ, 0 where either has none. */
-function agreement(found: readonly string[], merchant: KnownMerchant, kind: ClueKind): number {
-  const [printed, known] = [valuesOf(found, kind), valuesOf(merchant.clues, kind)];
-  if (printed.length === 0 || known.length === 0) return 0;
-  return printed.some((one) => known.includes(one)) ? 1 : -1;
-}
-
-function scoreOf(found: readonly string[], merchant: KnownMerchant): number {
-  const agrees = (kind: ClueKind): number => agreement(found, merchant, kind);
-  const marks = MARKS.map((kind) => agrees(kind) * WEIGHTS[kind]);
-  const inFavour = marks.reduce((sum, weight) => sum + Math.max(weight, 0), 0);
-  // Branches of one shop differ in phone and company, so nothing counts against a name that fits.
-  if (agrees('name') > 0) return inFavour + WEIGHTS.name;
-  // A learned name alone, against another VAT number or domain, is a misreading that two shops share.
-  const isSharedMisreading = inFavour === 0 && (agrees('vat') < 0 || agrees('domain') < 0);
-  if (agrees('printed') > 0) return isSharedMisreading ? 0 : inFavour + WEIGHTS.printed;
-  // One mark outweighs another name, but not another name and another mark: a group's shops share numbers.
-  return marks.reduce((sum, weight) => sum + weight, agrees('name') * WEIGHTS.name);
-}
-
-/** The candidate that `found` speaks for most. The earlier one wins a tie. */
-export function bestMatch(found: string[], candidates: readonly KnownMerchant[]): KnownMerchant | null {
-  let best: { merchant: KnownMerchant | null; score: number } = { merchant: null, score: 0 };
-  for (const merchant of candidates) {
-    const score = scoreOf(found, merchant);
-    if (score > best.score) best = { merchant, score };
-  }
-  return best.merchant;
-}
-
-/** Whether a receipt that prints `printed` is from the shop `name` every time, and not just this once. */
-export function canStandFor(printed: string, name: string): boolean {
-  if (areRivals(printed, name)) return false;
-  const isWellKnown = isIntermediary(shopKey(printed)) || chainOf(printed) !== undefined;
-  if (isWellKnown && holdsName(name, printed)) return true;
-  return !isCommonWording(printed) && !isIntermediary(shopKey(printed));
-}
-
-/** The details on the page are those of a marketplace, a payment provider or a chain other than `name`. */
-function describesAnother(evidence: ShopEvidence, name: string): boolean {
-  const printed = printedNameOf(evidence);
-  if (isIntermediary(shopKey(printed))) return !holdsName(name, printed);
-  return (
-    areRivals(printed, name) &&
-    sitesOf(evidence).some((site) => !areRivals(site.name, printed) && chainOf(site.name))
-  );
-}
-
-/** The seller's details that may go on the page of the merchant `name`. */
-export function contactFor(evidence: ShopEvidence, name: string): MerchantContact {
-  if (describesAnother(evidence, name)) return firstContact();
-  const contact = firstContact(evidence.seller ?? {});
-  const isForeign = (address: string | null): boolean => {
-    const site = siteOf(address);
-    return site !== null && !isOwnSite(site, name);
+function agreementOf(found: readonly string[], known: readonly string[]): Agreement {
+  const on = (kind: ClueKind): number => {
+    const [ours, theirs] = [valuesOf(found, kind), valuesOf(known, kind)];
+    if (ours.length === 0 || theirs.length === 0) return 0;
+    return ours.some((value) => theirs.includes(value)) ? 1 : -1;
   };
+  // Many shops share a postcode, so it can only speak against one.
+  const address = on('place') || Math.min(on('postcode'), 0);
+  return { vat: on('vat'), domain: on('domain'), phone: on('phone'), address };
+}
+
+function tally(agreement: Agreement): { agreeing: number; differing: number } {
+  const marks = Object.values(agreement);
   return {
-    ...contact,
-    email: isForeign(contact.email) ? null : contact.email,
-    website: isForeign(contact.website) ? null : contact.website,
+    agreeing: marks.filter((mark) => mark > 0).length,
+    differing: marks.filter((mark) => mark < 0).length,
   };
 }
 
-function lessonsOf(evidence: ShopEvidence, name: string): string[] {
-  if (describesAnother(evidence, name)) return [];
-  const printed = printedNameOf(evidence);
-  const key = shopKey(printed);
-  const sites = sitesOf(evidence).filter((site) => isOwnSite(site, name));
-  const marks = [...numberClues(evidence), ...sites.flatMap((site) => clue('domain', site.domain))];
-  // A brand's name is also printed as a product's maker, so surer marks of the shop are learned in its place.
-  const mayBeMaker =
-    chainOf(printed) && !holdsName(name, printed) && !sites.some((site) => shopKey(site.name) === key);
-  const isAlias = key !== shopKey(name) && canStandFor(printed, name) && !(mayBeMaker && marks.length > 0);
-  return [...(isAlias ? clue('printed', key) : []), ...marks];
+/** Whether two shops of one name are one: nothing differs, or something else proves it. */
+export function couldBeOneShop(one: readonly string[], other: readonly string[]): boolean {
+  const { agreeing, differing } = tally(agreementOf(one, other));
+  return differing === 0 || agreeing > 0;
 }
 
-/**
- * The merchants as they are after a receipt was saved under `chosen`: first that one, filled in and taught,
- * then each of `others` without the clues that wrongly led to it.
- */
-export function learn(
-  evidence: ShopEvidence,
-  chosen: KnownMerchant,
-  others: readonly KnownMerchant[],
-): KnownMerchant[] {
-  const lessons = lessonsOf(evidence, chosen.name);
-  const key = shopKey(printedNameOf(evidence));
-  const alias = clue('printed', key);
-  const isNamedRight = key === shopKey(chosen.name);
-  const corrected = others.map((other) => {
-    // Sister shops share a VAT number or a hotline. Where the printed name tells them apart, both keep it.
-    const isSister = isNamedRight && !alias.some((one) => other.clues.includes(one));
-    const wrong = isSister ? [] : [...lessons, ...alias];
-    return { ...other, clues: other.clues.filter((one) => !wrong.includes(one)) };
+/** Whether two receipts are from one counter. Undefined where their marks do not tell. */
+export function isSamePlace(one: readonly string[], other: readonly string[]): boolean | undefined {
+  const marks = agreementOf(one, other);
+  const place = marks.address || marks.phone;
+  if (place !== 0) return place > 0;
+  return tally(marks).differing > 0 ? false : undefined;
+}
+
+/** `rank` is 2 where a mark says that it is this very shop, 1 where its name fits, and 0 for a guess. */
+type Verdict = { rank: 0 | 1 | 2; doubtful: boolean } | null;
+
+const PROVEN: Verdict = { rank: 2, doubtful: false };
+const FITTING: Verdict = { rank: 1, doubtful: false };
+const GUESSED: Verdict = { rank: 0, doubtful: true };
+
+/** Branches share their VAT number and domain, and often a hotline, so only the place tells them apart. */
+function judgeBranch(name: string, merchant: MerchantProfile, known: string[], marks: Agreement): Verdict {
+  const place = marks.address || marks.phone;
+  if (place !== 0) return place > 0 ? PROVEN : null;
+  if (tally(marks).differing > 0) return null;
+  if (holdsName(merchant.name, name)) return { rank: 0, doubtful: false };
+  // A brand's name is also printed as a product's maker.
+  return known.every((one) => /^(name|printed):/.test(one)) || tally(marks).agreeing > 0 ? GUESSED : null;
+}
+
+function judge(shop: ShopEvidence, merchant: MerchantProfile, known: string[], marks: Agreement): Verdict {
+  const name = readNameOf(shop);
+  const key = shopKey(name);
+  const { agreeing, differing } = tally(marks);
+  const isChain = chainOf(name) !== undefined;
+  const hasName = key !== '' && shopKey(merchant.name) === key;
+  const hasAlias = valuesOf(known, 'printed').includes(key);
+
+  const addsToName = nameKey(merchant.name) !== key && (isChain || holdsName(merchant.name, name));
+  const isNamedApart = addsToName && !(hasName && merchant.origin === 'read');
+  if ((hasName || hasAlias) && isNamedApart && !isSameName(name, merchant.name)) {
+    return judgeBranch(name, merchant, known, marks);
+  }
+  if (hasName && isChain) return (marks.address || marks.phone) > 0 ? PROVEN : FITTING;
+  if (hasName || hasAlias) {
+    if (agreeing === 0) return differing === 0 ? FITTING : null;
+    return hasName || agreeing >= differing ? PROVEN : null;
+  }
+
+  if (areRivals(name, merchant.name)) return null;
+  if (!isChain && areNearKeys(key, shopKey(merchant.name))) {
+    if (agreeing > differing) return PROVEN;
+    return differing === 0 ? GUESSED : null;
+  }
+  // Under another name, only a mark can speak for it. Shops in one building share an address.
+  if (Math.max(marks.vat, marks.domain, marks.phone) < 1 || agreeing <= differing) return null;
+  const printsOtherName = Boolean(shop.printedName) && !isCommonWording(name);
+  return printsOtherName && (agreeing < 2 || differing > 0) ? GUESSED : PROVEN;
+}
+
+/** The saved merchant that a receipt is from. Among those that fit equally, the latest correction wins. */
+export function recognise<Shop extends Candidate>(
+  shop: ShopEvidence,
+  candidates: readonly Shop[],
+): Recognition<Shop> | null {
+  const found = cluesIn(shop);
+  const name = readNameOf(shop);
+  const judged = candidates.flatMap((merchant) => {
+    const known = knownCluesOf(merchant);
+    const marks = agreementOf(found, known);
+    // Two merchants cannot bear one name, so saving under it joins them whatever differs.
+    const isNamesake = isSameName(name, merchant.name);
+    const verdict = judge(shop, merchant, known, marks) ?? (isNamesake ? GUESSED : null);
+    return verdict ? { ...verdict, ...tally(marks), merchant, isNamesake } : [];
   });
-  const filled = { ...chosen, ...firstContact(chosen, contactFor(evidence, chosen.name)) };
-  return [withClues(filled, [...chosen.clues, ...lessons]), ...corrected];
+  const [best] = judged.sort(
+    (one, other) =>
+      other.rank - one.rank ||
+      one.differing - other.differing ||
+      other.merchant.correctedAt - one.merchant.correctedAt ||
+      other.agreeing - one.agreeing ||
+      Number(other.isNamesake) - Number(one.isNamesake),
+  );
+  return best ? { merchant: best.merchant, doubtful: best.doubtful } : null;
 }

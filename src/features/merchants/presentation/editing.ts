@@ -2,18 +2,12 @@ import { askUser } from '@/components/askUser';
 import { readDb } from '@/src/infrastructure/database/database';
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 
-import {
-  editMerchant,
-  findNamesake,
-  haveSameName,
-  joinMerchants,
-  requireMerchant,
-} from '../data/merchantChanges';
-import { firstContact, type Merchant, type MerchantContact } from '../domain/merchant';
+import { editMerchant, findNamesake, joinMerchants, requireMerchant } from '../data/merchantChanges';
+import { firstContact, isSameName, type Merchant, type MerchantContact } from '../domain/merchant';
 import type { MerchantEdit } from '../domain/merchantForm';
 import { clashingFields } from '../domain/merging';
 
-// The questions around saving and merging. Each step resolves to false where the user backed out.
+// The questions around saving and merging, all about typed details. Each step resolves to false where the user backed out.
 
 /** Null if the user backs out. */
 async function settleContact(kept: Merchant, absorbed: MerchantContact): Promise<MerchantContact | null> {
@@ -67,7 +61,7 @@ export async function saveChanges(merchant: Merchant, changes: Partial<MerchantE
   const namesake = await findNamesake(merchant, edited.name);
   if (namesake) {
     const title = currentLocale().t('merchants.merge.exists', { name: namesake.name });
-    const answer = await askToMerge(title, namesake, merchant, !haveSameName(namesake, edited));
+    const answer = await askToMerge(title, namesake, merchant, !isSameName(namesake.name, edited.name));
     if (answer !== 'both') return answer === 'merge' && merge(namesake, edited);
   }
   await editMerchant(merchant.id, changes);

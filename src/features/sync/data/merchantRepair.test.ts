@@ -3,7 +3,7 @@ import {
   deleteMerchant,
   findMerchant,
   listMerchantNames,
-  merchantsNamed,
+  merchantsNear,
   mergeMerchants,
   putMerchant,
 } from '@/src/features/merchants/data/merchantStore';
@@ -58,7 +58,7 @@ test('same-named merchants from two devices become one, with all receipts, conta
   ids.push(await seedReceipt({ merchantId: second }));
 
   const [kept] = [first, second].sort();
-  expect(await agreed(() => readDb((db) => merchantsNamed(db, 'muller')))).toMatchObject([
+  expect(await agreed(() => readDb((db) => merchantsNear(db, 'muller')))).toMatchObject([
     {
       id: kept,
       phone: '030 1',
@@ -117,6 +117,6 @@ test('a name that passes from one merchant to another merges nothing, even acros
 
   await pickUp('tablet');
   await syncOnce();
-  expect(await readDb((db) => merchantsNamed(db, 'kaufland'))).toMatchObject([{ id: one }]);
+  expect(await readDb((db) => merchantsNear(db, 'kaufland'))).toMatchObject([{ id: one }]);
   expect((await readDb(listMerchantNames)).sort()).toEqual(['Globus Süd', 'Kaufland']);
 });

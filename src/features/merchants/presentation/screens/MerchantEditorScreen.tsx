@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { askUser } from '@/components/askUser';
@@ -14,11 +15,12 @@ import { goBack, StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
-import { CONTACT_FIELDS, type Merchant } from '../../domain/merchant';
+import { CONTACT_FIELDS } from '../../domain/merchant';
 import { merchantForm, textsOf, type MerchantEdit, type MerchantProblem } from '../../domain/merchantForm';
+import { typedOver } from '../../domain/pageDetails';
 import { MergeChooser } from '../components/MergeChooser';
 import { confirmMerge, saveChanges } from '../editing';
-import { useMerchantPageQuery } from '../merchantQueries';
+import { useMerchantPageQuery, type MerchantPage } from '../merchantQueries';
 
 const FIELDS = ['name', ...CONTACT_FIELDS] as const;
 
@@ -48,7 +50,26 @@ function useDiscardQuestion(hasChanges: boolean): void {
   });
 }
 
-function MerchantEditor({ merchant }: { merchant: Merchant }): ReactElement {
+/** The way back from a typed or cleared detail to what the receipts say. */
+function ReadValue(props: {
+  value?: string;
+  typed: string;
+  onUse: (value: string) => void;
+}): ReactElement | null {
+  const { value, typed, onUse } = props;
+  const { t } = useLocale();
+  if (!value || value === typed) return null;
+  return (
+    <ActionButton
+      kind="quiet"
+      icon="undo"
+      label={t('merchants.editor.useRead', { value })}
+      onPress={() => onUse(value)}
+    />
+  );
+}
+
+function MerchantEditor({ merchant, stored, read }: MerchantPage): ReactElement {
   const { t } = useLocale();
   const { run, failure } = useAction();
   const [isDone, setDone] = useState(false);
@@ -68,7 +89,8 @@ function MerchantEditor({ merchant }: { merchant: Merchant }): ReactElement {
     run(
       handleSubmit(async (edit) => {
         const changed = FIELDS.filter((field) => dirtyFields[field]);
-        setDone(await step(Object.fromEntries(changed.map((field) => [field, edit[field]]))));
+        const changes = Object.fromEntries(changed.map((field) => [field, edit[field]]));
+        setDone(await step(typedOver(changes, read)));
       }),
     );
 
@@ -79,7 +101,7 @@ function MerchantEditor({ merchant }: { merchant: Merchant }): ReactElement {
           <FailureNotice code={failure} />
           <ActionButton
             label={t('common.save')}
-            onPress={() => submit((changes) => saveChanges(merchant, changes))}
+            onPress={() => submit((changes) => saveChanges(stored, changes))}
           />
         </>
       }
@@ -90,23 +112,28 @@ function MerchantEditor({ merchant }: { merchant: Merchant }): ReactElement {
           name={name}
           control={control}
           render={({ field, fieldState: { error } }) => (
-            <TextField
-              ref={field.ref}
-              label={t(`merchants.fields.${name}`)}
-              value={field.value}
-              onChangeText={field.onChange}
-              onBlur={field.onBlur}
-              error={error && t(`merchants.problems.${error.message as MerchantProblem}`)}
-              // The system would offer the user's own address and number.
-              autoComplete="off"
-              {...KEYBOARDS[name]}
-            />
+            <View>
+              <TextField
+                ref={field.ref}
+                label={t(`merchants.fields.${name}`)}
+                value={field.value}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                error={error && t(`merchants.problems.${error.message as MerchantProblem}`)}
+                // The system would offer the user's own address and number.
+                autoComplete="off"
+                {...KEYBOARDS[name]}
+              />
+              {name !== 'name' && (
+                <ReadValue value={read[name]?.value} typed={field.value} onUse={field.onChange} />
+              )}
+            </View>
           )}
         />
       ))}
       <MergeChooser
         merchantId={merchant.id}
-        onChoose={(otherId) => submit((changes) => confirmMerge(otherId, { ...merchant, ...changes }))}
+        onChoose={(otherId) => submit((changes) => confirmMerge(otherId, { ...stored, ...changes }))}
       />
     </FormLayout>
   );
@@ -118,7 +145,7 @@ export function MerchantEditorScreen(): ReactElement {
   const query = useMerchantPageQuery(id);
   return (
     <StackScreen title={t('merchants.editor.title')}>
-      {query.data ? <MerchantEditor merchant={query.data.merchant} /> : <QueryPlaceholder query={query} />}
+      {query.data ? <MerchantEditor {...query.data} /> : <QueryPlaceholder query={query} />}
     </StackScreen>
   );
 }

@@ -30,7 +30,8 @@ const renderReceipt: ListRenderItem<ReceiptRow> = ({ item }) => (
   </View>
 );
 
-function Profile({ merchant, receipts }: MerchantPage): ReactElement {
+function Profile(page: MerchantPage): ReactElement {
+  const { merchant, receipts } = page;
   const { t } = useLocale();
   return (
     <View style={styles.profile}>
@@ -48,9 +49,9 @@ function Profile({ merchant, receipts }: MerchantPage): ReactElement {
           {merchant.name}
         </AppText>
       </View>
-      <ContactActions merchant={merchant} receipts={receipts} />
+      <ContactActions {...page} />
       <PurchaseSummary receipts={receipts} />
-      <ContactDetails contact={merchant} onEdit={() => openEditor(merchant.id)} />
+      <ContactDetails page={page} onEdit={() => openEditor(merchant.id)} />
       <AppText role="heading" aria-level={2} variant="overline" color="muted" style={styles.heading}>
         {t('tabs.receipts')}
       </AppText>

@@ -1,6 +1,7 @@
 export const merchants = {
   receiptCount: { one: '%{count} Beleg', other: '%{count} Belege' },
   noReceipts: 'Keine Belege',
+  soldBy: '%{marketplace}, verkauft von %{seller}',
   list: {
     search: 'Händler suchen',
     last: 'zuletzt %{date}',
@@ -21,6 +22,7 @@ export const merchants = {
     contact: 'Kontakt',
     addContact: 'Kontaktdaten hinzufügen',
     addContactText: 'Oder der nächste Beleg trägt sie ein.',
+    source: 'Laut Beleg vom %{date}',
     copy: '%{value} kopieren',
     copied: 'Kopiert',
   },
@@ -35,7 +37,12 @@ export const merchants = {
     line: '%{label}: %{value}',
   },
   chooser: { none: 'Nichts gefunden.', more: 'Die übrigen findest du über die Suche.' },
-  editor: { title: 'Händler bearbeiten', discard: 'Änderungen verwerfen?', stay: 'Weiter bearbeiten' },
+  editor: {
+    useRead: 'Vom Beleg übernehmen: %{value}',
+    title: 'Händler bearbeiten',
+    discard: 'Änderungen verwerfen?',
+    stay: 'Weiter bearbeiten',
+  },
   problems: {
     required: 'Gib einen Namen ein.',
     tooLong: 'Das ist zu lang.',

@@ -1,6 +1,7 @@
 export const merchants = {
   receiptCount: { one: '%{count} receipt', other: '%{count} receipts' },
   noReceipts: 'No receipts',
+  soldBy: '%{marketplace}, sold by %{seller}',
   list: {
     search: 'Search merchants',
     last: 'last on %{date}',
@@ -20,6 +21,7 @@ export const merchants = {
     contact: 'Contact',
     addContact: 'Add contact details',
     addContactText: 'Or let the next receipt fill them in.',
+    source: 'From the receipt of %{date}',
     copy: 'Copy %{value}',
     copied: 'Copied',
   },
@@ -34,7 +36,12 @@ export const merchants = {
     line: '%{label}: %{value}',
   },
   chooser: { none: 'Nothing matches.', more: 'Search to find the others.' },
-  editor: { title: 'Edit merchant', discard: 'Discard your changes?', stay: 'Keep editing' },
+  editor: {
+    useRead: 'Use the receipt’s: %{value}',
+    title: 'Edit merchant',
+    discard: 'Discard your changes?',
+    stay: 'Keep editing',
+  },
   problems: {
     required: 'Enter a name.',
     tooLong: 'This is too long.',

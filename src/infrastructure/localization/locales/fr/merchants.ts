@@ -1,6 +1,7 @@
 export const merchants = {
   receiptCount: { one: '%{count} reçu', other: '%{count} reçus' },
   noReceipts: 'Aucun reçu',
+  soldBy: '%{marketplace}, vendu par %{seller}',
   list: {
     search: 'Chercher un magasin',
     last: 'dernier le %{date}',
@@ -21,6 +22,7 @@ export const merchants = {
     contact: 'Coordonnées',
     addContact: 'Ajouter des coordonnées',
     addContactText: 'Ou laissez le prochain reçu les remplir.',
+    source: 'D’après le reçu du %{date}',
     copy: 'Copier %{value}',
     copied: 'Copié',
   },
@@ -36,6 +38,7 @@ export const merchants = {
   },
   chooser: { none: 'Aucun résultat.', more: 'Utilisez la recherche pour trouver les autres.' },
   editor: {
+    useRead: 'Reprendre du reçu\u00a0: %{value}',
     title: 'Modifier le magasin',
     discard: 'Abandonner vos modifications\u00a0?',
     stay: 'Continuer à modifier',

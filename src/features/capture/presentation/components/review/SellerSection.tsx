@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CONTACT_FIELDS, type MerchantContact } from '@/src/features/merchants/domain/merchant';
-import { contactFor } from '@/src/features/merchants/domain/recognition';
+import { contactFor } from '@/src/features/merchants/domain/evidence';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

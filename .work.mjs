@@ -1,5 +1,0 @@
-import {Graph} from './scripts/lib/onnxGraph.mjs';import fs from 'fs';
-for(const f of ['recogniser','detector']){const g=new Graph(fs.readFileSync(`generated/reading/${f}.onnx`));
-for(const n of g.nodes){ if(n.opType=='Conv'){const {values,dims}=g.constant(n.input[1]); if(dims[1]<48&&dims[2]<5)continue;const per=values.length/dims[0];const rows=Array.from({length:dims[0]},(_,r)=>Math.hypot(...values.subarray(r*per,(r+1)*per)));const m=[...rows].sort((a,b)=>a-b)[dims[0]>>1];const cols=dims[2]==1&&dims[3]==1?Array.from({length:dims[1]},(_,c)=>Math.hypot(...rows.map((_,r)=>values[r*per+c]))):[];const mc=[...cols].sort((a,b)=>a-b)[cols.length>>1];console.log(dims.join(),rows.filter(x=>x<m*.02).length,cols.filter(x=>x<mc*.02).length)}
-if(n.opType=='AveragePool')console.log(JSON.stringify(n.attribute))}
-if(f=='detector')for(const n of g.nodes.filter(n=>n.opType!='Constant').slice(-42))console.log(n.opType,n.input.map(i=>g.constant(i)?.dims.join('x')??i).join(' '),'>',n.output[0]); console.log(g.model.opsetImport)}

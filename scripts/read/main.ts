@@ -14,10 +14,12 @@ import { located, print, runCommand } from './command';
 import { explain } from './explain';
 import { readReceiptFile } from './readFile';
 import { errorOf, reportOf } from './report';
+import { printTogether } from './together';
 
 const USAGE = `Usage: npm run -s read -- FILE...          PDFs, images, .txt or .json
        npm run -s read -- --links FILE     lines of {"id": …, "shared": "text"}
 
+  --together       takes the files as picked at once, and prints a line for each receipt
   --why            prints the rows, and each field's candidates with their signs and probabilities
   --phone          reads images as phones do: in tiles, and with no confidence from the engine
   --cache FOLDER   keeps what OCR found, for the next run`;
@@ -76,11 +78,18 @@ async function printReasons(engines: Engines<unknown>, file: string): Promise<vo
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { links: { type: 'string' }, cache: { type: 'string' }, phone: { type: 'boolean' }, why: { type: 'boolean' } },
+    options: {
+      links: { type: 'string' },
+      cache: { type: 'string' },
+      phone: { type: 'boolean' },
+      together: { type: 'boolean' },
+      why: { type: 'boolean' },
+    },
   });
   if (values.links === undefined && positionals.length === 0) throw new Error(USAGE);
   if (values.links !== undefined) await printLinks(values.links);
   const engines = chooseEngines({ cache: values.cache && located(values.cache), phone: values.phone });
+  if (values.together) return printTogether(engines, positionals);
   if (!values.why) return printReceipts(engines, positionals);
   for (const file of positionals) await printReasons(engines, file);
 });

@@ -9,7 +9,7 @@ export function AppStack(): ReactElement {
         name="capture"
         options={{
           presentation: 'transparentModal',
-          animation: 'fade',
+          animation: 'none',
           contentStyle: { backgroundColor: 'transparent' },
         }}
       />

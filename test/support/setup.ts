@@ -21,6 +21,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./standIns/modal'));
+beforeEach(() => void (require('./standIns/modal').modals.closing = 0));
 
 jest.mock('expo-image-manipulator', () => require('./standIns/imageManipulator'));
 jest.mock('@/src/features/reading/data/ocr', () => require('./standIns/reading'));

@@ -13,7 +13,7 @@ import { space } from '@/src/infrastructure/theme/tokens';
 import { hasArchivedReceipts } from '../../data/receiptRows';
 import type { ReceiptFilter } from '../../domain/search';
 import { CategoryChips } from '../components/list/CategoryChips';
-import { ReceiptRows } from '../components/list/ReceiptRows';
+import { ReceiptRows, type ListExtras } from '../components/list/ReceiptRows';
 import { useReceiptFilter, type Choose } from '../useReceiptFilter';
 import { useReceiptWindow } from '../useReceiptWindow';
 
@@ -29,17 +29,26 @@ const { useHasArchiveQuery } = queries.injectEndpoints({
 const Results = memo(function Results({
   filter,
   choose,
-}: {
+  ...extras
+}: ListExtras & {
   filter: ReceiptFilter;
   choose: Choose;
 }): ReactElement {
   const { query, filter: answered, ...window } = useReceiptWindow(filter);
   const archive = useHasArchiveQuery();
   if (!answered || query.error || archive.isLoading) return <QueryPlaceholder query={query} />;
-  return <ReceiptRows {...window} filter={answered} hasArchive={archive.data ?? false} choose={choose} />;
+  return (
+    <ReceiptRows
+      {...window}
+      {...extras}
+      filter={answered}
+      hasArchive={archive.data ?? false}
+      choose={choose}
+    />
+  );
 });
 
-export function ReceiptListScreen(): ReactElement {
+export function ReceiptListScreen(extras: ListExtras): ReactElement {
   const { t } = useLocale();
   const { typed, categoryId, archiveView, filter, choose } = useReceiptFilter();
 
@@ -63,7 +72,7 @@ export function ReceiptListScreen(): ReactElement {
         />
       </View>
       <CategoryChips chosen={categoryId} choose={choose} />
-      <Results filter={filter} choose={choose} />
+      <Results {...extras} filter={filter} choose={choose} />
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,13 +10,14 @@ import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { Choose } from '../../useReceiptFilter';
 
-type Props = { offersArchive: boolean; includesArchive: boolean; choose: Choose };
+type Props = { offersArchive: boolean; includesArchive: boolean; choose: Choose; notice: ReactNode };
 
 /** What scrolls away with the rows: "Include archived" and the free receipts left. */
 export const ListHeader = memo(function ListHeader({
   offersArchive,
   includesArchive,
   choose,
+  notice,
 }: Props): ReactElement {
   const label = useLocale().t('receipts.list.includeArchived');
   return (
@@ -40,12 +41,13 @@ export const ListHeader = memo(function ListHeader({
         </Touchable>
       )}
       <QuotaBanner />
+      {notice}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.xs, paddingHorizontal: space.lg },
+  header: { gap: space.sm, paddingTop: space.xs, paddingHorizontal: space.lg },
   checkbox: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { useAction } from '@/components/useAction';
 import { size, space } from '@/src/infrastructure/theme/tokens';
 
 import type { ReceiptRow } from '../../../domain/receipt';
@@ -28,11 +29,20 @@ const renderSlot: ListRenderItem<ReceiptRow | null> = ({ item }) => (
   </View>
 );
 
-type Props = Pick<ReceiptWindow, 'slots' | 'onTopRow'> & {
-  filter: ReceiptFilter;
-  hasArchive: boolean;
-  choose: Choose;
+/** What later features add to the list. */
+export type ListExtras = {
+  /** Shown above the rows, also where there are none. */
+  notice?: ReactNode;
+  /** Makes the list one that can be pulled down. */
+  onRefresh?: () => Promise<unknown>;
 };
+
+type Props = ListExtras &
+  Pick<ReceiptWindow, 'slots' | 'onTopRow'> & {
+    filter: ReceiptFilter;
+    hasArchive: boolean;
+    choose: Choose;
+  };
 
 export const ReceiptRows = memo(function ReceiptRows({
   filter,
@@ -40,7 +50,10 @@ export const ReceiptRows = memo(function ReceiptRows({
   onTopRow,
   hasArchive,
   choose,
+  notice,
+  onRefresh,
 }: Props): ReactElement {
+  const refreshing = useAction();
   const list = useRef<FlashListRef<ReceiptRow | null>>(null);
   const { text, shelf } = filter;
   const filterKey = JSON.stringify(filter);
@@ -66,8 +79,11 @@ export const ReceiptRows = memo(function ReceiptRows({
           offersArchive={shelf === 'both' || (shelf === 'active' && (hasArchive || text !== ''))}
           includesArchive={shelf === 'both'}
           choose={choose}
+          notice={notice}
         />
       }
+      refreshing={refreshing.busy}
+      onRefresh={onRefresh && (() => void refreshing.run(onRefresh))}
       ListEmptyComponent={<EmptyList filter={filter} hasArchive={hasArchive} choose={choose} />}
       // In a browser `keyboardDismissMode` would also leave the search field when new results scroll up.
       onScrollBeginDrag={Keyboard.dismiss}

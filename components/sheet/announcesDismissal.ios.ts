@@ -1,0 +1,1 @@
+export const ANNOUNCES_DISMISSAL: boolean = true;

@@ -11,6 +11,7 @@ const FEATURES = [
   'reminders',
   'receipts',
   'merchants',
+  'claims',
   'export',
   'capture',
   'intake',

@@ -110,14 +110,14 @@ test('the editor refuses bad values, keeps the form through a failed save, and l
   const id = await seedMerchant('EM Handels GmbH');
   await openPage('EM Handels GmbH');
   await press('Edit');
-  await type('Name', ' ');
+  await type('Name', ' \u200b\0');
   await type('Email', 'info@muster');
   await press('Save');
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   expect(screen.getByText(/^Enter one email address/)).toBeOnTheScreen();
 
   await type('Name', 'Elektro Muster');
-  await type('Email', ' info@example.com ');
+  await type('Email', ' info@exam\0ple.com\u200b ');
   device.beforeStatement = (sql) => {
     if (sql.startsWith('insert into "merchants"')) throw new Error('database or disk is full');
   };
@@ -131,6 +131,25 @@ test('the editor refuses bad values, keeps the form through a failed save, and l
     name: 'Elektro Muster',
     email: 'info@example.com',
   });
+});
+
+test('a read detail leads to its receipt, can be cleared, and can be taken back', async () => {
+  const id = await seedMerchant('Muster');
+  await seedReceipt({ merchantId: id, seller: { details: { phone: '0341 556677' } } });
+  const app = await openPage('Muster');
+  fireEvent.press(screen.getByRole('link', { name: 'Phone, From the receipt of 10 Mar 2024' }));
+  await waitFor(() => expect(app.getPathname()).toBe('/receipt'));
+  await press('Back');
+
+  await press('Edit');
+  await type('Phone', '');
+  await press('Save');
+  await screen.findByText('Add contact details');
+  await press('Edit');
+  await press('Use the receipt’s: 0341 556677');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Call' });
+  expect((await stored(id)).phone).toBeNull();
 });
 
 test('leaving the editor asks before typed text is lost', async () => {

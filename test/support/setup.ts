@@ -33,6 +33,10 @@ afterEach(() => require('./standIns/reading').resetReading());
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 
 jest.mock('expo-sharing', () => require('./standIns/sharing'));
+jest.mock('expo-mail-composer', () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  composeAsync: jest.fn(),
+}));
 jest.mock('expo-print', () => require('./standIns/print'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   require('./standIns/listLayout'),

@@ -23,16 +23,21 @@ export function clearSharedFiles(): void {
   holdsEarlierCopies = false;
 }
 
-/** Hands a copy of the file to the system's share sheet. */
-export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+/** The address of a copy that another app may read. */
+export function outgoingCopyOf({ name, content }: OutgoingFile): string {
   if (holdsEarlierCopies) clearSharedFiles();
   const file = new File(outbox(), randomUUID(), name);
   file.create({ intermediates: true });
   file.write(content);
+  return file.uri;
+}
 
+/** Hands a copy of the file to the system's share sheet. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  const { name, mimeType } = file;
   let timer: ReturnType<typeof setTimeout> | undefined;
   await Promise.race([
-    shareAsync(file.uri, { mimeType, dialogTitle: name }),
+    shareAsync(outgoingCopyOf(file), { mimeType, dialogTitle: name }),
     new Promise((resolve) => (timer = setTimeout(resolve, REFUSAL_WAIT_MS))),
   ]).finally(() => clearTimeout(timer));
 }

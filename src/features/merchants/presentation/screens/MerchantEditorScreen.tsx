@@ -3,7 +3,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { askUser } from '@/components/askUser';
@@ -112,22 +111,22 @@ function MerchantEditor({ merchant, stored, read }: MerchantPage): ReactElement 
           name={name}
           control={control}
           render={({ field, fieldState: { error } }) => (
-            <View>
-              <TextField
-                ref={field.ref}
-                label={t(`merchants.fields.${name}`)}
-                value={field.value}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
-                error={error && t(`merchants.problems.${error.message as MerchantProblem}`)}
-                // The system would offer the user's own address and number.
-                autoComplete="off"
-                {...KEYBOARDS[name]}
-              />
-              {name !== 'name' && (
-                <ReadValue value={read[name]?.value} typed={field.value} onUse={field.onChange} />
-              )}
-            </View>
+            <TextField
+              ref={field.ref}
+              label={t(`merchants.fields.${name}`)}
+              value={field.value}
+              onChangeText={field.onChange}
+              onBlur={field.onBlur}
+              error={error && t(`merchants.problems.${error.message as MerchantProblem}`)}
+              // The system would offer the user's own address and number.
+              autoComplete="off"
+              {...KEYBOARDS[name]}
+              below={
+                name !== 'name' && (
+                  <ReadValue value={read[name]?.value} typed={field.value} onUse={field.onChange} />
+                )
+              }
+            />
           )}
         />
       ))}

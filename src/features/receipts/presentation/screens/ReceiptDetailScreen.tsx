@@ -22,7 +22,6 @@ import type { Receipt } from '../../domain/receipt';
 import { Headline } from '../components/detail/Headline';
 import { PageGallery } from '../components/detail/PageGallery';
 import { PurchaseFacts } from '../components/detail/PurchaseFacts';
-import { ShareActions } from '../components/detail/ShareActions';
 
 const { useReceiptDetailQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
@@ -33,7 +32,12 @@ const { useReceiptDetailQuery } = queries.injectEndpoints({
   }),
 });
 
-export function ReceiptDetailScreen(): ReactElement {
+/** `renderActions` adds what later features do with a receipt. */
+export function ReceiptDetailScreen({
+  renderActions,
+}: {
+  renderActions: (receipt: Receipt) => ReactElement;
+}): ReactElement {
   const { t } = useLocale();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useReceiptDetailQuery(id);
@@ -86,7 +90,7 @@ export function ReceiptDetailScreen(): ReactElement {
           )}
           <PurchaseFacts receipt={receipt} />
           <DeadlineCard receipt={receipt} />
-          <ShareActions receipt={receipt} />
+          {renderActions(receipt)}
           <FailureNotice code={failure} />
           <View style={styles.buttons}>
             <ActionButton

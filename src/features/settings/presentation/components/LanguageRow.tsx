@@ -3,10 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceSheet } from '@/components/form/ChoiceField';
 import { Row } from '@/components/Row';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { LANGUAGES, type Language } from '@/src/utils/language';
-
-// Each in its own language, so that anyone can find the way back.
-const NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English', fr: 'Français' };
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/src/utils/language';
 
 export function LanguageRow({ onChange }: { onChange: (language: Language) => void }): ReactElement {
   const { t, language } = useLocale();
@@ -16,13 +13,13 @@ export function LanguageRow({ onChange }: { onChange: (language: Language) => vo
       <Row
         icon="language"
         title={t('settings.language')}
-        description={NAMES[language]}
+        description={LANGUAGE_NAMES[language]}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
         <ChoiceSheet
           title={t('settings.language')}
-          choices={LANGUAGES.map((value) => ({ value, label: NAMES[value] }))}
+          choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
           value={language}
           onChange={onChange}
           onClose={() => setChoosing(false)}

@@ -1,5 +1,6 @@
 import { capture } from './capture';
 import { categories } from './categories';
+import { claims } from './claims';
 import { common, tabs } from './common';
 import { exporting } from './exporting';
 import { failures } from './failures';
@@ -18,6 +19,7 @@ export const english = {
   failures,
   categories,
   capture,
+  claims,
   exporting,
   intake,
   merchants,

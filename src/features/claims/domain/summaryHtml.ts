@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+export type SummaryPage = { dataUri: string } | { text: string };
+
 /** The summary's texts, translated and formatted. They are escaped here. */
 export interface Summary {
   language: string;
@@ -7,7 +9,7 @@ export interface Summary {
   heading: string;
   contactLines: string[];
   facts: { label: string; value: string }[];
-  image: { dataUri: string; caption: string } | null;
+  page: (SummaryPage & { caption: string }) | null;
 }
 
 // The sheet is a little lower than any print engine's A4 or US Letter. The image takes the room that is left.
@@ -27,16 +29,35 @@ th { width: 30%; color: #666; font-weight: 400 }
 td { font-weight: 600 }
 figure { display: flex; flex: 1; flex-direction: column; padding-top: 2rem; break-inside: avoid }
 .page { position: relative; flex: 1; min-height: 28rem; margin-top: 0.8rem }
-img { position: absolute; top: 0; right: 0; left: 0; max-width: 100%; max-height: 100%; margin: auto; outline: 1px solid #E0E0E0 }`;
+img { position: absolute; top: 0; right: 0; left: 0; max-width: 100%; max-height: 100%; margin: auto; outline: 1px solid #E0E0E0 }
+.text { margin-top: 0.8rem; font-size: 0.8rem; line-height: 1.3 }`;
 
-export function summaryHtml({ language, title, heading, contactLines, facts, image }: Summary): string {
+const TEXT_LINES = 40;
+const TEXT_CHARACTERS = 3000;
+
+/** The start of a mail or a shared text. Its links are cut to their hosts, as they often hold access tokens. */
+function excerptOf(text: string): string {
+  const lines = text
+    .replace(/(https?:\/\/[^\s/?#]+)[/?#]\S*/gi, '$1')
+    .split('\n')
+    .filter((line) => line.trim() !== '');
+  const excerpt = lines.slice(0, TEXT_LINES).join('\n').slice(0, TEXT_CHARACTERS);
+  return excerpt === lines.join('\n') ? excerpt : `${excerpt}\n…`;
+}
+
+function pageHtml(page: SummaryPage): string {
+  return 'text' in page
+    ? `<p class="text">${escapeHtml(excerptOf(page.text))}</p>`
+    : `<div class="page"><img alt="" src="${escapeHtml(page.dataUri)}"></div>`;
+}
+
+export function summaryHtml({ language, title, heading, contactLines, facts, page }: Summary): string {
   const rows = facts.map(
     ({ label, value }) => `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`,
   );
   const figure =
-    image &&
-    `<figure><figcaption class="overline">${escapeHtml(image.caption)}</figcaption>
-<div class="page"><img alt="" src="${escapeHtml(image.dataUri)}"></div></figure>`;
+    page &&
+    `<figure><figcaption class="overline">${escapeHtml(page.caption)}</figcaption>${pageHtml(page)}</figure>`;
 
   return `<!DOCTYPE html>
 <html lang="${escapeHtml(language)}">

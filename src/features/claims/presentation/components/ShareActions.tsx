@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -5,72 +6,80 @@ import { FailureNotice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/components/useAction';
+import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import { shareFile } from '@/src/infrastructure/files/shareFile';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 
-import { shareOriginal, shareSummary } from '../../../data/shareReceipt';
-import type { Receipt } from '../../../domain/receipt';
+import { originalsOf, readOriginal, type Original } from '../../data/originals';
+import { shareSummary } from '../../data/shareSummary';
+import { OriginalRow } from './OriginalRow';
 
 /** The system's share sheet takes one file at a time, so this stays open for the next. */
-function OriginalsSheet({ receipt, onClose }: { receipt: Receipt; onClose: () => void }): ReactElement {
+function OriginalsSheet({
+  originals,
+  onClose,
+}: {
+  originals: Original[];
+  onClose: () => void;
+}): ReactElement {
   const { t } = useLocale();
   const { run, failure } = useAction();
-  const rows: ReactElement[] = [];
-  let last = 0;
-
-  for (const file of receipt.pages) {
-    const first = last + 1;
-    last += file.pageCount;
-    const part =
-      first === last ? t('receipts.page', { page: first }) : t('receipts.share.pageRange', { first, last });
-    rows.push(
-      <Row
-        key={file.id}
-        look="sheet"
-        icon={file.kind === 'pdf' ? 'picture-as-pdf' : 'image'}
-        title={part}
-        onPress={() => run(() => shareOriginal(receipt, file, part))}
-      />,
-    );
-  }
   return (
     <Sheet title={t('receipts.share.original')} onClose={onClose}>
       <FailureNotice code={failure} />
-      {rows}
+      {originals.map((original) => (
+        <OriginalRow
+          key={original.file.id}
+          look="sheet"
+          original={original}
+          title={original.part}
+          run={run}
+        />
+      ))}
     </Sheet>
   );
 }
 
+/** The ways in which a receipt leaves the app as proof. */
 export function ShareActions({ receipt }: { receipt: Receipt }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { accent } = usePalette();
   const summary = useAction();
-  const original = useAction();
+  const sharing = useAction();
   const [choosing, setChoosing] = useState(false);
-  const [file, ...more] = receipt.pages;
+  const originals = originalsOf(receipt, t);
+  const [first, ...more] = originals;
 
   return (
     <>
       <RowGroup heading={t('receipts.share.title')}>
+        <Row
+          icon="forward-to-inbox"
+          title={t('claims.title')}
+          onPress={() => router.navigate({ pathname: '/claim', params: { id: receipt.id } })}
+        />
         <Row
           icon="picture-as-pdf"
           title={t('receipts.share.summary')}
           trailing={summary.busy ? <ActivityIndicator aria-hidden color={accent} /> : undefined}
           onPress={() => summary.run(() => shareSummary(receipt, locale))}
         />
-        {file && (
+        {first && (
           <Row
             icon="ios-share"
             title={t('receipts.share.original')}
             onPress={() =>
-              more.length > 0 ? setChoosing(true) : original.run(() => shareOriginal(receipt, file))
+              more.length > 0
+                ? setChoosing(true)
+                : sharing.run(async () => shareFile(await readOriginal(first)))
             }
           />
         )}
       </RowGroup>
-      <FailureNotice code={summary.failure ?? original.failure} />
-      {choosing && <OriginalsSheet receipt={receipt} onClose={() => setChoosing(false)} />}
+      <FailureNotice code={summary.failure ?? sharing.failure} />
+      {choosing && <OriginalsSheet originals={originals} onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,0 +1,42 @@
+export const claims = {
+  title: 'Make a claim',
+  reason: 'Reason',
+  kinds: { return: 'Return', warranty: 'Warranty' },
+  until: 'Until %{date}',
+  ended: 'Ended on %{date}',
+  noDeadline: 'No deadline on this receipt',
+  item: 'Item',
+  wholePurchase: 'The whole purchase',
+  language: 'Language of the email',
+  preview: 'Your email',
+  to: 'To',
+  noAddress: 'No email address is known. Enter it in your mail app.',
+  copy: 'Copy the text',
+  write: 'Open in mail app',
+  writeWithout: 'Continue without the original',
+  handover: {
+    shareSheet: 'No mail account is set up. Add the recipient, and tap any file above that is not attached.',
+    mailLink: 'A browser can’t attach files. The original was downloaded: add it to the email.',
+  },
+  facts: {
+    serial: 'Serial number',
+    marketplace: 'Ordered through',
+    returnEnd: 'Return period until',
+    statutoryEnd: 'Statutory warranty until',
+    manufacturerEnd: 'Manufacturer warranty until',
+  },
+  mail: {
+    return: {
+      subject: 'Return',
+      opening: 'Hello,\n\nI would like to return this purchase:',
+      request: 'Please confirm the return and let me know how to proceed.',
+    },
+    warranty: {
+      subject: 'Warranty claim',
+      opening: 'Hello,\n\nI would like to report a fault with this purchase:',
+      request: 'Please let me know how to proceed.',
+    },
+    attached: 'The proof of purchase is attached.',
+    closing: 'Kind regards',
+  },
+};

@@ -1,8 +1,9 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
 
-import { CODE_MINUTES } from '@/src/features/sync/domain/protocol';
+import { CODE_MINUTES, type Account } from '../protocol/calls';
 
-import type { ServerDb } from './database';
+import { FORMAT } from '../protocol/records';
+import type { ServerDb, Tables } from './tables';
 
 // Crockford's base 32, which has no letter that looks like a digit. Ten of them are 50 bits.
 const CODE_SYMBOLS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -23,7 +24,7 @@ function hashOfCode(typed: string): string {
 export async function addAccount(db: ServerDb, name: string): Promise<boolean> {
   const added = await db
     .insertInto('accounts')
-    .values({ name, last_stamp: 0 })
+    .values({ name, id: randomUUID(), last_stamp: 0 })
     .onConflict((conflict) => conflict.doNothing())
     .returning('name')
     .execute();
@@ -48,6 +49,26 @@ export async function issueCode(db: ServerDb, account: string): Promise<string> 
   return code;
 }
 
+/** Where a code leads, without using it up. Null for one that is wrong, used or expired. */
+export async function accountOfCode(db: ServerDb, code: string): Promise<Account | null> {
+  const account = await db
+    .selectFrom('codes')
+    .innerJoin('accounts', 'accounts.name', 'codes.account')
+    .select(['accounts.id', 'accounts.name'])
+    .where('code_hash', '=', hashOfCode(code))
+    .where('expires_at', '>', Date.now())
+    .executeTakeFirst();
+  if (!account) return null;
+  const { receipts } = await db
+    .selectFrom('records')
+    .select((row) => row.fn.countAll<number>().as('receipts'))
+    .where('account', '=', account.name)
+    .where('key', 'like', 'receipt/%')
+    .where('deleted', '=', 0)
+    .executeTakeFirstOrThrow();
+  return { ...account, receipts };
+}
+
 /** The new device's token, or null for a code that is wrong, used or expired. */
 export function redeemCode(db: ServerDb, code: string, deviceName: string): Promise<string | null> {
   return db.transaction().execute(async (transaction) => {
@@ -68,28 +89,46 @@ export function redeemCode(db: ServerDb, code: string, deviceName: string): Prom
         name: deviceName,
         token_hash: hashOf(token),
         joined_at: Date.now(),
+        seen_at: Date.now(),
+        format: FORMAT,
+        told_stamp: 0,
       })
       .execute();
     return token;
   });
 }
 
-export async function accountOfToken(db: ServerDb, token: string): Promise<string | null> {
-  const device = await db
+export type Device = Omit<Tables['devices'], 'token_hash'> & { accountId: string };
+
+const selectDevices = (db: ServerDb) =>
+  db
     .selectFrom('devices')
-    .select('account')
-    .where('token_hash', '=', hashOf(token))
-    .executeTakeFirst();
-  return device?.account ?? null;
+    .innerJoin('accounts', 'accounts.name', 'devices.account')
+    .select(['devices.id', 'devices.name', 'account', 'accounts.id as accountId'])
+    .select(['joined_at', 'seen_at', 'format', 'told_stamp']);
+
+export function deviceOfToken(db: ServerDb, token: string): Promise<Device | undefined> {
+  return selectDevices(db).where('token_hash', '=', hashOf(token)).executeTakeFirst();
 }
 
-type Device = { id: string; account: string; name: string; joined_at: number };
-
 export function listDevices(db: ServerDb): Promise<Device[]> {
-  return db
-    .selectFrom('devices')
-    .select(['id', 'account', 'name', 'joined_at'])
-    .orderBy('joined_at')
+  return selectDevices(db).orderBy('joined_at').execute();
+}
+
+/** Notes when a device called and in which format. False if that was known to the minute already. */
+export async function noteVisit(db: ServerDb, device: Device, format: number): Promise<boolean> {
+  if (format === device.format && Date.now() - (device.seen_at ?? 0) < 60_000) return false;
+  await db.updateTable('devices').set({ seen_at: Date.now(), format }).where('id', '=', device.id).execute();
+  return true;
+}
+
+/** Call it before a device hears of `stamp`. One that later knows a higher stamp proves a loss of data here. */
+export async function noteTold(db: ServerDb, { id }: Device, stamp: number): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set({ told_stamp: stamp })
+    .where('id', '=', id)
+    .where('told_stamp', '<', stamp)
     .execute();
 }
 

@@ -1,7 +1,7 @@
-import { CODE_MINUTES } from '@/src/features/sync/domain/protocol';
-
-import { addAccount, issueCode, listAccounts, listDevices, revokeDevice } from './accounts';
-import type { ServerDb } from './database';
+import { CODE_MINUTES } from '../protocol/calls';
+import { FORMAT } from '../protocol/records';
+import { addAccount, issueCode, listAccounts, listDevices, revokeDevice, type Device } from './accounts';
+import type { ServerDb } from './tables';
 
 export const FIRST_ACCOUNT = 'main';
 
@@ -10,12 +10,24 @@ const USAGE = `Usage: npm run server [-- COMMAND]
 With no command, the server starts.
   code [ACCOUNT]     print a code for one more device (account "${FIRST_ACCOUNT}" by default)
   add-account NAME   make a further account and print its first code
-  devices            list the connected devices
+  devices            list the connected devices, and when each was last seen
   revoke DEVICE_ID   lock a device out`;
 
 export async function announceCode(db: ServerDb, account: string): Promise<string> {
   const code = await issueCode(db, account);
   return `Code for account "${account}": ${code} (works once, for ${CODE_MINUTES} minutes)`;
+}
+
+/** What to do about a caller of another format. */
+export function updateAdvice(format: number): string {
+  const behind = format < FORMAT ? 'app' : 'server';
+  return `The app has format ${format} and the server format ${FORMAT}. Update the ${behind}.`;
+}
+
+function describeDevice({ id, account, name, joined_at, seen_at, format }: Device): string {
+  const lastSeen = `last seen ${seen_at === null ? 'before the upgrade' : new Date(seen_at).toISOString()}`;
+  const advice = format === null || format === FORMAT ? [] : [`(${updateAdvice(format)})`];
+  return [id, account, new Date(joined_at).toISOString(), lastSeen, name, ...advice].join('  ');
 }
 
 /** Returns what to print. Throws an error whose message says what is wrong. */
@@ -38,9 +50,7 @@ export async function runCommand(db: ServerDb, [command, word, ...surplus]: stri
     throw new Error(`The account "${argument}" exists already.`);
   }
   if (command === 'devices') {
-    const lines = (await listDevices(db)).map(({ id, account, name, joined_at }) =>
-      [id, account, new Date(joined_at).toISOString(), name].join('  '),
-    );
+    const lines = (await listDevices(db)).map(describeDevice);
     return lines.join('\n') || 'No device is connected.';
   }
   if (command === 'revoke' && argument) {

@@ -2,14 +2,14 @@
 // PostgreSQL database and an S3 bucket, and the real server then runs as two instances on those.
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { MAX_FILE_BYTES } from '@/src/utils/limits';
+import { BOUNDS, FORMAT } from '@/protocol/records';
 import { MemorySyncServer } from '@/test/support/standIns/syncServer';
 
 import { addAccount, issueCode, redeemCode } from './accounts';
 import { readConfig } from './config';
 import { openServerDb } from './database';
 import { openMediaLibrary } from './media/library';
-import { callerOf, hashOf, pageOf, receiptRecord } from './testing/samples';
+import { attachmentRecord, callerOf, hashOf, receiptRecord } from './testing/samples';
 import { startServer } from './testing/serverProcess';
 
 const backends = process.env.SYNC_BACKENDS ? JSON.parse(process.env.SYNC_BACKENDS) : null;
@@ -89,20 +89,66 @@ describe.each([
     expect(recordsIn(await callerOf(server.target(0), token).pullAll())).toEqual([record]);
   });
 
+  test('names the account of a code and counts its receipts, without using the code up', async () => {
+    await phone.push(receiptRecord(), receiptRecord(), receiptRecord({ deleted: true }));
+    const { code } = (await phone.http.post('/codes', {})).data;
+    const { accountId } = (await phone.http.get('/sync/pull')).data;
+    for (const _time of [1, 2]) {
+      const { data } = await stranger.http.post('/codes/account', { code });
+      expect(data).toEqual({ id: accountId, name: expect.any(String), receipts: 2 });
+    }
+  });
+
+  test.each([FORMAT - 1, FORMAT + 1])('exchanges nothing with an app of format %d', async (format) => {
+    const params = { format };
+    const replies = await Promise.all([
+      phone.http.post('/sync/push', { records: [receiptRecord()] }, { params }),
+      phone.http.get('/sync/pull', { params }),
+    ]);
+    expect(replies.map(({ status }) => status)).toEqual([426, 426]);
+    expect(await phone.pullAll()).toEqual([]);
+  });
+
+  test('tells a device that knows a stamp which it was not given that the server has gone back', async () => {
+    const { stamp } = (await phone.push(receiptRecord())).data;
+    const statusWith = async (seen) => (await tablet.http.get('/sync/pull', { params: { seen } })).status;
+    expect([await statusWith(stamp), await statusWith(stamp + 1)]).toEqual([200, 409]);
+  });
+
   test('hands back records of each kind as they were pushed, whatever their text', async () => {
     const head = { updatedAt: 5, updatedBy: 'phone', deleted: false };
     const contact = { address: 'Rue 1\nParis', phone: null, email: null, website: null };
+    const items = [{ name: 'Dryer', amount: 49900, serial: 'SN 1', warrantyMonths: 60 }];
     const records = [
-      { ...head, kind: 'category', id: randomUUID(), content: { name: null, sort: 3 } },
+      { ...head, kind: 'category', id: randomUUID(), content: { name: null, sort: 2.5, mergedInto: null } },
       {
         ...head,
         kind: 'merchant',
         id: randomUUID(),
-        content: { name: 'L’Œuf & "Söhne"', ...contact, clues: ['a'], mergedInto: null },
+        content: { name: 'L’Œuf & "Söhne"', origin: 'read', ...contact, clues: ['a'], mergedInto: null },
       },
       receiptRecord({}, { amount: null, product: "'; -- \0 🧾 \ud800", notes: '€'.repeat(10_000) }),
+      receiptRecord(
+        {},
+        {
+          subTotals: [
+            { amount: 1250, currency: 'CHF', number: 'A-1', firstPage: 0, lastPage: 1, leftOut: true },
+          ],
+          items,
+          seller: {
+            printedName: 'Shop',
+            marketplace: 'eBay',
+            details: { vatNumber: 'DE1' },
+            clues: ['vat:DE1'],
+          },
+          origins: { amount: 'typed' },
+          consumable: true,
+        },
+      ),
+      attachmentRecord(receiptRecord(), randomBytes(9)),
+      { ...head, kind: 'transcript', id: randomUUID(), content: { text: 'a\nb\fc', items, language: 'fr' } },
     ];
-    expect((await phone.push(...records)).data).toEqual({ refused: [] });
+    expect((await phone.push(...records)).data).toMatchObject({ refused: [] });
     expect(recordsIn(await tablet.pullAll())).toEqual(records);
   });
 
@@ -189,7 +235,7 @@ describe.each([
     expect(await phone.pullAll()).toEqual([]);
   });
 
-  test.each([1, 200_000, MAX_FILE_BYTES])('stores a file of %d bytes under its hash', async (size) => {
+  test.each([1, 200_000, BOUNDS.fileBytes])('stores a file of %d bytes under its hash', async (size) => {
     const bytes = randomBytes(size);
     expect((await tablet.http.head(`/media/${hashOf(bytes)}`)).status).toBe(404);
     expect((await phone.upload(bytes)).status).toBe(204);
@@ -198,7 +244,7 @@ describe.each([
   });
 
   test('keeps no file that is too large or does not match its hash', async () => {
-    const large = Buffer.alloc(MAX_FILE_BYTES + 1);
+    const large = Buffer.alloc(BOUNDS.fileBytes + 1);
     const claimed = hashOf('something else');
     expect((await phone.upload(large)).status).toBe(413);
     expect((await phone.upload(randomBytes(100), claimed)).status).toBe(400);
@@ -253,17 +299,22 @@ describe('the real server', () => {
 
   test('removes a file once no receipt has it, unless it was offered within a day', async () => {
     const caller = callerOf(real.target(0), await real.newToken());
-    const files = [randomBytes(9), randomBytes(9), randomBytes(9)];
-    const [kept, dropped, offered] = files;
+    const files = Array.from({ length: 4 }, () => randomBytes(9));
+    const [kept, dropped, offered, removed] = files;
     for (const bytes of files) await caller.upload(bytes);
-    const doomed = receiptRecord({}, { pages: [pageOf(kept), pageOf(dropped)] });
-    await caller.push(doomed, receiptRecord({}, { pages: [pageOf(kept)] }));
+    const [doomed, staying] = [receiptRecord(), receiptRecord()];
+    await caller.push(doomed, attachmentRecord(doomed, kept), attachmentRecord(doomed, dropped));
+    await caller.push(
+      staying,
+      attachmentRecord(staying, kept),
+      attachmentRecord(staying, removed, { deleted: true }),
+    );
     await caller.push(receiptRecord({ id: doomed.id, updatedAt: doomed.updatedAt + 1, deleted: true }));
     await db.updateTable('media').set({ offered_at: 0 }).where('sha256', 'in', files.map(hashOf)).execute();
     await caller.http.head(`/media/${hashOf(offered)}`);
 
     await (await openMediaLibrary(db, readConfig(instances[0].variables))).sweep();
     const replies = await Promise.all(files.map((bytes) => caller.download(hashOf(bytes))));
-    expect(replies.map(({ status }) => status)).toEqual([200, 404, 200]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 404, 200, 404]);
   });
 });

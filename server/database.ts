@@ -2,55 +2,35 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect, type Dialect, type Migration } from 'kysely';
+import {
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+  type Migration,
+} from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 
 import type { Config } from './config';
-
-interface Tables {
-  accounts: { name: string; last_stamp: number };
-  devices: { id: string; account: string; name: string; token_hash: string; joined_at: number };
-  codes: { code_hash: string; account: string; expires_at: number };
-  records: { account: string; key: string; stamp: number; json: string };
-  media: { account: string; sha256: string; offered_at: number };
-}
-
-export type ServerDb = Kysely<Tables>;
-
-const FORMAT_1 = [
-  'CREATE TABLE accounts (name TEXT PRIMARY KEY, last_stamp BIGINT NOT NULL)',
-  `CREATE TABLE devices (
-    id TEXT PRIMARY KEY,
-    account TEXT NOT NULL REFERENCES accounts,
-    name TEXT NOT NULL,
-    token_hash TEXT NOT NULL UNIQUE,
-    joined_at BIGINT NOT NULL)`,
-  `CREATE TABLE codes (
-    code_hash TEXT PRIMARY KEY,
-    account TEXT NOT NULL REFERENCES accounts,
-    expires_at BIGINT NOT NULL)`,
-  `CREATE TABLE records (
-    account TEXT NOT NULL REFERENCES accounts,
-    key TEXT NOT NULL,
-    stamp BIGINT NOT NULL,
-    json TEXT NOT NULL,
-    PRIMARY KEY (account, key))`,
-  'CREATE INDEX records_by_stamp ON records (account, stamp)',
-  `CREATE TABLE media (
-    account TEXT NOT NULL REFERENCES accounts,
-    sha256 TEXT NOT NULL,
-    offered_at BIGINT NOT NULL,
-    PRIMARY KEY (account, sha256))`,
-];
+import { toFormat1 } from './migrations/format1';
+import { toFormat2 } from './migrations/format2';
+import type { ServerDb, Tables } from './tables';
 
 /** A released entry is never changed: add the next. */
-const MIGRATIONS: Record<string, Migration> = {
-  '001': {
-    async up(db) {
-      for (const statement of FORMAT_1) await sql.raw(statement).execute(db);
-    },
-  },
-};
+const MIGRATIONS: Record<string, Migration> = { '001': { up: toFormat1 }, '002': { up: toFormat2 } };
+
+/** Kysely migrates SQLite outside a transaction, so an interruption would leave half a format. */
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new (class extends SqliteAdapter {
+      override get supportsTransactionalDdl(): boolean {
+        return true;
+      }
+    })();
+  }
+}
 
 function sqliteIn(folder: string): Dialect {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
@@ -58,7 +38,7 @@ function sqliteIn(folder: string): Dialect {
   database.pragma('journal_mode = WAL');
   // A device forgets a change once it is acknowledged, so it must be on disk by then.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({ database });
+  return new AtomicSqliteDialect({ database });
 }
 
 function postgresAt(connectionString: string): Dialect {
@@ -77,7 +57,8 @@ export async function openServerDb({ DATABASE_URL, DATA_DIR }: Config): Promise<
   const { error } = await migrator.migrateToLatest();
   if (error) {
     await db.destroy();
-    throw error;
+    const isNewer = String(error).includes('previously executed migration');
+    throw isNewer ? new Error('This data was written by a newer server. Update the server.') : error;
   }
   return db;
 }

@@ -3,9 +3,10 @@ import { z, ZodError } from 'zod';
 import { addAccount, listDevices } from './accounts';
 import { announceCode, FIRST_ACCOUNT, runCommand } from './commands';
 import { readConfig, type Config } from './config';
-import { openServerDb, type ServerDb } from './database';
+import { openServerDb } from './database';
 import { openMediaLibrary } from './media/library';
 import { buildHttpApp } from './routes';
+import type { ServerDb } from './tables';
 
 const SWEEP_EVERY_MS = 6 * 60 * 60_000;
 

@@ -1,15 +1,14 @@
-import { inBatches, MAX_BATCH_RECORDS } from '@/src/features/sync/domain/protocol';
-import { keyOf, type SyncRecord } from '@/src/features/sync/domain/records';
-import { isLater } from '@/src/features/sync/domain/versions';
-
-import type { ServerDb } from './database';
+import { inBatches, MAX_BATCH_RECORDS } from '../protocol/calls';
+import { keyOf, type SyncRecord } from '../protocol/records';
+import { isLater } from '../protocol/versions';
+import type { ServerDb } from './tables';
 
 const fromJson = (json: string): SyncRecord => JSON.parse(json) as SyncRecord;
 
-/** Keeps the later version of each record, under a new stamp. */
-export async function storeRecords(db: ServerDb, account: string, records: SyncRecord[]): Promise<void> {
-  if (records.length === 0) return;
-  await db.transaction().execute(async (transaction) => {
+/** Keeps the later version of each record, under a new stamp. Returns the account's latest stamp. */
+export async function storeRecords(db: ServerDb, account: string, records: SyncRecord[]): Promise<number> {
+  if (records.length === 0) return 0;
+  return db.transaction().execute(async (transaction) => {
     // Taking the stamps locks the account's row, so they become visible in order and a pull misses none.
     // They follow the clock, so that a database restored from a backup does not hand one out twice.
     const now = Date.now();
@@ -44,18 +43,24 @@ export async function storeRecords(db: ServerDb, account: string, records: SyncR
         account,
         key: keyOf(record),
         stamp: lastStamp - winners.length + index + 1,
+        deleted: Number(record.deleted),
         json: JSON.stringify(record),
       }));
-    if (rows.length === 0) return;
+    if (rows.length === 0) return lastStamp;
     await transaction
       .insertInto('records')
       .values(rows)
       .onConflict((conflict) =>
         conflict
           .columns(['account', 'key'])
-          .doUpdateSet((row) => ({ stamp: row.ref('excluded.stamp'), json: row.ref('excluded.json') })),
+          .doUpdateSet((row) => ({
+            stamp: row.ref('excluded.stamp'),
+            deleted: row.ref('excluded.deleted'),
+            json: row.ref('excluded.json'),
+          })),
       )
       .execute();
+    return lastStamp;
   });
 }
 

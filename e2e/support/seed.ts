@@ -6,10 +6,18 @@ import { extname } from 'node:path';
 
 import type { Page } from '@playwright/test';
 import Database from 'better-sqlite3';
+import { eq } from 'drizzle-orm';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 
+import { withAttachmentIds } from '@/protocol/records';
 import type { Settings } from '@/src/features/settings/domain/settings';
-import { attachments, localValues, merchants, receipts } from '@/src/infrastructure/database/schema';
+import {
+  attachmentRecords,
+  attachments,
+  localValues,
+  merchants,
+  receipts,
+} from '@/src/infrastructure/database/schema';
 import { fold } from '@/src/utils/folding';
 
 export type SeededReceipt = Partial<typeof receipts.$inferInsert> & {
@@ -170,6 +178,12 @@ export async function seedBrowser(
             sha256,
             sourceSha256: sha256,
           })
+          .run();
+      }
+      const stored = db.select().from(attachments).where(eq(attachments.receiptId, id)).all();
+      for (const { recordId, page } of withAttachmentIds(id, stored)) {
+        db.insert(attachmentRecords)
+          .values({ ...page, id: recordId, ...stamp })
           .run();
       }
     }

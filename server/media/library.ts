@@ -5,12 +5,10 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { pagesIn } from '@/src/features/sync/domain/records';
-import { MAX_FILE_BYTES } from '@/src/utils/limits';
-
+import { BOUNDS } from '../../protocol/records';
 import { listAccounts } from '../accounts';
 import type { Config } from '../config';
-import type { ServerDb } from '../database';
+import type { ServerDb } from '../tables';
 import { changesSince } from '../records';
 import { Refusal } from '../refusal';
 import { bucketStore } from './bucketStore';
@@ -36,7 +34,7 @@ async function writeChecked(body: Readable, sha256: string, path: string): Promi
     // Destroying the request would close the socket before the refusal is sent.
     for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       bytes += chunk.length;
-      if (bytes > MAX_FILE_BYTES) throw new Refusal(413, 'A file can have 30 MB at most.');
+      if (bytes > BOUNDS.fileBytes) throw new Refusal(413, 'A file can have 30 MB at most.');
       hash.update(chunk);
       yield chunk;
     }
@@ -45,17 +43,21 @@ async function writeChecked(body: Readable, sha256: string, path: string): Promi
   if (hash.digest('hex') !== sha256) throw new Refusal(400, 'The file does not match its hash.');
 }
 
+/** A deleted receipt's attachments keep their records, but not their files. */
 async function hashesInUse(db: ServerDb, account: string): Promise<Set<string>> {
-  const hashes = new Set<string>();
+  const live = new Map<string, { receiptId: string; sha256: string }>();
+  const deletedReceipts = new Set<string>();
   for (let since = 0, more = true; more;) {
     const page = await changesSince(db, account, since);
     for (const { stamp, record } of page.changes) {
-      for (const { sha256 } of pagesIn(record)) hashes.add(sha256);
+      if (record.kind === 'attachment' && !record.deleted) live.set(record.id, record.content);
+      if (record.kind === 'receipt') deletedReceipts[record.deleted ? 'add' : 'delete'](record.id);
       since = stamp;
     }
     more = page.more;
   }
-  return hashes;
+  const pages = [...live.values()].filter(({ receiptId }) => !deletedReceipts.has(receiptId));
+  return new Set(pages.map(({ sha256 }) => sha256));
 }
 
 async function sweepAccount(db: ServerDb, store: MediaStore, account: string, before: number): Promise<void> {

@@ -2,6 +2,8 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { create } from 'axios';
 
+import { FORMAT, withAttachmentIds } from '../../protocol/records';
+
 export const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export function pageOf(bytes) {
@@ -14,6 +16,12 @@ export function pageOf(bytes) {
     sha256,
     sourceSha256: sha256,
   };
+}
+
+export function attachmentRecord({ id: receiptId, updatedAt, updatedBy }, bytes, head = {}) {
+  const [{ recordId: id, page }] = withAttachmentIds(receiptId, [pageOf(bytes)]);
+  const content = { receiptId, position: 0, ...page };
+  return { kind: 'attachment', id, updatedAt, updatedBy, deleted: false, ...head, content };
 }
 
 export function receiptRecord(head = {}, content = {}) {
@@ -39,9 +47,12 @@ export function receiptRecord(head = {}, content = {}) {
       notes: '',
       archived: false,
       subTotals: [],
+      items: null,
+      seller: null,
+      origins: {},
+      consumable: false,
       source: 'manual',
       createdAt: 1_700_000_000_000,
-      pages: [],
       ...content,
     },
   };
@@ -52,6 +63,7 @@ export function callerOf(target, token?) {
   const http = create({
     ...target,
     proxy: false,
+    params: { format: FORMAT },
     validateStatus: null,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { hashOf, pageOf, receiptRecord } from '@/server/testing/samples';
+import { attachmentRecord, hashOf, receiptRecord } from '@/server/testing/samples';
 import { launchApp, press } from '@/test/support/app';
 import { seedReceipt } from '@/test/support/seed';
 import {
@@ -140,7 +140,8 @@ test('a silent server is given up on after 20 s, and tried again after longer an
 });
 
 test('a transfer may take longer than 20 s while it makes progress', async () => {
-  server.store(receiptRecord({}, { pages: [pageOf(Buffer.from('scan'))] }));
+  const receipt = receiptRecord();
+  for (const record of [receipt, attachmentRecord(receipt, Buffer.from('scan'))]) server.store(record);
   server.account().media.set(hashOf('scan'), new Uint8Array(Buffer.from('scan')));
   axios.defaults.adapter = async (config) => {
     for (let count = 0; config.onDownloadProgress && count < 4; count++) {
@@ -189,7 +190,7 @@ test('the form says what is wrong with the address or the code, and keeps what w
     [async () => [200, '<html>'], /not as a working sync server/],
     [() => Promise.reject(new Error('Network Error')), /^Nothing answers/],
   ]) {
-    server.relay = reply;
+    server.relay = (request, deliver) => (request === 'GET /health' ? deliver() : reply());
     await submit(SERVER_ADDRESS, 'AAAAA-AAAAA');
     expect(await screen.findByText(message)).toBeOnTheScreen();
   }

@@ -42,7 +42,7 @@ export async function pickUp(name) {
 
 export async function connectTo(server, account = server.account()) {
   await changeSettings({ syncEnabled: true });
-  await adoptConnection(SERVER_ADDRESS, server.issueToken(account));
+  await adoptConnection(SERVER_ADDRESS, server.issueToken(account), account.id);
 }
 
 /** Resolves to the number of records and files left over. */

@@ -8,6 +8,11 @@ export class HttpError extends Error {
     super(status === null ? 'The server did not answer.' : `The server answered with ${status}.`);
     this.name = 'HttpError';
   }
+
+  /** Whether the same request may succeed later. */
+  get mayPass(): boolean {
+    return this.status === null || this.status >= 500 || this.status === 408 || this.status === 429;
+  }
 }
 
 export interface Endpoint {

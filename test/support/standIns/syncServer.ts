@@ -4,17 +4,20 @@ import { createHash, randomUUID } from 'node:crypto';
 import { ZodError } from 'zod';
 
 import {
+  codeSchema,
   inBatches,
   joinRequestSchema,
-  pullQuerySchema,
   pushRequestSchema,
-} from '@/src/features/sync/domain/protocol';
-import { keyOf, recordSchema, sha256Schema } from '@/src/features/sync/domain/records';
-import { isLater } from '@/src/features/sync/domain/versions';
-import { MAX_FILE_BYTES } from '@/src/utils/limits';
+  querySchema,
+  STATUS_OTHER_FORMAT,
+  STATUS_SERVER_WENT_BACK,
+} from '@/protocol/calls';
+import { BOUNDS, FORMAT, keyOf, recordSchema, sha256Schema } from '@/protocol/records';
+import { isLater } from '@/protocol/versions';
 
 export class MemorySyncServer {
   mode: 'up' | 'offline' | 'time-out' | 'unauthorized' = 'up';
+  format = FORMAT;
   /** Every request so far, such as "GET /sync/pull". */
   requests: string[] = [];
   /** Stands between device and server, to lose a reply, delay a request or answer in its place. */
@@ -25,7 +28,8 @@ export class MemorySyncServer {
   private tokens = new Map();
 
   account(name = 'main') {
-    if (!this.accounts.has(name)) this.accounts.set(name, { stamp: 0, changes: new Map(), media: new Map() });
+    if (!this.accounts.has(name))
+      this.accounts.set(name, { id: randomUUID(), name, stamp: 0, changes: new Map(), media: new Map() });
     return this.accounts.get(name);
   }
 
@@ -37,8 +41,22 @@ export class MemorySyncServer {
 
   issueToken(account = this.account()) {
     const token = randomUUID();
-    this.tokens.set(token, account);
+    this.tokens.set(token, { account, told: 0 });
     return token;
+  }
+
+  revokeAll() {
+    this.tokens.clear();
+  }
+
+  /** Returns the function that restores the backup. Stamps go on rising, as the real ones follow the clock. */
+  backUp(account = this.account()) {
+    const [changes, media] = [new Map(account.changes), new Map(account.media)];
+    const devices = [...this.tokens].map(([token, device]) => [token, { ...device }]);
+    return () => {
+      Object.assign(account, { changes: new Map(changes), media: new Map(media) });
+      this.tokens = new Map(devices.map(([token, device]) => [token, { ...device }]));
+    };
   }
 
   /** Takes a record unchecked, as a server of another version might. */
@@ -68,31 +86,52 @@ export class MemorySyncServer {
     return { status, statusText: '', data: body, headers: {}, config };
   };
 
-  private answer(request, { data, params, headers }) {
-    if (request === 'GET /health') return [200, { status: 'ok' }];
-    if (request === 'POST /devices') {
-      const code = joinRequestSchema.parse(JSON.parse(data)).code.toUpperCase();
-      const account = this.codes.get(code);
-      return this.codes.delete(code) ? [200, { token: this.issueToken(account) }] : [401];
+  private answer(request, { data, params = {}, headers }) {
+    if (request === 'GET /health') return [200, { status: 'ok', format: this.format }];
+    const query = querySchema.parse(
+      Object.fromEntries(Object.entries(params).map(([key, value]) => [key, `${value}`])),
+    );
+    if (request === 'POST /devices' || request === 'POST /codes/account') {
+      return query.format === this.format
+        ? this.answerCode(request, JSON.parse(data))
+        : [STATUS_OTHER_FORMAT];
     }
 
-    const account = this.tokens.get(headers.Authorization?.replace('Bearer ', ''));
+    const device = this.tokens.get(headers.Authorization?.replace('Bearer ', ''));
+    if (!device) return [401];
+    if (request === 'POST /codes') return [200, { code: this.issueCode(device.account) }];
+    if (request.includes(' /sync/')) return this.answerRecords(request, device, query, data);
+    return this.answerMedia(request.split(' /media/'), device.account.media, data);
+  }
+
+  private answerCode(request, body) {
+    const joins = request === 'POST /devices';
+    const code = (joins ? joinRequestSchema : codeSchema).parse(body).code.toUpperCase();
+    const account = this.codes.get(code);
     if (!account) return [401];
-    if (request === 'POST /codes') return [200, { code: this.issueCode(account) }];
+    if (joins) return this.codes.delete(code) && [200, { token: this.issueToken(account) }];
+    const live = [...account.changes.values()].filter(
+      ({ record }) => record.kind === 'receipt' && !record.deleted,
+    );
+    return [200, { id: account.id, name: account.name, receipts: live.length }];
+  }
+
+  private answerRecords(request, device, { format, since, seen }, data) {
+    if (format !== this.format) return [STATUS_OTHER_FORMAT];
+    if (seen > device.told) return [STATUS_SERVER_WENT_BACK];
+    const { account } = device;
     if (request === 'POST /sync/push') {
       const checked = pushRequestSchema
         .parse(JSON.parse(data))
         .records.map((one) => recordSchema.safeParse(one));
       for (const { data: record } of checked) if (record) this.store(record, account);
-      return [200, { refused: checked.flatMap(({ success }, position) => (success ? [] : position)) }];
+      const refused = checked.flatMap(({ success }, position) => (success ? [] : position));
+      return [200, { refused, stamp: (device.told = ++account.stamp) }];
     }
-    if (request === 'GET /sync/pull') {
-      const { since } = pullQuerySchema.parse({ since: params?.since?.toString() });
-      const newer = [...account.changes.values()].filter(({ stamp }) => stamp > since);
-      const [changes = []] = inBatches(newer, ({ record }) => JSON.stringify(record).length);
-      return [200, { changes, more: changes.length < newer.length }];
-    }
-    return this.answerMedia(request.split(' /media/'), account.media, data);
+    const newer = [...account.changes.values()].filter(({ stamp }) => stamp > since);
+    const [changes = []] = inBatches(newer, ({ record }) => JSON.stringify(record).length);
+    device.told = Math.max(device.told, changes.at(-1)?.stamp ?? 0);
+    return [200, { format, accountId: account.id, changes, more: changes.length < newer.length }];
   }
 
   private answerMedia([method, name], media, data) {
@@ -100,7 +139,7 @@ export class MemorySyncServer {
     if (method === 'HEAD') return [media.has(sha256) ? 204 : 404];
     if (method === 'GET') return media.has(sha256) ? [200, media.get(sha256)] : [404];
     const bytes = new Uint8Array(data);
-    if (bytes.length > MAX_FILE_BYTES) return [413];
+    if (bytes.length > BOUNDS.fileBytes) return [413];
     if (createHash('sha256').update(bytes).digest('hex') !== sha256) return [400];
     media.set(sha256, bytes);
     return [204];

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Db } from '@/src/infrastructure/database/database';
 import { merchantClues, merchants, receipts } from '@/src/infrastructure/database/schema';
-import { insertStamp, updateStamp } from '@/src/infrastructure/database/stamps';
+import { insertStamp, repairStamp, updateStamp } from '@/src/infrastructure/database/stamps';
 import { shopKey } from '@/src/shops/chains';
 import { areNearKeys, slipsAllowedIn } from '@/src/shops/nearNames';
 import { Failure } from '@/src/utils/failure';
@@ -122,11 +122,14 @@ async function bury(db: Db, merchantId: string, mergedInto: string | null): Prom
     .where(eq(id, merchantId));
 }
 
-/** `kept` gets the typed details that it lacks. The receipts follow without a stamp: nobody edited them. */
+/** `kept` gets the typed details that it lacks. The receipts follow, which is no edit of theirs. */
 export async function mergeMerchants(db: Db, kept: KnownMerchant, absorbed: KnownMerchant): Promise<void> {
   await bury(db, absorbed.id, kept.id);
   await putMerchant(db, combineMerchants(kept, absorbed));
-  await db.update(receipts).set({ merchantId: kept.id }).where(receiptsOf(absorbed.id));
+  await db
+    .update(receipts)
+    .set({ merchantId: kept.id, ...repairStamp })
+    .where(receiptsOf(absorbed.id));
 }
 
 export async function deleteMerchant(db: Db, merchantId: string): Promise<void> {

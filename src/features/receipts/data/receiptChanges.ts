@@ -7,7 +7,7 @@ import { updateStamp } from '@/src/infrastructure/database/stamps';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { clearSharedFiles } from '@/src/infrastructure/files/shareFile';
 
-import { replacePages } from './attachmentStore';
+import { dropPages } from './attachmentStore';
 
 type Columns = typeof receipts.$inferSelect;
 type Content = Omit<Columns, 'id' | 'updatedAt' | 'updatedBy' | 'queued'>;
@@ -53,7 +53,7 @@ export function setArchived(id: string, archived: boolean): Promise<void> {
 export async function deleteReceipt(id: string): Promise<void> {
   const files = await writeDb(['receipts', 'reminders'], async (db) => {
     await change(db, id, TOMBSTONE);
-    return replacePages(db, id, []);
+    return dropPages(db, id);
   });
   await removeAttachmentFiles(files);
   clearSharedFiles();

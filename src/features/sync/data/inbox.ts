@@ -1,93 +1,101 @@
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
+// How records from elsewhere join this device's. Sync and Restore both go through here.
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { randomUUID } from 'expo-crypto';
 
-import { draftFilePaths } from '@/src/features/capture/data/draftStore';
-import { replacePages } from '@/src/features/receipts/data/attachmentStore';
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import { keyOf, type RecordKind, type SyncRecord } from '@/protocol/records';
+import { isLater } from '@/protocol/versions';
 import { replanReminders } from '@/src/features/reminders/data/reminderStore';
-import type { Db } from '@/src/infrastructure/database/database';
-import { categories, merchants, receipts } from '@/src/infrastructure/database/schema';
+import type { Db, Topic } from '@/src/infrastructure/database/database';
+import { attachmentRecords, receipts } from '@/src/infrastructure/database/schema';
+import { deviceId } from '@/src/infrastructure/database/stamps';
 import { fold } from '@/src/utils/folding';
 
-import { pagesIn, type SyncedPage, type SyncRecord } from '../domain/records';
-import { parkedName, releaseParkedNames } from './merchantRepair';
-import { attachmentsOf, notSuperseded } from './outbox';
-import { awaitedPath } from './pageTransfer';
+import { followPageRecords } from './pageRows';
+import { readVersions, RECORD_KINDS, TABLES, type StoredVersion } from './recordTables';
 
-/** The file for a pulled page: just downloaded, that of a page which the receipt has, or none. */
-export type ReadyFile = { localPath: string; downloaded: boolean } | null;
+export const MERGE_TOPICS: readonly Topic[] = ['receipts', 'merchants', 'categories', 'reminders'];
 
-export function downloadsAmong(files: readonly ReadyFile[]): string[] {
-  return files.flatMap((file) => (file?.downloaded ? file.localPath : []));
+/** What comes from a backup is queued for the server. */
+export type RecordSource = 'server' | 'backup';
+
+function rowOf(record: SyncRecord): object {
+  const row = {
+    ...record.content,
+    ...record,
+    ...('kind' in record.content && { kind: record.content.kind }),
+  };
+  if (record.kind === 'receipt') return { ...row, productFolded: fold(record.content.product) };
+  if (record.kind === 'merchant') return { ...row, nameFolded: fold(record.content.name) };
+  return row;
 }
 
-async function upsert<Table extends typeof categories | typeof merchants | typeof receipts>(
-  db: Db,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table as SQLiteTable));
+async function upsert(db: Db, kind: RecordKind, records: SyncRecord[], queued: boolean): Promise<void> {
+  if (records.length === 0) return;
+  const table: SQLiteTable = TABLES[kind];
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key !== 'id');
   const set = Object.fromEntries(columns.map(([key, { name }]) => [key, sql.raw(`excluded.${name}`)]));
+  // The same version stays queued: a page may still have its file to send.
+  set.queued = sql`iif((updated_at, updated_by) = (excluded.updated_at, excluded.updated_by), queued, excluded.queued)`;
   await db
-    .insert(table as SQLiteTable)
-    .values(rows)
-    .onConflictDoUpdate({ target: table.id, set });
-}
-
-async function storeRows(db: Db, records: readonly SyncRecord[]): Promise<void> {
-  const categoryRows: (typeof categories.$inferInsert)[] = [];
-  const merchantRows: (typeof merchants.$inferInsert)[] = [];
-  const receiptRows: (typeof receipts.$inferInsert)[] = [];
-  for (const record of records) {
-    const head = { ...record, queued: false };
-    if (record.kind === 'category') {
-      categoryRows.push({ ...head, ...record.content });
-    } else if (record.kind === 'merchant') {
-      const row = { ...head, ...record.content };
-      merchantRows.push({ ...row, nameFolded: parkedName(row) });
-    } else {
-      receiptRows.push({ ...head, ...record.content, productFolded: fold(record.content.product) });
-    }
-  }
-  await upsert(db, categories, categoryRows);
-  await upsert(db, merchants, merchantRows);
-  await upsert(db, receipts, receiptRows);
-  const merchantIds = merchantRows.map((row) => row.id);
-  if (merchantIds.length > 0) await releaseParkedNames(db, inArray(merchants.id, merchantIds));
-}
-
-function toAttachment(page: SyncedPage, file: ReadyFile | undefined, current: Attachment[]): Attachment {
-  if (file?.downloaded) return { ...page, id: randomUUID(), localPath: file.localPath };
-  // The user may have removed that page, and its file with it, while the others were downloading.
-  const kept = current.find(({ localPath }) => localPath === file?.localPath);
-  return { ...page, id: kept?.id ?? randomUUID(), localPath: kept?.localPath ?? awaitedPath() };
+    .insert(table)
+    .values(records.map((record) => ({ ...rowOf(record), queued })))
+    .onConflictDoUpdate({ target: TABLES[kind].id, set });
 }
 
 /**
- * Stores the records that are not older than this device's. On an exact tie the server's copy wins, since
- * a phone restored from a backup shares its id with the old one. Returns the files that nothing uses now.
+ * On an exact tie the server's copy wins, since a phone that was set up from another shares its id. A
+ * transcript is no edit, and the server's may be cut short.
  */
-export async function storePulled(db: Db, filesOf: ReadonlyMap<SyncRecord, ReadyFile[]>): Promise<string[]> {
-  const records = await notSuperseded(db, [...filesOf.keys()]);
-  await storeRows(db, records);
+function wins(record: SyncRecord, local: StoredVersion | undefined, source: RecordSource): boolean {
+  if (!local || isLater(record, local)) return true;
+  return source === 'server' && record.kind !== 'transcript' && !isLater(local, record);
+}
 
-  const receiptIds = records.filter(({ kind }) => kind === 'receipt').map(({ id }) => id);
-  await replanReminders(db, receiptIds);
+/** A receipt that got a page after its deletion elsewhere stays, in a version that beats just that deletion. */
+async function outlivesDeletion(db: Db, { id, updatedAt, updatedBy }: SyncRecord): Promise<boolean> {
+  const { receiptId, deleted, updatedAt: attachedAt } = attachmentRecords;
+  const later = and(eq(receiptId, id), eq(deleted, false), gt(attachedAt, updatedAt));
+  if ((await db.$count(attachmentRecords, later)) === 0) return false;
+  await db
+    .update(receipts)
+    .set({ updatedAt, updatedBy: `${updatedBy}+${await deviceId(db)}`, queued: true })
+    .where(eq(receipts.id, id));
+  return true;
+}
 
-  const pagesBefore = await attachmentsOf(db, receiptIds);
-  const unused: string[] = [];
-  for (const [record, files] of filesOf) {
-    const current = record.kind === 'receipt' && pagesBefore.get(record.id);
-    if (!current) {
-      unused.push(...downloadsAmong(files));
-    } else if (current.length + files.length > 0) {
-      const pages = pagesIn(record).map((page, index) => toAttachment(page, files[index], current));
-      unused.push(...(await replacePages(db, record.id, pages)));
-    }
+function receiptIdOf(record: SyncRecord): string[] {
+  if (record.kind === 'attachment') return [record.content.receiptId];
+  return record.kind === 'receipt' || record.kind === 'transcript' ? [record.id] : [];
+}
+
+export interface Merged {
+  stored: SyncRecord[];
+  /** Files to remove once the transaction has committed. */
+  unusedFiles: string[];
+}
+
+/** Stores the records that are later than this device's. New pages await their files. End with `repairRecords`. */
+export async function mergeRecords(
+  db: Db,
+  records: readonly SyncRecord[],
+  source: RecordSource,
+): Promise<Merged> {
+  const versions = await readVersions(db, records);
+  const stored: SyncRecord[] = [];
+  for (const record of records) {
+    const local = versions.get(keyOf(record));
+    if (!wins(record, local, source)) continue;
+    const deletesReceipt = record.kind === 'receipt' && record.deleted && local?.deleted === false;
+    if (deletesReceipt && (await outlivesDeletion(db, record))) continue;
+    stored.push(record);
+    versions.set(keyOf(record), record);
   }
-  // An open edit shares its files with the receipt, and removes them itself when it ends.
-  const inDrafts = new Set(unused.length > 0 ? await draftFilePaths(db) : []);
-  return unused.filter((path) => !inDrafts.has(path));
+  for (const kind of RECORD_KINDS) {
+    const ofKind = stored.filter((record) => record.kind === kind);
+    await upsert(db, kind, ofKind, source === 'backup');
+  }
+
+  const receiptIds = [...new Set(stored.flatMap(receiptIdOf))];
+  await replanReminders(db, receiptIds);
+  return { stored, unusedFiles: await followPageRecords(db, receiptIds) };
 }

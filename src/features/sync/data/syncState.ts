@@ -5,18 +5,28 @@ import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/l
 
 const stateSchema = z.object({
   address: z.string().nullable().default(null),
-  /** The server's stamp of the last change that was pulled. */
+  accountId: z.string().nullable().default(null),
+  /** The server's stamps of the last change that was pulled, and of the last push. */
   lastSyncAt: z.int().default(0),
+  pushedAt: z.int().default(0),
   /** How many pulled records were invalid. */
   skipped: z.int().default(0),
+  /** By this device's clock: the last sync that ended well, and the first that has failed since. */
+  lastGoodAt: z.int().nullable().default(null),
+  failingSince: z.int().nullable().default(null),
 });
 
-type SyncState = z.infer<typeof stateSchema>;
+export type SyncState = z.infer<typeof stateSchema>;
 
 export async function readSyncState(db: Db): Promise<SyncState> {
   return stateSchema.parse((await readLocalValue(db, 'sync')) ?? {});
 }
 
-export function writeSyncState(db: Db, state: SyncState): Promise<void> {
-  return writeLocalValue(db, 'sync', state);
+export async function changeSyncState(db: Db, changes: Partial<SyncState>): Promise<void> {
+  await writeLocalValue(db, 'sync', { ...(await readSyncState(db)), ...changes });
+}
+
+/** Sent with each call, so that the server can tell that it has been restored from an older backup. */
+export function highestStamp({ lastSyncAt, pushedAt }: SyncState): number {
+  return Math.max(lastSyncAt, pushedAt);
 }

@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { syncColumns } from './columns';
 
@@ -6,6 +6,8 @@ export const categories = sqliteTable('categories', {
   id: text('id').primaryKey(),
   /** Null for a default category that has not been renamed: its name is translated. */
   name: text('name'),
-  sort: integer('sort').notNull(),
+  sort: real('sort').notNull(),
+  /** On the tombstone of a category that sync joined with its namesake, the one that took over. */
+  mergedInto: text('merged_into'),
   ...syncColumns,
 });

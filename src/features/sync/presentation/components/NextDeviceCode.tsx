@@ -6,12 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { useAction } from '@/components/useAction';
+import { CODE_MINUTES } from '@/protocol/calls';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import { currentApi } from '../../data/connection';
 import { syncNow } from '../../data/syncRunner';
-import { CODE_MINUTES } from '../../domain/protocol';
 
 export function NextDeviceCode(): ReactElement {
   const { t } = useLocale();

@@ -32,7 +32,11 @@ export function SyncGroup(): ReactElement | null {
           <Row
             icon="dns"
             title={t('sync.serverAndStatus')}
-            description={status.text}
+            description={
+              status.phase === 'signed-out'
+                ? `${t('sync.notice.enterCode')} · ${t('sync.status.signed-out')}`
+                : status.text
+            }
             onPress={() => router.navigate('/sync')}
           />
         )}

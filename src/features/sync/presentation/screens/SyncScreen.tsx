@@ -15,16 +15,18 @@ import { syncNow } from '../../data/syncRunner';
 import { ConnectForm } from '../components/ConnectForm';
 import { NextDeviceCode } from '../components/NextDeviceCode';
 import { SyncSwitchRow } from '../components/SyncSwitchRow';
-import { useStatusMessage, useSyncOverviewQuery } from '../useSyncOverview';
+import { useLastGoodText, useStatusMessage, useSyncOverviewQuery } from '../useSyncOverview';
 
 function SyncContent(): ReactElement {
   const { t } = useLocale();
   const { run, failure } = useAction();
   const query = useSyncOverviewQuery();
   const status = useStatusMessage();
+  const lastGood = useLastGoodText();
   const [reconnecting, setReconnecting] = useState(false);
   if (!query.data) return <QueryPlaceholder query={query} />;
   const { enabled, address, queued } = query.data;
+  const isFailing = !['off', 'running', 'done'].includes(status.phase);
 
   const top = (
     <>
@@ -32,7 +34,16 @@ function SyncContent(): ReactElement {
         <SyncSwitchRow enabled={enabled} onChange={(on) => run(() => changeSettings({ syncEnabled: on }))} />
       </RowGroup>
       <FailureNotice code={failure} />
-      {enabled && <Notice tone={status.tone} text={status.text} />}
+      {enabled && (
+        <Notice tone={status.tone} text={status.text}>
+          {status.phase === 'signed-out' && (
+            <AppText variant="caption" color="muted">
+              {t('sync.status.signed-out')}
+            </AppText>
+          )}
+          {isFailing && lastGood !== '' && <AppText variant="caption">{lastGood}</AppText>}
+        </Notice>
+      )}
       {!(enabled && address) && <AppText color="muted">{t('sync.about')}</AppText>}
     </>
   );

@@ -53,7 +53,7 @@ test('same-named merchants from two devices become one, with all receipts, conta
   await revise(first, {}, ['vat:DE1']);
   const ids = [await seedReceipt({ merchantId: first })];
   await pickUp('tablet');
-  const second = await seedMerchant('MULLER', { email: 'a@example.org' });
+  const second = await seedMerchant('MÜLLER', { email: 'a@example.org' });
   await revise(second, {}, ['vat:DE2']);
   ids.push(await seedReceipt({ merchantId: second }));
 

@@ -3,6 +3,10 @@ const { version } = require('./package.json');
 const APP_ID = 'org.example.receiptkeeper';
 const NAVY = '#1C2A4E';
 
+const FILE_TYPES = ['application/pdf', 'image/*', 'message/rfc822'];
+/** As many as a receipt can have pages. */
+const MOST_SHARED_FILES = 200;
+
 const systemTexts = require('./assets/locales/en.json').ios;
 const cameraPermission = systemTexts.NSCameraUsageDescription;
 
@@ -32,7 +36,12 @@ module.exports = {
           CFBundleTypeName: 'Receipt',
           CFBundleTypeRole: 'Viewer',
           LSHandlerRank: 'Alternate',
-          LSItemContentTypes: ['com.adobe.pdf', 'public.image'],
+          LSItemContentTypes: [
+            'com.adobe.pdf',
+            'public.image',
+            'public.email-message',
+            'com.apple.mail.email',
+          ],
         },
       ],
     },
@@ -52,7 +61,7 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
-    intentFilters: ['application/pdf', 'image/*'].map((mimeType) => ({
+    intentFilters: FILE_TYPES.map((mimeType) => ({
       action: 'VIEW',
       category: ['DEFAULT'],
       data: [{ scheme: 'content', mimeType }],
@@ -74,8 +83,8 @@ module.exports = {
     [
       'expo-build-properties',
       {
-        // ML Kit needs iOS 15.5.
-        ios: { deploymentTarget: '15.5' },
+        // The PDF view's WebAssembly needs SIMD, which came with iOS 16.4.
+        ios: { deploymentTarget: '16.4' },
         // Android cannot allow plain http by address range, so the sync client checks the address itself.
         android: { usesCleartextTraffic: true },
       },
@@ -108,14 +117,15 @@ module.exports = {
           activationRule: {
             supportsText: true,
             supportsWebUrlWithMaxCount: 1,
-            supportsImageWithMaxCount: 20,
-            supportsFileWithMaxCount: 20,
+            supportsImageWithMaxCount: MOST_SHARED_FILES,
+            supportsFileWithMaxCount: MOST_SHARED_FILES,
           },
         },
         android: {
           enabled: true,
-          singleShareMimeTypes: ['text/plain', 'application/pdf', 'image/*'],
-          multipleShareMimeTypes: ['application/pdf', 'image/*'],
+          singleShareMimeTypes: ['text/plain', ...FILE_TYPES],
+          // A mix of kinds is sent as */*, which matches any of these.
+          multipleShareMimeTypes: ['text/plain', ...FILE_TYPES],
         },
       },
     ],

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { plusDays, today, toLocalMoment, type CalendarDate } from '@/src/utils/calendar';
+import { plusDays, today, type CalendarDate } from '@/src/utils/calendar';
+import { momentAt } from '@/src/utils/wallClock';
 
 import { useForeground } from './useForeground';
 
@@ -11,7 +12,7 @@ export function useToday(): CalendarDate {
   useForeground(refresh);
   useEffect(() => {
     // A second late, since a timer can come a little early.
-    const timer = setTimeout(refresh, toLocalMoment(plusDays(day, 1), 0).getTime() - Date.now() + 1000);
+    const timer = setTimeout(refresh, momentAt(plusDays(day, 1), '00:00') - Date.now() + 1000);
     return () => clearTimeout(timer);
   }, [day, refresh]);
   return day;

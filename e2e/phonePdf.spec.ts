@@ -46,9 +46,10 @@ test("the phone's PDF page reads text, draws pages and refuses a locked file, al
 }) => {
   const requested = [];
   page.on('request', (request) => requested.push(request.url()));
-  await page.addInitScript(bridge);
   const html = readdirSync(folder, { recursive: true }).find((path) => /www\.bundle.+\.html$/.test(path));
   await page.goto(pathToFileURL(join(folder, html)).href);
+  // Android can inject the bridge's globals after the page's own script has run.
+  await page.evaluate(bridge);
   await page.waitForFunction('window.isListening');
 
   const ask = (command, ...values) => page.evaluate((request) => window.ask(request), { command, values });

@@ -1,25 +1,25 @@
-// Lets Android's backup and phone-to-phone transfer take the database and the attachments, and nothing else.
-// The sync token lives in shared preferences, which these rules leave out.
+// Android's cloud backup skips an app that holds over 25 MB, so it gets the database alone. A transfer from phone
+// to phone takes the attachments too. The sync token lives in shared preferences, which these rules leave out.
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-const INCLUDES = ['SQLite', 'attachments']
-  .map((folder) => `<include domain="file" path="${folder}/"/>`)
-  .join('');
+const include = (folder, condition = '') => `<include domain="file" path="${folder}/"${condition}/>`;
+
+const DATABASE = include('SQLite');
 
 const RULES = [
   // Android 11 and earlier
   {
     attribute: 'android:fullBackupContent',
     resource: 'receipt_backup_rules',
-    xml: `<full-backup-content>${INCLUDES}</full-backup-content>`,
+    xml: `<full-backup-content>${DATABASE}${include('attachments', ' requireFlags="deviceToDeviceTransfer"')}</full-backup-content>`,
   },
   {
     attribute: 'android:dataExtractionRules',
     resource: 'receipt_extraction_rules',
-    xml: `<data-extraction-rules><cloud-backup>${INCLUDES}</cloud-backup><device-transfer>${INCLUDES}</device-transfer></data-extraction-rules>`,
+    xml: `<data-extraction-rules><cloud-backup>${DATABASE}</cloud-backup><device-transfer>${DATABASE}${include('attachments')}</device-transfer></data-extraction-rules>`,
   },
 ];
 

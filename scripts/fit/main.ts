@@ -76,7 +76,12 @@ async function printCrossValidated(
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { only: { type: 'string' }, 'cross-validate': { type: 'boolean' }, cache: { type: 'string' }, phone: { type: 'boolean' } },
+    options: {
+      only: { type: 'string' },
+      'cross-validate': { type: 'boolean' },
+      cache: { type: 'string' },
+      phone: { type: 'boolean' },
+    },
   });
   const fields = (values.only?.split(',') ?? Object.keys(MODELS)) as JudgedField[];
   if (positionals.length === 0 || !fields.every((field) => field in MODELS)) throw new Error(USAGE);

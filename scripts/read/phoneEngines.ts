@@ -22,9 +22,19 @@ async function pixelsOf(image: Sharp): Promise<GreyImage> {
 }
 
 /** What expo-image-manipulator does, down to the JPEG that ML Kit is handed. */
-async function cutOut(image: GreyImage, { crop, size, quarterTurns, isNegative }: Excerpt): Promise<GreyImage> {
-  const resized = await pixelsOf(opened(image).extract(crop).resize({ ...size, fit: 'fill', kernel: 'linear' }));
-  const jpeg = await opened(resized).rotate(90 * quarterTurns).jpeg({ quality: 95 }).toBuffer();
+async function cutOut(
+  image: GreyImage,
+  { crop, size, quarterTurns, isNegative }: Excerpt,
+): Promise<GreyImage> {
+  const resized = await pixelsOf(
+    opened(image)
+      .extract(crop)
+      .resize({ ...size, fit: 'fill', kernel: 'linear' }),
+  );
+  const jpeg = await opened(resized)
+    .rotate(90 * quarterTurns)
+    .jpeg({ quality: 95 })
+    .toBuffer();
   return pixelsOf(sharp(jpeg).negate(isNegative));
 }
 

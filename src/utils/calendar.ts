@@ -2,18 +2,20 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { dayAt } from './wallClock';
+
 /** A day as `YYYY-MM-DD`, with no time zone. Such strings sort and compare as dates do. */
 export type CalendarDate = string;
 
 const pad = (value: number, length: number): string => String(value).padStart(length, '0');
 
-/** The day on which `moment` falls in the device's time zone. */
+/** The day on which `moment` falls by `Date`'s own time zone, which `toLocalMoment` shares. */
 export function toCalendarDate(moment: Date): CalendarDate {
   return `${pad(moment.getFullYear(), 4)}-${pad(moment.getMonth() + 1, 2)}-${pad(moment.getDate(), 2)}`;
 }
 
 export function today(): CalendarDate {
-  return toCalendarDate(new Date());
+  return dayAt(Date.now());
 }
 
 /** That day in local time. Noon by default, since daylight saving can skip midnight. */

@@ -48,8 +48,11 @@ test('iOS has no push entitlement', () => {
   assert.doesNotMatch(read('ios/Receipts/Receipts.entitlements'), /aps-environment/);
 });
 
-test('iOS opens PDFs and images, and has a share extension in the same app group', () => {
-  assert.match(read('ios/Receipts/Info.plist'), /LSItemContentTypes.+com\.adobe\.pdf.+public\.image/s);
+test('iOS opens PDFs, images and mails, and has a share extension in the same app group', () => {
+  assert.match(
+    read('ios/Receipts/Info.plist'),
+    /LSItemContentTypes.+com\.adobe\.pdf.+public\.image.+public\.email-message/s,
+  );
   const extension = read('ios/expo-sharing-extension/Info.plist');
   assert.match(extension, /com\.apple\.share-services/);
   for (const kind of ['Text', 'WebURLWithMaxCount', 'ImageWithMaxCount', 'FileWithMaxCount']) {
@@ -60,6 +63,33 @@ test('iOS opens PDFs and images, and has a share extension in the same app group
     groupOf('ios/expo-sharing-extension/expo-sharing-extension.entitlements'),
     groupOf('ios/Receipts/Receipts.entitlements'),
   );
+});
+
+test('iOS’s share extension keeps two files of one name apart', () => {
+  const source = read('ios/expo-sharing-extension/ShareIntoViewController.swift');
+  assert.match(source, /while FileManager\.default\.fileExists/);
+  assert.doesNotMatch(source, /removeItem/);
+});
+
+test('iOS is recent enough for WebAssembly with SIMD', () => {
+  assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['ios.deploymentTarget'], '16.4');
+});
+
+/** Expo links a ready-made binary of any other module, which knows neither patches nor build flags. */
+function builtFromSource(platform) {
+  const command = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  return JSON.parse(execFileSync('npx', command)).configuration.buildFromSource;
+}
+
+test('iOS draws HDR photos at 8 bits', () => {
+  const source = 'node_modules/expo-image-manipulator/ios/Transformers/ImageFixOrientationTransformer.swift';
+  assert.match(read(source), /bitsPerComponent: 8,/);
+  assert.ok(builtFromSource('apple').includes('expo-image-manipulator'));
+});
+
+test('Android leaves out the barcode model, and compiles the patch for shared text files', () => {
+  assert.match(read('android/gradle.properties'), /barcode-scanner-enabled=false/);
+  assert.deepEqual(builtFromSource('android'), ['expo-camera', 'expo-sharing']);
 });
 
 test('Android asks for no microphone, location, storage or push', () => {
@@ -79,16 +109,17 @@ test('Android asks for no microphone, location, storage or push', () => {
   ]);
 });
 
-test('Android takes shared text, PDFs and images, and opens PDFs and images', () => {
+test('Android takes shared text, PDFs, images and mails, and opens such files', () => {
   const filters = list(list(manifest().application.activity)[0]['intent-filter']);
   const typesFor = (action) =>
     filters
       .filter((filter) => filter.action.name === `android.intent.action.${action}`)
       .flatMap((filter) => list(filter.data).flatMap(({ mimeType }) => mimeType ?? []))
       .sort();
-  assert.deepEqual(typesFor('SEND'), ['application/pdf', 'image/*', 'text/plain']);
-  assert.deepEqual(typesFor('SEND_MULTIPLE'), ['application/pdf', 'image/*']);
-  assert.deepEqual(typesFor('VIEW'), ['application/pdf', 'image/*']);
+  const files = ['application/pdf', 'image/*', 'message/rfc822'];
+  assert.deepEqual(typesFor('SEND'), [...files, 'text/plain']);
+  assert.deepEqual(typesFor('SEND_MULTIPLE'), [...files, 'text/plain']);
+  assert.deepEqual(typesFor('VIEW'), files);
 });
 
 test('Android does not deliver a share again when its task is restored', () => {
@@ -97,21 +128,18 @@ test('Android does not deliver a share again when its task is restored', () => {
   assert.match(activity, /setIntent\(intent\).+LAUNCHED_FROM_HISTORY.+super\.onCreate/s);
 });
 
-test('Android backs up and transfers the database and the attachments, and not the token', () => {
+test('Android backs up the database, transfers the attachments too, and takes the token nowhere', () => {
   const { allowBackup, fullBackupContent, dataExtractionRules } = manifest().application;
   const rules = (reference) => xml.parse(read(`android/app/src/main/res/${reference.slice(1)}.xml`));
   const extraction = rules(dataExtractionRules)['data-extraction-rules'];
   assert.equal(allowBackup, 'true');
-  for (const section of [
-    rules(fullBackupContent)['full-backup-content'],
-    extraction['cloud-backup'],
-    extraction['device-transfer'],
-  ]) {
-    assert.deepEqual(section.include, [
-      { domain: 'file', path: 'SQLite/' },
-      { domain: 'file', path: 'attachments/' },
-    ]);
-  }
+  const [database, attachments] = ['SQLite/', 'attachments/'].map((path) => ({ domain: 'file', path }));
+  assert.deepEqual(extraction['cloud-backup'].include, database);
+  assert.deepEqual(extraction['device-transfer'].include, [database, attachments]);
+  assert.deepEqual(rules(fullBackupContent)['full-backup-content'].include, [
+    database,
+    { ...attachments, requireFlags: 'deviceToDeviceTransfer' },
+  ]);
 });
 
 test('Android’s manifest removes the backend that uploads ML Kit’s metrics', () => {

@@ -86,3 +86,10 @@ test('gives up on a page that ends the second web view too', async () => {
   expect(await outcome).toBeInstanceOf(Error);
   expect(mounted()).toBeNull();
 });
+
+test('does not blame the file when no web view starts', async () => {
+  const path = await writeAttachmentFile(new Uint8Array(10), 'application/pdf');
+  const outcome = pdfHost.open(path).catch((error) => error);
+  await act(() => jest.advanceTimersByTimeAsync(90_000));
+  expect((await outcome).code).toBe('reader-unavailable');
+});

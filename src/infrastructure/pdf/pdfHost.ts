@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
+import { Failure } from '@/src/utils/failure';
 import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import type { PdfPlatform } from './PdfPlatform';
@@ -34,7 +35,13 @@ function withLoaded<Result>(
 ): Promise<Result> {
   const attempt = (): Promise<Result> => pdfView.use(async (view) => task(view, await load(view, path)));
   return inTurn(() =>
-    attempt().catch((error: unknown) => (error instanceof ViewLost ? attempt() : Promise.reject(error))),
+    attempt()
+      .catch((error: unknown) => (error instanceof ViewLost ? attempt() : Promise.reject(error)))
+      .catch((cause: unknown) => {
+        throw cause instanceof ViewLost && !cause.hadStarted
+          ? new Failure('reader-unavailable', { cause })
+          : cause;
+      }),
   );
 }
 

@@ -3,6 +3,8 @@ import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
 import { assetAddress } from '@/src/infrastructure/files/assetAddress';
 import { downloadScript } from '@/src/infrastructure/files/workerScripts';
+import { Failure } from '@/src/utils/failure';
+
 import { openPdfFile } from './openPdfFile';
 import type { PdfRuntime } from './openPdfFile';
 import { PAGE_JPEG_QUALITY } from './PdfPlatform';
@@ -19,9 +21,9 @@ async function loadRuntime(): Promise<PdfRuntime<HTMLCanvasElement>> {
     ]);
     const worker = pageRuntime.library.PDFWorker.create({ port: new Worker(script), verbosity: 0 });
     return { ...pageRuntime, options: { ...pageRuntime.options, worker } };
-  } catch (error) {
+  } catch (cause) {
     loading = undefined;
-    throw error;
+    throw new Failure('reader-unavailable', { cause });
   }
 }
 

@@ -18,7 +18,11 @@ export interface PdfView {
   loaded?: { path: string; pageCount: number };
 }
 
-export class ViewLost extends Error {}
+export class ViewLost extends Error {
+  constructor(readonly hadStarted: boolean) {
+    super('The PDF view has died or hangs');
+  }
+}
 
 const ANSWER_WITHIN_MS = 45_000;
 const IDLE_MS = 60_000;
@@ -36,7 +40,7 @@ function startView(): PdfView {
   function died(): void {
     isDead = true;
     if (wantedPdfView.get() === view) pdfView.release();
-    pending?.settle(new ViewLost());
+    pending?.settle(new ViewLost(deliver !== undefined));
   }
 
   function exchange(reply: PdfReply | null): Promise<PdfRequest> {
@@ -51,7 +55,7 @@ function startView(): PdfView {
 
   function call(command: keyof PdfCommands, ...values: unknown[]): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      if (isDead) throw new ViewLost();
+      if (isDead) throw new ViewLost(deliver !== undefined);
       const watchdog = setTimeout(died, ANSWER_WITHIN_MS);
       pending = {
         request: { command, values },

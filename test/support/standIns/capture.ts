@@ -25,8 +25,12 @@ export const camera = { granted: true, broken: false, takePictureAsync: jest.fn(
 
 const permission = async () => ({ granted: camera.granted });
 
-function CameraView({ ref, onCameraReady, onMountError, enableTorch }) {
-  useImperativeHandle(ref, () => camera);
+function CameraView({ ref, onCameraReady, onMountError, enableTorch, pictureSize }) {
+  useImperativeHandle(ref, () => ({
+    // What iOS does with any other size would spoil a long slip.
+    takePictureAsync: (options) =>
+      pictureSize === 'Photo' ? camera.takePictureAsync(options) : Promise.reject(new Error('2 megapixels')),
+  }));
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera starts once
   useEffect(() => (camera.broken ? onMountError({ message: 'Camera in use' }) : onCameraReady()), []);
   return createElement('CameraView', { testID: 'camera', enableTorch });
@@ -80,8 +84,10 @@ export function willPickPhotos(...sources: Source[]) {
   imagePicker.launchImageLibraryAsync.mockResolvedValueOnce(pickedPhotos(...sources));
 }
 
+/** Leaves copies in the app's temporary folder, as iOS does. */
 export function willPickDocuments(...sources: Source[]) {
-  const assets = sources.map((source) => placeFile(source));
+  fs.mkdirSync(join(device.root, 'tmp/app-Inbox'), { recursive: true });
+  const assets = sources.map((source) => placeFile(source, `tmp/app-Inbox/${++copies}`));
   documentPicker.getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
 }
 

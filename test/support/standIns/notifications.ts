@@ -4,6 +4,8 @@ let lastResponse = null;
 
 export const notifications = {
   scheduled: new Map(),
+  /** The ids that will really fire. A force stop on Android clears these and leaves `scheduled`. */
+  alarms: new Set(),
   permission: { granted: false, canAskAgain: true },
   /** What the user will answer to the system's question. */
   willAllow: true,
@@ -11,7 +13,9 @@ export const notifications = {
 
   /** Shows the soonest notification, and returns the function that taps it. */
   fireNext() {
-    const [request] = [...this.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date);
+    const [request] = [...this.scheduled.values()]
+      .filter(({ identifier }) => this.alarms.has(identifier))
+      .sort((a, b) => a.trigger.date - b.trigger.date);
     this.scheduled.delete(request.identifier);
     return () => {
       lastResponse = { notification: { request } };
@@ -23,6 +27,7 @@ export const notifications = {
 export function resetNotifications() {
   lastResponse = null;
   notifications.scheduled.clear();
+  notifications.alarms.clear();
   Object.assign(notifications, {
     permission: { granted: false, canAskAgain: true },
     willAllow: true,
@@ -39,8 +44,10 @@ export const setNotificationChannelAsync = async () => null;
 export const getPermissionsAsync = async () => notifications.permission;
 export const getAllScheduledNotificationsAsync = async () => [...notifications.scheduled.values()];
 export const cancelScheduledNotificationAsync = async (id) => void notifications.scheduled.delete(id);
-export const scheduleNotificationAsync = async (request) =>
-  void notifications.scheduled.set(request.identifier, request);
+export const scheduleNotificationAsync = async (request) => {
+  notifications.scheduled.set(request.identifier, request);
+  notifications.alarms.add(request.identifier);
+};
 export const getLastNotificationResponse = () => lastResponse;
 export const clearLastNotificationResponse = () => (lastResponse = null);
 

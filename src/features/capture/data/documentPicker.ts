@@ -2,6 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { IncomingFile } from '../domain/fileKind';
 
+/** iOS hands over a copy in the app's temporary folder, and a browser an object URL. Android's is the original. */
+const OWN_COPY = /^blob:|^file:.*\/tmp\/[^/]+-Inbox\//;
+
 /** Empty if the user cancels. */
 export async function pickDocuments(type: string[]): Promise<IncomingFile[]> {
   // Nothing is copied before its size has been checked.
@@ -11,7 +14,7 @@ export async function pickDocuments(type: string[]): Promise<IncomingFile[]> {
     copyToCacheDirectory: false,
     base64: false,
   });
-  return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size }));
+  return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size, temporary: OWN_COPY.test(uri) }));
 }
 
 /** Also takes images and saved mails, since a shop's invoice is sometimes one of those. */

@@ -26,10 +26,10 @@ export function arrivalAt(address: string): Share | 'share-sheet' | null {
   return text ? { text } : null;
 }
 
-/** iOS copies each shared or opened file into the app's own folders, and leaves it there. */
+/** iOS copies each shared or opened file into the app's own folders, and leaves it there. On Android the app does. */
 export function isOwnCopy(uri: string): boolean {
   return (
-    /^file:.*\/(?:Documents\/Inbox|tmp\/[^/]+-Inbox|AppGroup\/[^/]+)\/[^/]+$/.test(uri) &&
+    /^file:.*\/(?:Documents\/Inbox|(?:tmp|cache)\/[^/]+-Inbox|AppGroup\/[^/]+)\/[^/]+$/.test(uri) &&
     !/\/\.\.\/|%2[ef]/i.test(uri)
   );
 }

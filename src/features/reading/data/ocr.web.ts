@@ -12,6 +12,7 @@ import { stopIfAborted } from '../domain/imaging/fileText';
 import type { PlacedText } from '../domain/imaging/placement';
 import { assetAddress } from '@/src/infrastructure/files/assetAddress';
 import type { OcrPlatform } from './OcrPlatform';
+import { Failure } from '@/src/utils/failure';
 import { createOnDemand } from '@/src/utils/onDemand';
 import type { PageWorker } from './paddle/pageWorker';
 import { downloadScript } from '@/src/infrastructure/files/workerScripts';
@@ -51,6 +52,10 @@ function startSession(): Session {
 
 const session = createOnDemand(startSession, ({ stop }) => stop(), IDLE_MS);
 
+function unavailable(cause: unknown): never {
+  throw new Failure('reader-unavailable', { cause });
+}
+
 /** Cancelling ends the workers at once. After that, or after a fault, the next page gets fresh ones. */
 function withWorker<Result>(
   task: (page: Remote<PageWorker>) => Promise<Result>,
@@ -59,7 +64,7 @@ function withWorker<Result>(
   return session.use(async ({ ready, ended, stop }) => {
     signal?.addEventListener('abort', stop);
     try {
-      return await Promise.race([ready.then(task), ended]);
+      return await Promise.race([ready.then(task, unavailable), ended]);
     } catch (error) {
       session.release();
       throw error;

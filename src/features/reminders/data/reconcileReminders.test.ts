@@ -3,7 +3,7 @@ import { readDb } from '@/src/infrastructure/database/database';
 import { plusDays } from '@/src/utils/calendar';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
 import { notifications } from '@/test/support/standIns/notifications';
-import { travelTo } from '@/test/support/timeZone';
+import { travelTo, travelWhileRunning } from '@/test/support/timeZone';
 
 import { askPermissionIfNeeded, reconcileReminders } from './reconcileReminders';
 import { listReminders } from './reminderStore';
@@ -41,7 +41,7 @@ test('the system gets both reminders, and gets them anew when timing or language
 test('after a journey, reminders come at 09:00 in the new time zone', async () => {
   await seedReceipt(returnOnly);
   await reconcileReminders();
-  travelTo('America/New_York');
+  travelWhileRunning('America/New_York');
   await reconcileReminders();
   expect(heldTimes()).toEqual(['2026-05-12T13:00:00.000Z']);
 });

@@ -7,6 +7,7 @@ import { merchants, receipts, reminders } from '@/src/infrastructure/database/sc
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 import { today } from '@/src/utils/calendar';
 import { createSerialQueue } from '@/src/utils/serialQueue';
+import { currentTimeZone } from '@/src/utils/wallClock';
 
 import type { ReminderMessage } from '../domain/ReminderScheduler';
 import { reminderScheduler } from './reminderScheduler';
@@ -22,8 +23,7 @@ const enqueue = createSerialQueue();
 /** Replans the reminders whose time has come, or all of them if the timing settings or the time zone changed. */
 async function catchUp(db: Db): Promise<void> {
   const { returnLeadDays, warrantyLeadDays, reminderTime } = await readSettings(db);
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const timing = [returnLeadDays, warrantyLeadDays, reminderTime, timeZone].join(' ');
+  const timing = [returnLeadDays, warrantyLeadDays, reminderTime, currentTimeZone()].join(' ');
   const sameTiming = timing === (await readLocalValue(db, 'reminderTiming'));
   if (!sameTiming) await writeLocalValue(db, 'reminderTiming', timing);
 

@@ -3,9 +3,13 @@ import * as Notifications from 'expo-notifications';
 
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 
-import type { PermissionState, ReminderScheduler } from '../domain/ReminderScheduler';
+import type { PermissionState, ReminderMessage, ReminderScheduler } from '../domain/ReminderScheduler';
 
 const CHANNEL = 'deadlines';
+/** iOS throws on a time that has just passed. */
+const SOONEST_MS = 2000;
+/** Time to cancel a missed message that is no longer wanted, before it shows. */
+const MISSED_MS = 60_000;
 
 // Android 13 reports "denied" before it has ever asked, so `canAskAgain` decides.
 function stateOf({
@@ -26,21 +30,31 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** The messages that this run of the app has set an alarm for. */
+const armed = new Set<string>();
+
+async function arm(
+  { id, receiptId, fireAt, title, body }: ReminderMessage,
+  leastDelayMs: number,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // The trigger is read back in a different shape on each platform, so the time also goes in the data.
+    content: { title, body, sound: true, data: { receiptId, fireAt } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: Math.max(fireAt, Date.now() + leastDelayMs),
+      channelId: CHANNEL,
+    },
+  });
+  armed.add(id);
+}
+
 export const reminderScheduler: ReminderScheduler = {
-  async schedule({ id, receiptId, fireAt, title, body }) {
+  async schedule(message) {
     if ((await reminderScheduler.permissionState()) !== 'granted') return 'denied';
     await ensureChannel();
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      // The trigger is read back in a different shape on each platform, so the time also goes in the data.
-      content: { title, body, sound: true, data: { receiptId, fireAt } },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        // iOS throws on a time that has just passed.
-        date: Math.max(fireAt, Date.now() + 2000),
-        channelId: CHANNEL,
-      },
-    });
+    await arm(message, SOONEST_MS);
     return 'scheduled';
   },
 
@@ -54,13 +68,20 @@ export const reminderScheduler: ReminderScheduler = {
   },
 
   async pending() {
-    return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
-      id: identifier,
-      receiptId: String(content.data?.receiptId),
-      fireAt: Number(content.data?.fireAt),
-      title: content.title ?? '',
-      body: content.body ?? '',
-    }));
+    const messages = (await Notifications.getAllScheduledNotificationsAsync()).map(
+      ({ identifier, content }) => ({
+        id: identifier,
+        receiptId: String(content.data?.receiptId),
+        fireAt: Number(content.data?.fireAt),
+        title: content.title ?? '',
+        body: content.body ?? '',
+      }),
+    );
+    // A force stop on Android clears the alarms and leaves this list, so an earlier run's word is not taken.
+    if ((await reminderScheduler.permissionState()) === 'granted') {
+      for (const message of messages) if (!armed.has(message.id)) await arm(message, MISSED_MS);
+    }
+    return messages;
   },
 
   listen(onOpen) {

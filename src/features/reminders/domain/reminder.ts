@@ -1,4 +1,5 @@
-import { plusDays, toCalendarDate, toLocalMoment, type CalendarDate } from '@/src/utils/calendar';
+import { plusDays, type CalendarDate } from '@/src/utils/calendar';
+import { dayAt, momentAt } from '@/src/utils/wallClock';
 
 export type ReminderKind = 'return' | 'warranty';
 
@@ -29,8 +30,7 @@ export function hasFired({ state, handedOver, fireAt }: ReminderPlan, now: numbe
 }
 
 function regularTime(deadline: CalendarDate, { leadDays, timeOfDay }: ReminderTiming): number {
-  const [hours, minutes] = timeOfDay.split(':').map(Number);
-  return toLocalMoment(plusDays(deadline, -leadDays), hours, minutes).getTime();
+  return momentAt(plusDays(deadline, -leadDays), timeOfDay);
 }
 
 /**
@@ -47,7 +47,7 @@ export function planReminder(
   if (previous && hasFired(previous, now) && (sameDeadline || deadline === null)) {
     return { ...previous, state: 'fired' };
   }
-  if (deadline === null || deadline < toCalendarDate(new Date(now))) {
+  if (deadline === null || deadline < dayAt(now)) {
     return previous ? { ...previous, state: 'cancelled', handedOver: false } : null;
   }
 

@@ -49,7 +49,11 @@ export async function recogniseWithMlKit(uri: string, signal?: AbortSignal): Pro
   const format = uri.endsWith('.png') ? SaveFormat.PNG : SaveFormat.JPEG;
   const image = await render(ImageManipulator.manipulate(uri));
   try {
-    const brightness = await asFile(ImageManipulator.manipulate(image).resize(THUMBNAIL), format, brightnessOf);
+    const brightness = await asFile(
+      ImageManipulator.manipulate(image).resize(THUMBNAIL),
+      format,
+      brightnessOf,
+    );
     return await readInTiles({ width: image.width, height: image.height, brightness }, async (excerpt) => {
       stopIfAborted(signal);
       return asFile(cutOut(image, excerpt), format, async (file) =>

@@ -91,7 +91,7 @@ const MIN_CONTRAST = 48;
  */
 export function stretchContrast({ pixels }: GreyImage, spared: number): number {
   const counts = new Uint32Array(256);
-  for (const grey of pixels) counts[grey]!++;
+  for (let at = 0; at < pixels.length; at++) counts[pixels[at]!]!++;
   let [dark, light] = [0, 255];
   for (let seen = counts[0]!; seen < spared * pixels.length;) seen += counts[++dark]!;
   for (let seen = counts[255]!; seen < spared * pixels.length;) seen += counts[--light]!;

@@ -47,6 +47,8 @@ export function Viewfinder({ ref, torch, onState }: ViewfinderProps): ReactEleme
     <CameraView
       ref={camera}
       facing="back"
+      // Without it iOS shoots a video frame of 2 megapixels. Android takes any name as "the largest".
+      pictureSize="Photo"
       enableTorch={torch}
       onCameraReady={() => onState('readyWithTorch')}
       onMountError={() => onState('unavailable')}

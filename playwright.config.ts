@@ -15,6 +15,8 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // It would fetch the whole app into every fresh profile. offline.spec.ts lets it.
+    serviceWorkers: 'block',
     actionTimeout: 60_000,
     launchOptions: chromiumOptions(),
   },

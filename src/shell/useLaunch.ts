@@ -5,6 +5,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { applyLanguage, readSettings } from '@/src/features/settings/data/settingsStore';
 import { readDb } from '@/src/infrastructure/database/database';
 import { fontFiles } from '@/src/infrastructure/theme/fonts';
+import { keepForOffline, startNewestVersion } from '@/src/infrastructure/webApp/appVersion';
 import { failureCodeOf, type FailureCode } from '@/src/utils/failure';
 
 void SplashScreen.preventAutoHideAsync();
@@ -15,6 +16,7 @@ async function launch(): Promise<Outcome> {
   // The system's font will do if ours fails to load.
   const fonts = loadAsync(fontFiles).catch(console.warn);
   try {
+    await startNewestVersion();
     applyLanguage(await readDb(readSettings));
     return 'ready';
   } catch (error) {
@@ -22,6 +24,7 @@ async function launch(): Promise<Outcome> {
   } finally {
     await fonts;
     SplashScreen.hide();
+    keepForOffline();
   }
 }
 

@@ -26,8 +26,9 @@ export function arrivalAt(address: string): Share | 'share-sheet' | null {
   return text ? { text } : null;
 }
 
-/** iOS copies each shared or opened file into the app's own folders, and leaves it there. On Android the app does. */
+/** A shared or opened file that iOS, the Android app or the service worker has copied for the app to clear. */
 export function isOwnCopy(uri: string): boolean {
+  if (/^https?:\/\/[^/]+\/parked\//.test(uri)) return true;
   return (
     /^file:.*\/(?:Documents\/Inbox|(?:tmp|cache)\/[^/]+-Inbox|AppGroup\/[^/]+)\/[^/]+$/.test(uri) &&
     !/\/\.\.\/|%2[ef]/i.test(uri)

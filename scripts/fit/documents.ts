@@ -1,6 +1,7 @@
 import { extractReceipt } from '@/src/features/reading/domain/extractReceipt';
 import type { Engines } from '@/src/features/reading/domain/imaging/Engines';
 import type { FileText } from '@/src/features/reading/domain/imaging/fileText';
+import { trainingSamples } from '@/src/features/reading/domain/items/testing/samples';
 import type { Judge } from '@/src/features/reading/domain/judging/judge';
 import { pagesFromPlainText } from '@/src/features/reading/domain/plainText';
 import { TODAY } from '@/src/features/reading/domain/testing/read';
@@ -23,7 +24,7 @@ export function fileDocument(engines: Engines<unknown>, { path, layout, truth }:
 
 /** The project's own made-up receipts, which hold the rare cases that few real ones show. */
 export function sampleDocuments(): Document[] {
-  return SAMPLES.map(([name, text, truth]) => ({
+  return [...SAMPLES, ...trainingSamples()].map(([name, text, truth]) => ({
     layout: name,
     truth,
     read: async (judge) => extractReceipt(pagesFromPlainText(text), { today: TODAY, judge }),

@@ -1,10 +1,20 @@
+import { distance } from 'fastest-levenshtein';
+
 import type { ReceiptItem } from '@/src/utils/receiptParts';
 
-import { dearest, findProduct } from '../fields/product';
+import { legibilityOf } from '../judging/legibility';
+import type { Signs } from '../judging/model';
 import type { Cell } from '../layout/lines';
 import type { Sheet } from '../Sheet';
-import { findItems } from '../sums/items';
 import type { Finding } from '../TextReader';
+import { squeeze } from '../tokens/letters';
+import { polish } from '../wording';
+import { candidatesOf, type ItemCandidate } from './candidates';
+import { itemRowsOf, type ItemRow } from './itemRows';
+import type { Wording } from './names';
+import { settlePrices } from './prices';
+import { plainNameOf } from './readings';
+import { serialOn } from './serials';
 
 /** An item, with the cell that its name begins in. */
 export interface PrintedItem extends Omit<ReceiptItem, 'warrantyMonths'> {
@@ -19,9 +29,115 @@ export interface Goods {
   productItem?: PrintedItem;
 }
 
-export function readGoods({ lines, entries, total, language }: Sheet): Goods {
-  const found = findItems(lines, entries, total?.value);
-  const items = found.map(({ name, cents, cell }) => ({ name, amount: cents, serial: null, cell }));
-  const ranked = dearest(found);
-  return { items, product: findProduct(ranked, language), productItem: items[found.indexOf(ranked[0]!)] };
+const UNCERTAIN_ENDS = ['joinsLong', 'joinsAligned', 'joinsOther', 'cutsFull', 'cutsLong'];
+const NOT_A_NAME = [
+  'variant',
+  'caption',
+  'sentence',
+  'letterhead',
+  'terms',
+  'labelledOtherwise',
+  'leftOutOfProof',
+];
+const LONG_NAME = 80;
+const SERIAL_REACH = 15;
+/** A name with no more letters added than this still names the same thing. */
+const SHORT_ADDITION = 15;
+
+function agree(one: string, other: string): boolean {
+  if (one === other) return true;
+  const [short, long] = one.length < other.length ? [one, other] : [other, one];
+  if (long.startsWith(short)) return long.length - short.length <= SHORT_ADDITION;
+  return long.length - short.length < 3 && 6 * distance(short, long) <= long.length;
+}
+
+function trustIn({ cell, table, value, pro, contra, reading, row, amount }: ItemCandidate): Signs {
+  const isOcr = cell!.line.source === 'ocr';
+  return {
+    pro: { proven: table.proof !== undefined, fit: table.fit },
+    contra: {
+      ...legibilityOf(cell),
+      oddLetters:
+        isOcr &&
+        /[a-z][A-Z]{2}|[A-Z]{2}[a-z]|[A-Za-z][^\w\s.,'&/()+%"À-ÿ-]|[A-Za-z]\d[A-Za-z]{2}/.test(value),
+      shortName: squeeze(value).length < 6,
+      elsewhere: reading.row !== row,
+      uncertainEnd: UNCERTAIN_ENDS.some((sign) => contra[sign]),
+      longName: Math.min(value.length / LONG_NAME, 1) ** 2,
+      oneWord: !value.includes(' ') && !pro.fuel,
+      unprovenByOcr: isOcr && amount !== null && !table.proof,
+      notAName: NOT_A_NAME.filter((sign) => contra[sign]).length,
+      noPrice: amount === null,
+      outpriced: contra.outpriced ?? false,
+      formula: contra.formula ?? 0,
+    },
+  };
+}
+
+type Named = Pick<ItemCandidate, 'row' | 'value' | 'amount'> & { cell: Cell; firstRow: number };
+
+/** The best name for each item of the winner's table, in the order of the page. No line names two items. */
+function itemsBeside(
+  winner: ItemCandidate,
+  ranked: readonly ItemCandidate[],
+  rows: readonly ItemRow[],
+): Named[] {
+  const named = new Map<ItemRow, Named>();
+  const used = new Set<Wording>();
+  for (const { table, row, reading, value, amount } of ranked) {
+    const isItem = table === winner.table && (row === winner.row || table.items.has(row));
+    if (!isItem || named.has(row) || reading.parts.some((part) => used.has(part))) continue;
+    for (const part of reading.parts) used.add(part);
+    named.set(row, {
+      row,
+      value,
+      amount,
+      cell: reading.parts[0]!.cell,
+      firstRow: Math.min(row.index, reading.row.index),
+    });
+  }
+  for (const [row, amount] of winner.table.items) {
+    const name = !named.has(row) && plainNameOf(row, rows);
+    if (name) named.set(row, { row, value: name.text, amount, cell: name.cell, firstRow: row.index });
+  }
+  return [...named.values()].sort((a, b) => a.row.index - b.row.index);
+}
+
+function serialOf({ firstRow }: Named, next: Named | undefined, rows: readonly ItemRow[]): string | null {
+  for (const { kind, line } of rows.slice(
+    firstRow,
+    Math.min(next?.firstRow ?? Infinity, firstRow + SERIAL_REACH),
+  )) {
+    if (kind === 'total' || kind === 'subtotal') break;
+    const serial = serialOn(line);
+    if (serial) return serial;
+  }
+  return null;
+}
+
+/** Reads the items. The product is the dearest of them. */
+export function readGoods(sheet: Sheet): Goods {
+  const rows = itemRowsOf(sheet);
+  settlePrices(rows, sheet.total?.value);
+  const verdict = sheet.judge('product', {
+    candidates: candidatesOf(rows, sheet.total?.value),
+    agree,
+    trustIn,
+  });
+  if (!verdict) return { items: [] };
+
+  const { finding, winner, ranked } = verdict;
+  const spelt = (name: string): string => polish(name, sheet.language);
+  const chosen = itemsBeside(winner, ranked, rows);
+  const items = chosen.map((item, index) => ({
+    name: spelt(item.value),
+    amount: item.amount,
+    serial: serialOf(item, chosen[index + 1], rows),
+    cell: item.cell,
+  }));
+  return {
+    items,
+    product: { ...finding, value: spelt(finding.value), runnersUp: finding.runnersUp.map(spelt) },
+    productItem: items[chosen.findIndex(({ row }) => row === winner.row)],
+  };
 }

@@ -6,6 +6,8 @@ import { MODELS, type JudgedField, type Models } from './models';
 export interface Verdict<Choice extends Candidate<unknown>> {
   finding: Finding<Choice['value']>;
   winner: Choice;
+  /** All candidates, the best first. */
+  ranked: Choice[];
 }
 
 /** Chooses a field's value, or none where no candidate is likely at all. */
@@ -40,6 +42,6 @@ export function createJudge(models: Models = MODELS, listener?: (hearing: Hearin
       runnersUp: [...new Set(outcome.rivals.map(({ value }) => value))].slice(0, MOST_RUNNERS_UP),
       place: winner.cell && placeOf(winner.cell),
     };
-    return { finding, winner };
+    return { finding, winner, ranked: outcome.standings.map(({ candidate }) => candidate) };
   };
 }

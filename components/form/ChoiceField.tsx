@@ -12,6 +12,29 @@ export type Choice<Value> = { value: Value; label: string };
 
 type Choosing<Value> = { choices: readonly Choice<Value>[]; value: Value; onChange: (value: Value) => void };
 
+export function ChoiceRow({
+  label,
+  chosen,
+  onPress,
+}: {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useControlStyles();
+  return (
+    <Touchable role="radio" label={label} aria-checked={chosen} onPress={onPress} style={styles.opener}>
+      <Icon
+        name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
+        color={chosen ? 'primary' : 'muted'}
+      />
+      <AppText variant={chosen ? 'strong' : 'body'} style={styles.value}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 type SheetProps<Value> = Choosing<Value> & { title: string; onClose: () => void };
 
 export function ChoiceSheet<Value>({
@@ -21,34 +44,20 @@ export function ChoiceSheet<Value>({
   onChange,
   onClose,
 }: SheetProps<Value>): ReactElement {
-  const styles = useControlStyles();
   const choose = (chosen: Value): void => {
     onChange(chosen);
     onClose();
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      {choices.map((choice) => {
-        const chosen = choice.value === value;
-        return (
-          <Touchable
-            key={String(choice.value)}
-            role="radio"
-            label={choice.label}
-            aria-checked={chosen}
-            onPress={() => choose(choice.value)}
-            style={styles.opener}
-          >
-            <Icon
-              name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-              color={chosen ? 'primary' : 'muted'}
-            />
-            <AppText variant={chosen ? 'strong' : 'body'} style={styles.value}>
-              {choice.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {choices.map((choice) => (
+        <ChoiceRow
+          key={String(choice.value)}
+          label={choice.label}
+          chosen={choice.value === value}
+          onPress={() => choose(choice.value)}
+        />
+      ))}
     </Sheet>
   );
 }

@@ -6,24 +6,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 
+import type { FieldAnchors } from './useFieldAnchors';
+
 type Props = {
   children: ReactNode;
   /** The Save button, which rides on top of the keyboard. */
   footer: ReactNode;
+  anchors?: Pick<FieldAnchors<never>, 'scroller' | 'content'>;
 };
 
-export function FormLayout({ children, footer }: Props): ReactElement {
+export function FormLayout({ children, footer, anchors }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.form}>
       <KeyboardAwareScrollView
+        ref={anchors?.scroller}
         bottomOffset={footerHeight + space.xl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
       >
-        {children}
+        <View ref={anchors?.content} collapsable={false} style={styles.fields}>
+          {children}
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <View

@@ -8,6 +8,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { listDrafts } from '@/src/features/capture/data/draftStore';
+import { openDraft } from '@/src/features/capture/data/openDraft';
 import { addToInbox, beginNextShare } from '@/src/features/intake/data/inbox';
 import { readDb } from '@/src/infrastructure/database/database';
 import { today } from '@/src/utils/calendar';
@@ -39,7 +40,10 @@ async function restart() {
   return launchApp();
 }
 
-const draftTexts = async () => (await readDb(listDrafts)).map(({ draft }) => draft.texts);
+const draftTexts = () =>
+  readDb(async (db) =>
+    Promise.all((await listDrafts(db)).map(async ({ draft }) => (await openDraft(db, draft)).form.texts)),
+  );
 
 test('acceptance check 9: a shared order link opens Review with the link and today’s date', async () => {
   incoming.payloads = [link()];

@@ -5,7 +5,9 @@ import { join } from 'node:path';
 
 import { screen } from 'expo-router/testing-library';
 
-import { listDrafts, tidyStorage } from '@/src/features/capture/data/draftStore';
+import { listDrafts } from '@/src/features/capture/data/draftStore';
+import { openDraft } from '@/src/features/capture/data/openDraft';
+import { tidyStorage } from '@/src/features/capture/data/storageTidying';
 import { listCategories } from '@/src/features/categories/data/categoryStore';
 import { merchantsWithClues } from '@/src/features/merchants/data/merchantStore';
 import { findReceipt } from '@/src/features/receipts/data/receiptStore';
@@ -67,7 +69,7 @@ describe('format 1', () => {
   test('the files of receipts and of the draft survive the tidying at launch', async () => {
     await tidyStorage();
     const [{ draft }] = await readDb(listDrafts);
-    expect(draft.texts).toMatchObject({
+    expect((await readDb((db) => openDraft(db, draft))).form.texts).toMatchObject({
       merchant: 'Harbour Audio',
       amount: '138.00',
       notes: 'Not saved yet',

@@ -23,6 +23,7 @@ export async function openDatabaseAsync(name) {
   return {
     execAsync: (sql) => attempt(sql, () => void db.exec(sql)),
     runAsync: (sql, params = []) => attempt(sql, () => db.prepare(sql).run(params)),
+    getAllAsync: (sql, params = []) => attempt(sql, () => db.prepare(sql).all(params)),
     getFirstAsync: (sql) => attempt(sql, () => db.prepare(sql).get() ?? null),
     prepareAsync: async (sql) => ({
       async executeForRawResultAsync(params) {

@@ -1,8 +1,5 @@
-import { and, eq, ne, or } from 'drizzle-orm';
-
 import type { Attachment, ReceiptSource } from '@/src/features/receipts/domain/receipt';
 import { readDb } from '@/src/infrastructure/database/database';
-import { attachments, receipts } from '@/src/infrastructure/database/schema';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
 import { Failure } from '@/src/utils/failure';
@@ -13,6 +10,7 @@ import type { IncomingFile } from '../domain/fileKind';
 import { changeDraft } from './draftStore';
 import { removeTemporaryFile } from './incomingFiles';
 import { readIncoming, storeIncoming, storeTurned } from './pageFiles';
+import { findReceiptWithFile } from './savedCopies';
 
 /** Where files go. A draft that does not exist yet begins with its first page. */
 export interface PageTarget {
@@ -75,21 +73,8 @@ export async function findSavedCopy(
     // A file that cannot be read is reported when it is added.
     const hash = await readIncoming(file).then(sha256Of, () => null);
     if (!hash) continue;
-    const [saved] = await readDb((db) =>
-      db
-        .select({ id: receipts.id })
-        .from(attachments)
-        .innerJoin(receipts, eq(receipts.id, attachments.receiptId))
-        .where(
-          and(
-            or(eq(attachments.sha256, hash), eq(attachments.sourceSha256, hash)),
-            eq(receipts.deleted, false),
-            ne(receipts.id, exceptId),
-          ),
-        )
-        .limit(1),
-    );
-    if (saved) return saved.id;
+    const savedId = await readDb((db) => findReceiptWithFile(db, [hash], exceptId));
+    if (savedId) return savedId;
   }
   return null;
 }

@@ -13,10 +13,11 @@ import { placeFile } from '@/test/support/standIns/capture';
 import { device } from '@/test/support/standIns/device';
 import { savedImages, unreleased } from '@/test/support/standIns/imageManipulator';
 
-import { receiptFormSchema } from '../domain/receiptForm';
 import { pdf, photo, picture } from '../testing/samples';
 import { addFiles, findSavedCopy, turnPage } from './draftPages';
-import { findDraft, startEditDraft, tidyStorage } from './draftStore';
+import { startEditDraft } from './draftBeginning';
+import { findDraft } from './draftStore';
+import { tidyStorage } from './storageTidying';
 import { saveDraft } from './saveDraft';
 
 const ID = 'draft';
@@ -28,7 +29,8 @@ async function refusalsOf(...files) {
 }
 
 async function saveAs(merchant) {
-  await saveDraft(ID, receiptFormSchema.parse({ ...(await draft()).texts, merchant, purchaseDate: today() }));
+  const { input } = await draft();
+  await saveDraft(ID, { input: { ...input, typed: { merchant, purchaseDate: today() } } });
 }
 
 beforeEach(() => savedImages.clear());

@@ -4,7 +4,8 @@ import { readDb } from '@/src/infrastructure/database/database';
 
 import { strandedScans } from './documentScanner';
 import { addFiles } from './draftPages';
-import { listDrafts, tidyStorage } from './draftStore';
+import { listDrafts } from './draftStore';
+import { tidyStorage } from './storageTidying';
 import { strandedPhotos } from './photoPicker';
 
 /** Picks up what the last run left behind. Returns the ids of the drafts that come from it. */

@@ -1,25 +1,36 @@
-import type { PagePlace } from '@/src/features/reading/domain/TextReader';
+import type { OCRResult } from '@/src/features/reading/domain/TextReader';
 import type { Attachment, Receipt, ReceiptSource } from '@/src/features/receipts/domain/receipt';
 import { Failure } from '@/src/utils/failure';
-import type { Language } from '@/src/utils/language';
 import { MAX_PAGES } from '@/src/utils/limits';
-import type { SellerDetails, SubTotal } from '@/src/utils/receiptParts';
+import type { ReceiptItem, SellerDetails, SubTotal } from '@/src/utils/receiptParts';
 
-import { FIELD_NAMES, textsOf, type FieldName, type FormTexts } from './receiptForm';
+import type { FormTexts } from './receiptForm';
 
-/** What is known about a field beside its text. */
-export interface FieldEvidence {
-  /** The text that the reader put into the field. */
-  detected?: string;
-  doubtful?: boolean;
-  /** Texts to take with one tap. */
-  offers: string[];
-  place?: PagePlace;
+/** What a draft keeps of a reading. */
+export interface Findings extends Pick<OCRResult, 'invoices' | 'unread' | 'printed'> {
+  /** Null where a draft of format 1 did not keep it. */
+  text: string | null;
 }
 
-export type DraftInvoice = SubTotal;
+/** All that the user has decided. Nothing but the user changes it. */
+export interface DraftInput {
+  /** An empty text counts: the field was cleared. */
+  typed: Partial<FormTexts>;
+  /** Doubtful texts that the user found right. */
+  confirmed: Partial<FormTexts>;
+  /** Seller's details that were ticked or unticked. */
+  details: Partial<Record<keyof SellerDetails, boolean>>;
+  /** The invoices that were unticked, once the user has touched one. */
+  leftOut?: SubTotal[];
+  /** The item table, once the user has touched it. */
+  items?: ReceiptItem[];
+  /** The return window counts from the delivery. */
+  fromDelivery?: boolean;
+  /** A corrected name also goes to the shop's other receipts. */
+  correctsOthers?: boolean;
+}
 
-/** A capture or an edit that is not saved yet. It is stored after every change. */
+/** A capture or an edit that is not saved yet. It holds no field's text: `deriveForm` works those out. */
 export interface Draft {
   /** The id of the receipt that it edits or will become. */
   id: string;
@@ -30,19 +41,17 @@ export interface Draft {
   hasContent: boolean;
   pages: Attachment[];
   reading: 'due' | 'settled' | 'failed';
-  texts: FormTexts;
-  /** What a field falls back to when the pages say nothing about it. */
-  initialTexts: FormTexts;
-  /** The fields that the user has decided. Neither reading nor a proposal changes them. */
-  decided: FieldName[];
-  evidence: Partial<Record<FieldName, FieldEvidence>>;
-  invoices: DraftInvoice[];
-  printedName?: string;
-  seller: SellerDetails;
-  sellerLeftOut: (keyof SellerDetails)[];
+  found: Findings | null;
+  /** Placeholders, such as a link's day. They rank as defaults. */
+  presets: Partial<FormTexts>;
+  /** Only offered, as it comes from a link's address. */
+  orderNumberGuess?: string;
+  input: DraftInput;
+  /** The user knows that a saved receipt has one of its files. */
+  copyAccepted?: boolean;
 }
 
-export function newDraft(id: string, source: ReceiptSource, texts: FormTexts): Draft {
+export function newDraft(id: string, source: ReceiptSource, presets: Partial<FormTexts> = {}): Draft {
   return {
     id,
     savedHashes: null,
@@ -50,47 +59,42 @@ export function newDraft(id: string, source: ReceiptSource, texts: FormTexts): D
     hasContent: false,
     pages: [],
     reading: 'settled',
-    texts,
-    initialTexts: texts,
-    decided: [],
-    evidence: {},
-    invoices: [],
-    seller: {},
-    sellerLeftOut: [],
+    found: null,
+    presets,
+    input: { typed: {}, confirmed: {}, details: {} },
   };
 }
 
-/** Whatever a saved receipt holds counts as decided, so pages added later fill only its empty fields. */
-export function editDraftOf(receipt: Receipt, language: Language): Draft {
-  const texts = textsOf(receipt, language);
-  return {
-    ...newDraft(receipt.id, receipt.source, texts),
-    savedHashes: receipt.pages.map((page) => page.sha256),
-    pages: receipt.pages,
-    decided: FIELD_NAMES.filter((name) => texts[name === 'currency' ? 'amount' : name] !== ''),
-    invoices: receipt.subTotals,
-  };
+export function editDraftOf({ id, source, pages }: Pick<Receipt, 'id' | 'source' | 'pages'>): Draft {
+  return { ...newDraft(id, source), savedHashes: pages.map((page) => page.sha256), pages };
 }
 
-export function withInput(draft: Draft, input: Partial<FormTexts>): Draft {
+export type SharedOrder = { url: string; merchant: string; orderNumber?: string | null };
+
+export function withLink(draft: Draft, { url, merchant, orderNumber }: SharedOrder): Draft {
   return {
     ...draft,
     hasContent: true,
-    texts: { ...draft.texts, ...input },
-    decided: FIELD_NAMES.filter((name) => name in input || draft.decided.includes(name)),
+    presets: { ...draft.presets, merchant },
+    orderNumberGuess: orderNumber ?? undefined,
+    input: { ...draft.input, typed: { ...draft.input.typed, orderUrl: url } },
   };
 }
 
-export function withSellerDetailToggled(draft: Draft, detail: keyof SellerDetails): Draft {
-  const others = draft.sellerLeftOut.filter((other) => other !== detail);
-  return { ...draft, sellerLeftOut: draft.sellerLeftOut.includes(detail) ? others : [...others, detail] };
+export function withInput(draft: Draft, input: DraftInput): Draft {
+  // A saved receipt keeps only its invoices' totals, so other ticks need its pages read again.
+  const needsReading =
+    !draft.found && draft.pages.length > 0 && input.leftOut?.length !== draft.input.leftOut?.length;
+  return { ...draft, hasContent: true, input, reading: needsReading ? 'due' : draft.reading };
 }
 
-/** The seller's details without those that the user left out. */
-export function acceptedSeller({ seller, sellerLeftOut }: Draft): SellerDetails {
-  const accepted = { ...seller };
-  for (const detail of sellerLeftOut) delete accepted[detail];
-  return accepted;
+export function withReading(draft: Draft, { invoices, unread, printed, text }: OCRResult): Draft {
+  const foundNothing = invoices.every(({ fields }) => Object.keys(fields).length === 0);
+  return {
+    ...draft,
+    reading: foundNothing ? 'failed' : 'settled',
+    found: { invoices, unread, printed, text },
+  };
 }
 
 export function countPages(pages: readonly Attachment[]): number {
@@ -102,20 +106,16 @@ export function pagesKeyOf(pages: readonly Attachment[]): string {
   return pages.map((page) => page.id).join();
 }
 
-/** The draft with other pages, due to be read again. A saved receipt is read only for a new file. */
-function withPages(draft: Draft, pages: Attachment[]): Draft {
+/** The draft with other pages, due to be read. What was found holds meanwhile if pages were only appended. */
+export function withPages(draft: Draft, pages: Attachment[]): Draft {
   if (countPages(pages) > MAX_PAGES) throw new Failure('too-many-pages');
-  const known = new Set(draft.pages.map((page) => page.sourceSha256));
-  const worthReading = !draft.savedHashes || pages.some((page) => !known.has(page.sourceSha256));
-  const reading = worthReading ? 'due' : draft.reading;
+  const appended = draft.pages.every((page, index) => page.id === pages[index]?.id);
   return {
     ...draft,
     hasContent: true,
     pages,
-    reading: pages.length === 0 ? 'settled' : reading,
-    evidence: Object.fromEntries(
-      Object.entries(draft.evidence).map(([name, evidence]) => [name, { ...evidence, place: undefined }]),
-    ),
+    reading: pages.length === 0 ? 'settled' : 'due',
+    found: appended ? draft.found : null,
   };
 }
 
@@ -140,8 +140,20 @@ export function withPageMoved(draft: Draft, pageId: string, step: -1 | 1): Draft
   return withPages(draft, pages);
 }
 
-/** The draft's pages, and any that another device has added to the receipt since the edit began. */
+/** The files that the draft adds to its receipt. */
+export function addedPages({ pages, savedHashes }: Draft): Attachment[] {
+  return pages.filter((page) => !savedHashes?.includes(page.sha256));
+}
+
+/** The receipt's pages as they are now, with those changes that the draft has made to them. */
 export function pagesToSave({ pages, savedHashes }: Draft, saved: readonly Attachment[]): Attachment[] {
-  const seen = new Set([...(savedHashes ?? []), ...pages.map((page) => page.sha256)]);
-  return [...pages, ...saved.filter((page) => !seen.has(page.sha256))];
+  const hashes = pages.map((page) => page.sha256);
+  if (hashes.join() === savedHashes?.join()) return [...saved];
+  const removedElsewhere = (hash: string): boolean =>
+    Boolean(savedHashes?.includes(hash)) && !saved.some((page) => page.sha256 === hash);
+  const seen = new Set([...(savedHashes ?? []), ...hashes]);
+  return [
+    ...pages.filter((page) => !removedElsewhere(page.sha256)),
+    ...saved.filter((page) => !seen.has(page.sha256)),
+  ];
 }

@@ -3,8 +3,11 @@ import { z } from 'zod';
 import type { Receipt } from '@/src/features/receipts/domain/receipt';
 import { MAX_RETURN_DAYS, MAX_WARRANTY_MONTHS } from '@/src/features/settings/domain/settings';
 import { isCalendarDate, plusDays, today } from '@/src/utils/calendar';
+import { cleanText } from '@/src/utils/cleanText';
+import { CURRENCIES, hasCents } from '@/src/utils/currencies';
 import type { Language } from '@/src/utils/language';
 import { MAX_CENTS, parseTypedAmount, toDecimalString, type Cents } from '@/src/utils/money';
+import type { ReceiptItem } from '@/src/utils/receiptParts';
 
 /** The longest text, or the largest number, that each field takes. */
 export const FIELD_LIMITS = {
@@ -15,6 +18,8 @@ export const FIELD_LIMITS = {
   notes: 10_000,
   mfrWarrantyMonths: MAX_WARRANTY_MONTHS,
   returnDays: MAX_RETURN_DAYS,
+  statutoryMonths: MAX_WARRANTY_MONTHS,
+  serial: 100,
 } as const;
 
 /** Each has a sentence under `review.problems` in the locales. */
@@ -24,6 +29,8 @@ export type FieldProblem =
   | 'amountInvalid'
   | 'amountAmbiguous'
   | 'amountRange'
+  | 'amountCents'
+  | 'itemName'
   | 'currency'
   | 'dateMissing'
   | 'dateInvalid'
@@ -32,12 +39,11 @@ export type FieldProblem =
   | 'link';
 
 const EARLIEST_DATE = '1900-01-01';
-const CURRENCY_SIGNS: Record<string, string> = { '€': 'EUR', EURO: 'EUR', '£': 'GBP', $: 'USD' };
 
 /** A field whose text is turned into a value, or refused with a problem. */
 function parsed<Value>(read: (text: string, refuse: (problem: FieldProblem) => never) => Value) {
   return z.string().transform((text, context) =>
-    read(text.trim(), (message) => {
+    read(cleanText(text), (message) => {
       // The other rules still run, so that the form shows all its errors at once.
       context.issues.push({ code: 'custom', message, input: text, continue: true });
       return z.NEVER;
@@ -48,8 +54,10 @@ function parsed<Value>(read: (text: string, refuse: (problem: FieldProblem) => n
 const limitedText = (limit: number) =>
   parsed((text, refuse) => (text.length > limit ? refuse('tooLong') : text));
 
+const isCount = (text: string, limit: number): boolean => /^\d*$/.test(text) && Number(text) <= limit;
+
 const count = (limit: number) =>
-  parsed((text, refuse) => (/^\d*$/.test(text) && Number(text) <= limit ? Number(text) : refuse('count')));
+  parsed((text, refuse) => (isCount(text, limit) ? Number(text) : refuse('count')));
 
 const amount = parsed((text, refuse) => {
   if (text === '') return null;
@@ -58,10 +66,7 @@ const amount = parsed((text, refuse) => {
   return typed.cents < 0 || typed.cents > MAX_CENTS ? refuse('amountRange') : typed.cents;
 });
 
-const currency = parsed((text, refuse) => {
-  const code = CURRENCY_SIGNS[text.toUpperCase()] ?? text.toUpperCase();
-  return /^[A-Z]{3}$/.test(code) ? code : refuse('currency');
-});
+const currency = parsed((code, refuse) => (CURRENCIES.has(code) ? code : refuse('currency')));
 
 const purchaseDate = parsed((date, refuse) => {
   if (date === '') return refuse('dateMissing');
@@ -89,17 +94,38 @@ const fields = z.object({
   product: limitedText(FIELD_LIMITS.product),
   returnDays: count(FIELD_LIMITS.returnDays),
   mfrWarrantyMonths: count(FIELD_LIMITS.mfrWarrantyMonths),
+  statutoryMonths: count(FIELD_LIMITS.statutoryMonths),
   categoryId: z.string(),
   orderNumber: limitedText(FIELD_LIMITS.orderNumber),
   orderUrl,
   notes: limitedText(FIELD_LIMITS.notes),
 });
 
-export const receiptFormSchema = fields.refine(({ merchant, product }) => merchant !== '' || product !== '', {
-  path: ['merchant'],
-  message: 'nameMissing' satisfies FieldProblem,
-  when: () => true,
+const fitsCurrency = (cents: unknown, code: string): boolean =>
+  typeof cents !== 'number' || hasCents(code) || cents % 100 === 0;
+
+const problemAt = (field: string, message: FieldProblem) => ({ path: [field], message, when: () => true });
+
+export const receiptFormSchema = fields
+  .refine(({ merchant, product }) => merchant !== '' || product !== '', problemAt('merchant', 'nameMissing'))
+  .refine((values) => fitsCurrency(values.amount, values.currency), problemAt('amount', 'amountCents'));
+
+const itemFields = z.object({
+  name: limitedText(FIELD_LIMITS.product),
+  amount,
+  serial: limitedText(FIELD_LIMITS.serial).transform((serial) => serial || null),
+  warrantyMonths: parsed((text, refuse) =>
+    text === '' ? null : isCount(text, FIELD_LIMITS.mfrWarrantyMonths) ? Number(text) : refuse('count'),
+  ),
 });
+
+export type ItemTexts = z.input<typeof itemFields>;
+
+export function itemFormSchema(code: string): z.ZodType<ReceiptItem, ItemTexts> {
+  return itemFields
+    .refine(({ name }) => name !== '', problemAt('name', 'itemName'))
+    .refine((item) => fitsCurrency(item.amount, code), problemAt('amount', 'amountCents'));
+}
 
 /** Every field as the text that stands in it. */
 export type FormTexts = z.input<typeof fields>;
@@ -113,34 +139,25 @@ export function valueOf<Name extends FieldName>(name: Name, text: string): FormV
   return fields.shape[name].safeParse(text).data as FormValues[Name] | undefined;
 }
 
-export function amountText(cents: Cents, language: Language): string {
+export function amountText(cents: Cents, code: string, language: Language): string {
+  if (!hasCents(code) && cents % 100 === 0) return String(cents / 100);
   return toDecimalString(cents).replace('.', language === 'en' ? '.' : ',');
 }
 
-/** The currency that a typed amount such as "12,50 €" names. A dollar sign agrees with any dollar. */
-export function currencyNamedIn(typedAmount: string, current: string): string | undefined {
-  const [mark] = /[€£$]|EUR|GBP|USD|CHF|CAD|AUD/.exec(typedAmount.toUpperCase()) ?? [];
-  if (!mark || (mark === '$' && /^(US|CA|AU|NZ|SG|HK)D$/i.test(current))) return undefined;
-  return CURRENCY_SIGNS[mark] ?? mark;
-}
-
-export function blankTexts(defaults: { currency: string; returnDays: number }): FormTexts {
-  return {
-    ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, ''])) as FormTexts),
-    currency: defaults.currency,
-    returnDays: String(defaults.returnDays),
-  };
+export function byField<Value>(valueFor: (name: FieldName) => Value): Record<FieldName, Value> {
+  return Object.fromEntries(FIELD_NAMES.map((name) => [name, valueFor(name)])) as Record<FieldName, Value>;
 }
 
 export function textsOf(receipt: Receipt, language: Language): FormTexts {
   return {
     merchant: receipt.merchantName ?? '',
     purchaseDate: receipt.purchaseDate,
-    amount: receipt.amount === null ? '' : amountText(receipt.amount, language),
+    amount: receipt.amount === null ? '' : amountText(receipt.amount, receipt.currency, language),
     currency: receipt.currency,
     product: receipt.product,
     returnDays: String(receipt.returnDays),
     mfrWarrantyMonths: receipt.mfrWarrantyMonths === 0 ? '' : String(receipt.mfrWarrantyMonths),
+    statutoryMonths: String(receipt.statutoryMonths),
     categoryId: receipt.categoryId ?? '',
     orderNumber: receipt.orderNumber ?? '',
     orderUrl: receipt.orderUrl ?? '',

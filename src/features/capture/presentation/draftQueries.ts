@@ -1,37 +1,51 @@
-import { proposeForName, type MerchantProposal } from '@/src/features/merchants/data/merchantMatching';
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
-import { readDb, type Db } from '@/src/infrastructure/database/database';
+import type { Misnamed } from '@/src/features/merchants/data/misnamed';
+import { readDb, type Topic } from '@/src/infrastructure/database/database';
 import { queries } from '@/src/infrastructure/state/queries';
 
-import { findDraft, listDrafts, type StoredDraft } from '../data/draftStore';
-import type { Draft } from '../domain/draft';
+import { findDraft, listDrafts } from '../data/draftStore';
+import { findMisnamed, openDraft, type OpenDraft } from '../data/openDraft';
+import { listRecentCurrencies } from '../data/recentCurrencies';
 
-export interface OpenDraft {
-  draft: Draft;
-  statutoryMonths: number;
-  /** The saved merchant that the merchant field names. */
-  merchant: MerchantProposal | null;
-}
+export type UnfinishedDraft = OpenDraft & { updatedAt: number };
 
-async function openDraft(db: Db, id: string): Promise<OpenDraft | null> {
-  const draft = await findDraft(db, id);
-  if (!draft) return null;
-  const { statutoryMonths } = (await findReceipt(db, id)) ?? (await readSettings(db));
-  return { draft, statutoryMonths, merchant: await proposeForName(db, draft.texts.merchant) };
-}
+/** All that a draft's form is derived from. */
+export const FORM_TOPICS: Topic[] = ['drafts', 'receipts', 'merchants', 'categories', 'settings'];
 
-export const { useOpenDraftQuery, useUnfinishedDraftsQuery } = queries.injectEndpoints({
-  endpoints: (build) => ({
-    openDraft: build.query<OpenDraft | null, string>({
-      query: (id) => () => readDb((db) => openDraft(db, id)),
-      providesTags: ['drafts', 'settings', 'merchants'],
-      // A receipt's next edit has the same id, and must not start from this one's texts.
-      keepUnusedDataFor: 0,
+export const { useOpenDraftQuery, useMisnamedQuery, useUnfinishedDraftsQuery, useRecentCurrenciesQuery } =
+  queries.injectEndpoints({
+    endpoints: (build) => ({
+      openDraft: build.query<OpenDraft | null, string>({
+        query: (id) => () =>
+          readDb(async (db) => {
+            const draft = await findDraft(db, id);
+            return draft && openDraft(db, draft);
+          }),
+        providesTags: FORM_TOPICS,
+        // A receipt's next edit has the same id, and must not start from this one's input.
+        keepUnusedDataFor: 0,
+      }),
+      misnamed: build.query<Misnamed | null, string>({
+        query: (id) => () =>
+          readDb(async (db) => {
+            const draft = await findDraft(db, id);
+            return draft?.input.typed.merchant ? findMisnamed(db, await openDraft(db, draft)) : null;
+          }),
+        providesTags: FORM_TOPICS,
+        keepUnusedDataFor: 0,
+      }),
+      unfinishedDrafts: build.query<UnfinishedDraft[], void>({
+        query: () => () =>
+          readDb(async (db) => {
+            const unfinished: UnfinishedDraft[] = [];
+            for (const { draft, updatedAt } of await listDrafts(db))
+              if (draft.hasContent) unfinished.push({ ...(await openDraft(db, draft)), updatedAt });
+            return unfinished;
+          }),
+        providesTags: FORM_TOPICS,
+      }),
+      recentCurrencies: build.query<string[], void>({
+        query: () => () => readDb(listRecentCurrencies),
+        providesTags: ['receipts'],
+      }),
     }),
-    unfinishedDrafts: build.query<StoredDraft[], void>({
-      query: () => async () => (await readDb(listDrafts)).filter(({ draft }) => draft.hasContent),
-      providesTags: ['drafts'],
-    }),
-  }),
-});
+  });

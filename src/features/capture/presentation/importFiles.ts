@@ -11,6 +11,7 @@ import {
   type PageTarget,
   type RefusedFile,
 } from '../data/draftPages';
+import { changeDraft } from '../data/draftStore';
 import type { IncomingFile } from '../domain/fileKind';
 import { receiptHref, reviewHref } from './captureLinks';
 
@@ -60,6 +61,7 @@ export async function importFiles(
 
   const refused = await addFiles(target, files);
   if (refused.length === files.length) throw refused[0]?.error;
+  if (savedId) await changeDraft(target.draftId, (draft) => ({ ...draft, copyAccepted: true }));
   if (refused.length > 0) await tellRefused(refused, files);
   return 'added';
 }

@@ -9,7 +9,7 @@ import { confirmDiscard } from './confirmDiscard';
 import { undoBrowserBack } from './undoBrowserBack';
 
 /** Every way back asks first, then discards the draft. Once it is saved, the way is free. */
-export function useDiscardOnLeave(draftId: string): void {
+export function useDiscardOnLeave(draftId: string, enabled: boolean): void {
   const navigation = useNavigation();
   const asking = useRef(false);
 
@@ -21,7 +21,7 @@ export function useDiscardOnLeave(draftId: string): void {
     return true;
   }
 
-  usePreventRemove(true, ({ data }) => {
+  usePreventRemove(enabled, ({ data }) => {
     if (asking.current) return;
     asking.current = true;
     void mayLeave()

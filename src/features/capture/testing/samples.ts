@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { textReader } from '@/src/features/reading/data/textReader';
 import { pdfShowing } from '@/test/support/standIns/reading';
 
-import { found, reading } from '../domain/testing/drafts';
+import { found, invoice, readingOf } from '../domain/testing/drafts';
 
 /** A small image, which differs from those of another `shade`. */
 export const picture = (shade = 0) =>
@@ -21,7 +21,8 @@ export const pdf = (pageCount: number) => ({
 
 export const SLIP = { merchant: found('Elektro Lindner'), amount: found(4990), date: found('2024-03-12') };
 
-/** From here on, the reader finds these fields on any pages. */
-export function readerFinds(fields = SLIP, rest = {}) {
-  return jest.spyOn(textReader, 'read').mockReset().mockResolvedValue(reading(fields, rest));
-}
+/** From here on, the reader gives this result for any pages. */
+export const readerGives = (result) => jest.spyOn(textReader, 'read').mockReset().mockResolvedValue(result);
+
+/** From here on, the reader finds one invoice with these fields on any pages. */
+export const readerFinds = (fields = SLIP, rest = {}) => readerGives(readingOf(invoice(fields, rest)));

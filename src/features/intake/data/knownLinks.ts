@@ -20,6 +20,7 @@ export async function findSavedLink(db: Db, url: string): Promise<string | null>
 export async function findLinkDraft(db: Db, url: string): Promise<string | null> {
   const drafts = await listDrafts(db);
   return (
-    drafts.find(({ draft }) => !draft.savedHashes && isSameLink(draft.texts.orderUrl, url))?.draft.id ?? null
+    drafts.find(({ draft }) => !draft.savedHashes && isSameLink(draft.input.typed.orderUrl ?? '', url))?.draft
+      .id ?? null
   );
 }

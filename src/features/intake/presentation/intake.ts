@@ -1,4 +1,4 @@
-import { startLinkDraft } from '@/src/features/capture/data/draftStore';
+import { startLinkDraft } from '@/src/features/capture/data/draftBeginning';
 import { receiptHref, reviewHref, unlockHref } from '@/src/features/capture/presentation/captureLinks';
 import { askAlreadySaved, importFiles } from '@/src/features/capture/presentation/importFiles';
 import { proposeMerchant } from '@/src/features/merchants/data/merchantMatching';

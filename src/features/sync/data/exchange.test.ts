@@ -2,7 +2,8 @@ import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { hashOf, receiptRecord } from '@/server/testing/samples';
-import { discardDraft, startEditDraft } from '@/src/features/capture/data/draftStore';
+import { startEditDraft } from '@/src/features/capture/data/draftBeginning';
+import { listDrafts } from '@/src/features/capture/data/draftStore';
 import { deleteReceipt, setArchived } from '@/src/features/receipts/data/receiptChanges';
 import { listReminders } from '@/src/features/reminders/data/reminderStore';
 import { readQuota } from '@/src/features/unlock/data/quotaStore';
@@ -105,7 +106,7 @@ test('an edit transfers only new files, a deletion removes them, and an idle syn
   expect(server.requests).toEqual(['GET /sync/pull']);
 });
 
-test('a pulled deletion leaves an open edit its files', async () => {
+test('a pulled deletion takes an unfinished edit and its files along', async () => {
   const id = await seedReceipt({ pages: [await pageWith('scan')] });
   await syncOnce();
   await startEditDraft(id);
@@ -114,8 +115,7 @@ test('a pulled deletion leaves an open edit its files', async () => {
   await syncOnce();
 
   await syncOn('phone');
-  expect(await storedFiles()).toHaveLength(1);
-  await discardDraft(id);
+  expect(await readDb(listDrafts)).toEqual([]);
   expect(await storedFiles()).toEqual([]);
 });
 

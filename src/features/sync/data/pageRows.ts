@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, inArray, like } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
-import { draftFilePaths } from '@/src/features/capture/data/draftStore';
+import { draftFilePaths } from '@/src/features/capture/data/storageTidying';
 import { showPages } from '@/src/features/receipts/data/attachmentStore';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
 import type { Db } from '@/src/infrastructure/database/database';

@@ -1,11 +1,37 @@
-import { newDraft } from '../draft';
-import { blankTexts } from '../receiptForm';
+import { combineInvoices } from '@/src/features/reading/domain/combineInvoices';
 
-export const blank = () => newDraft('draft', 'photo', blankTexts({ currency: 'EUR', returnDays: 14 }));
+import { newDraft } from '../draft';
+
+export const blank = () => newDraft('draft', 'photo');
 
 export const found = (value, rest = {}) => ({ value, doubtful: false, runnersUp: [], ...rest });
 
-export const reading = (fields, rest = {}) => ({ fields, seller: {}, invoices: [], ...rest });
+export const invoice = (fields, rest = {}) => ({
+  fields,
+  seller: {},
+  doubtfulDetails: [],
+  items: [],
+  consumable: false,
+  firstPage: 0,
+  lastPage: 0,
+  ...rest,
+});
+
+/** The result for these invoices, which take a page each. */
+export function readingOf(...given) {
+  const invoices = given.map((one, page) => ({ ...one, firstPage: page, lastPage: page }));
+  const text = invoices.map(({ fields }) => fields.merchant?.value ?? '').join('\f');
+  const invoiceCount = invoices.length;
+  return { ...combineInvoices(invoices), invoices, invoiceCount, text, pages: [], printed: [], unread: [] };
+}
+
+export const item = (name, amount, rest = {}) => ({
+  name,
+  amount,
+  serial: null,
+  warrantyMonths: null,
+  ...rest,
+});
 
 export const file = (id, rest = {}) => ({
   id,
@@ -16,24 +42,5 @@ export const file = (id, rest = {}) => ({
   bytes: 1,
   sha256: id,
   sourceSha256: id,
-  ...rest,
-});
-
-export const savedReceipt = (rest = {}) => ({
-  id: 'saved',
-  merchantName: 'Lindner',
-  product: '',
-  amount: null,
-  currency: 'EUR',
-  purchaseDate: '2024-03-10',
-  orderNumber: null,
-  orderUrl: null,
-  categoryId: null,
-  mfrWarrantyMonths: 0,
-  returnDays: 14,
-  notes: '',
-  subTotals: [],
-  source: 'link',
-  pages: [],
   ...rest,
 });

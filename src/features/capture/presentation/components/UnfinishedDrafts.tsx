@@ -12,11 +12,12 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';
 
-import { discardDraft, type StoredDraft } from '../../data/draftStore';
+import { discardDraft } from '../../data/draftStore';
 import { confirmDiscard } from '../confirmDiscard';
+import type { UnfinishedDraft } from '../draftQueries';
 import { PageThumbnail } from './pages/PageThumbnail';
 
-type Props = { drafts: readonly StoredDraft[]; onResume: (draftId: string) => void };
+type Props = { drafts: readonly UnfinishedDraft[]; onResume: (draftId: string) => void };
 
 export function UnfinishedDrafts({ drafts, onResume }: Props): ReactElement {
   const { t, formatMoment } = useLocale();
@@ -25,9 +26,9 @@ export function UnfinishedDrafts({ drafts, onResume }: Props): ReactElement {
   return (
     <>
       <FailureNotice code={discarding.failure} />
-      {drafts.map(({ draft, updatedAt }) => {
+      {drafts.map(({ draft, form, updatedAt }) => {
         const name =
-          draft.texts.merchant.trim() || draft.texts.product.trim() || t('capture.unfinished.unnamed');
+          form.texts.merchant.trim() || form.texts.product.trim() || t('capture.unfinished.unnamed');
         const [page] = pagesOf(draft.pages);
         return (
           <View key={draft.id} style={styles.row}>

@@ -11,7 +11,7 @@ import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import { startManualDraft } from '../../data/draftStore';
+import { startManualDraft } from '../../data/draftBeginning';
 import { reviewHref, unlockHref } from '../captureLinks';
 import { RouteRows } from '../components/RouteRows';
 import { UnfinishedDrafts } from '../components/UnfinishedDrafts';

@@ -6,9 +6,12 @@ import { themedStyles } from '@/src/infrastructure/theme/theme';
 
 const AIR = 4;
 
-export function Highlight({ frame: { left, top, width, height } }: { frame: Frame }): ReactElement {
+type Props = { frame: Frame; doubtful?: boolean };
+
+export function Highlight({ frame: { left, top, width, height }, doubtful }: Props): ReactElement {
+  const styles = useStyles();
   const around = { left: left - AIR, top: top - AIR, width: width + 2 * AIR, height: height + 2 * AIR };
-  return <View testID="page-highlight" style={[useStyles().highlight, around]} />;
+  return <View testID="page-highlight" style={[styles.highlight, doubtful && styles.doubtful, around]} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -19,4 +22,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.accent,
     backgroundColor: palette.highlight,
   },
+  doubtful: { borderColor: palette.warning, backgroundColor: 'transparent' },
 }));

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
 import type { PagePlace } from '@/src/features/reading/domain/TextReader';
@@ -10,7 +10,8 @@ import { radius } from '@/src/infrastructure/theme/tokens';
 
 import { layOutExcerpt } from '../../../domain/excerpt';
 import { Highlight } from './Highlight';
-import { keepFocusInView } from './keepFocusInView';
+
+const ROOMY_FROM = 700;
 
 type Props = { page: ShownPage; place: PagePlace; label: string; onPress: () => void };
 
@@ -22,15 +23,14 @@ export function PageExcerpt({ page, place, label, onPress }: Props): ReactElemen
   const [image, setImage] = useState<Size>();
   const layout = box && image && layOutExcerpt(place, image, box);
 
-  // The strip takes its room from the form, where the field may have been.
-  useEffect(keepFocusInView, []);
+  const isShort = useWindowDimensions().height < ROOMY_FROM;
 
   return (
     <Touchable
       label={label}
       onPress={onPress}
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
-      style={styles.strip}
+      style={[styles.strip, isShort && styles.short]}
     >
       <PageImage
         page={page}
@@ -58,6 +58,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.paper,
   },
+  short: { height: 48 },
   measuring: { position: 'absolute', width: 600, height: 600, opacity: 0 },
   placed: { position: 'absolute' },
 }));

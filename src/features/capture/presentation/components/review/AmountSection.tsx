@@ -1,85 +1,87 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import { countedTotals, isCounted, sumOf, withInvoiceToggled } from '../../../domain/invoiceSum';
-import { amountText, currencyNamedIn, valueOf } from '../../../domain/receiptForm';
-import type { DraftForm } from '../../useDraftForm';
+import { togglingInvoice } from '../../../domain/form/choices';
+import { currencyOfInvoice, sumOfCounted } from '../../../domain/form/tally';
+import { amountText, valueOf } from '../../../domain/receiptForm';
 import { CheckRow } from './CheckRow';
-import { DraftTextField } from './DraftFields';
+import { CurrencyField } from './CurrencyField';
+import { DraftTextField } from './DraftField';
+import type { Review } from './useReviewForm';
+import type { Saving } from './useSaving';
 
-type Props = { editor: DraftForm };
+type Props = { review: Review; saving: Saving };
 
-function InvoiceList({ editor: { draft, form, revise } }: Props): ReactElement {
-  const { t, formatMoney, language } = useLocale();
-  const { invoices } = draft;
-  const [amount, typedCurrency] = useWatch({ control: form.control, name: ['amount', 'currency'] });
-  const currency = valueOf('currency', typedCurrency) ?? draft.initialTexts.currency;
-  const totals = countedTotals(invoices, currency);
+function InvoiceList({ review: { form, choose }, saving }: Props): ReactElement {
+  const { t, formatMoney, formatDate } = useLocale();
+  const { subTotals, texts, separable } = form;
+  const counted = subTotals.filter(({ leftOut }) => !leftOut).length;
 
   function headline(): 'currencies' | 'listed' | 'partly' | 'summed' {
-    if (new Set(invoices.map((invoice) => invoice.currency ?? currency)).size > 1) return 'currencies';
-    if (valueOf('amount', amount) !== sumOf(totals)) return 'listed';
-    return totals.length < invoices.length ? 'partly' : 'summed';
+    if (subTotals.some((part) => currencyOfInvoice(part, subTotals))) return 'currencies';
+    if (valueOf('amount', texts.amount) !== sumOfCounted(subTotals)) return 'listed';
+    return counted < subTotals.length ? 'partly' : 'summed';
   }
 
   return (
-    <Notice
-      icon="functions"
-      text={t(`review.invoices.${headline()}`, { found: invoices.length, counted: totals.length })}
-    >
+    <Notice icon="functions" text={t(`review.invoices.${headline()}`, { found: subTotals.length, counted })}>
       <View>
-        {invoices.map((invoice, index) => (
+        {subTotals.map((part, index) => (
           <CheckRow
             key={index}
-            name={t('receipts.facts.invoice', { number: invoice.number ?? index + 1 })}
-            value={formatMoney(invoice.amount, invoice.currency ?? currency)}
-            checked={isCounted(invoice, currency)}
-            onToggle={() => revise((stored) => withInvoiceToggled(stored, index, language))}
+            name={t('receipts.facts.invoice', { number: part.number ?? index + 1 })}
+            value={formatMoney(part.amount, currencyOfInvoice(part, subTotals) ?? texts.currency)}
+            note={[part.seller, part.date && formatDate(part.date)].filter(Boolean).join(' · ')}
+            checked={!part.leftOut}
+            onToggle={() => choose(togglingInvoice(index))}
           />
         ))}
       </View>
+      {separable > 0 && (
+        <>
+          <AppText variant="caption">{t('review.invoices.mixed')}</AppText>
+          <ActionButton
+            icon="call-split"
+            label={t('review.invoices.separate', { receipts: separable })}
+            disabled={saving.busy}
+            onPress={saving.saveSeparately}
+          />
+        </>
+      )}
     </Notice>
   );
 }
 
-export function AmountSection({ editor }: Props): ReactElement {
+export function AmountSection({ review, saving }: Props): ReactElement {
   const { language } = useLocale();
-
-  function typeAmount(text: string): void {
-    editor.enter('amount', text);
-    const current = editor.form.getValues('currency');
-    const named = currencyNamedIn(text, current);
-    if (named && named !== current) editor.enter('currency', named);
-  }
-
   return (
     <>
       <View style={styles.row}>
         <View style={styles.amount}>
           <DraftTextField
-            editor={editor}
+            review={review}
             name="amount"
             inputMode="decimal"
-            placeholder={amountText(0, language)}
-            onChangeText={typeAmount}
+            placeholder={amountText(0, review.form.texts.currency, language)}
           />
         </View>
         <View style={styles.currency}>
-          <DraftTextField editor={editor} name="currency" autoCapitalize="characters" autoCorrect={false} />
+          <CurrencyField review={review} />
         </View>
       </View>
-      {editor.draft.invoices.length > 1 && <InvoiceList editor={editor} />}
+      {review.form.subTotals.length > 0 && <InvoiceList review={review} saving={saving} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  amount: { flexGrow: 4, flexBasis: 150 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  amount: { flexGrow: 4, flexBasis: 160 },
   currency: { flexGrow: 1, flexBasis: 140 },
 });

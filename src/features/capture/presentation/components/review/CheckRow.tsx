@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,15 +6,33 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-type Props = { name: string; value: string; checked: boolean; onToggle: () => void };
+type Props = {
+  name: string;
+  value: string;
+  /** A line under the two. */
+  note?: string;
+  mark?: ReactNode;
+  checked: boolean;
+  /** Whether the value is struck out while it is unticked. */
+  strikes?: boolean;
+  onToggle: () => void;
+};
 
 /** Something that was read, which the user can take or leave out. */
-export function CheckRow({ name, value, checked, onToggle }: Props): ReactElement {
+export function CheckRow({
+  name,
+  value,
+  note,
+  mark,
+  checked,
+  strikes = true,
+  onToggle,
+}: Props): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      label={`${name}, ${value}`}
+      label={[name, value, note].filter(Boolean).join(', ')}
       onPress={onToggle}
       style={styles.row}
     >
@@ -24,16 +42,24 @@ export function CheckRow({ name, value, checked, onToggle }: Props): ReactElemen
         color={checked ? 'primary' : 'muted'}
       />
       <View style={styles.texts}>
-        <AppText variant="caption" color="muted" style={styles.text}>
-          {name}
-        </AppText>
+        <View style={[styles.text, styles.name]}>
+          <AppText variant="caption" color="muted" style={styles.text}>
+            {name}
+          </AppText>
+          {mark}
+        </View>
         <AppText
           variant="label"
           color={checked ? 'text' : 'muted'}
-          style={[styles.text, !checked && styles.leftOut]}
+          style={[styles.text, strikes && !checked && styles.leftOut]}
         >
           {value}
         </AppText>
+        {Boolean(note) && (
+          <AppText variant="small" color="muted" style={styles.note}>
+            {note}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -49,5 +75,7 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
   },
   text: { maxWidth: '100%' },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  note: { width: '100%' },
   leftOut: { textDecorationLine: 'line-through' },
 });

@@ -1,101 +1,107 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { MomentField } from '@/components/form/MomentField';
-import { TextField, type TextFieldProps } from '@/components/form/TextField';
 import { useCategories } from '@/src/features/categories/presentation/useCategories';
-import { proposeForName } from '@/src/features/merchants/data/merchantMatching';
 import { useMerchantSuggestions } from '@/src/features/merchants/presentation/useMerchantSuggestions';
 import { useLocale } from '@/src/infrastructure/localization/locale';
+import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';
 import { today } from '@/src/utils/calendar';
 
-import { withMerchantHabits } from '../../../domain/autofill';
-import type { FieldName } from '../../../domain/receiptForm';
-import type { DraftForm } from '../../useDraftForm';
-import { ChipRow, type Offer } from './ChipRow';
-import { useDraftField } from './useDraftField';
+import { correctingOthers, entering } from '../../../domain/form/choices';
+import { useMisnamedQuery } from '../../draftQueries';
+import { CheckRow } from './CheckRow';
+import type { Offer } from './ChipRow';
+import { DraftField, DraftTextField } from './DraftField';
+import type { Review } from './useReviewForm';
 
-type Props = { editor: DraftForm };
+type Props = { review: Review };
 
-type TextProps = Props & Omit<TextFieldProps, 'label'> & { name: FieldName };
+const MAX_ITEM_CHIPS = 12;
 
-export function DraftTextField({ editor, name, ...input }: TextProps): ReactElement {
-  const { props, inputRef, offers } = useDraftField(editor, name);
-  return (
-    <TextField
-      ref={inputRef}
-      autoComplete="off"
-      onChangeText={(text) => editor.enter(name, text)}
-      below={<ChipRow offers={offers} />}
-      {...props}
-      {...input}
-    />
-  );
-}
-
-export function MerchantField({ editor }: Props): ReactElement {
-  const { props, offers } = useDraftField(editor, 'merchant');
-  const [typing, setTyping] = useState(false);
-  const saved = useMerchantSuggestions(props.value);
-
-  function type(text: string): void {
-    setTyping(true);
-    editor.enter('merchant', text);
-  }
-
-  function pick(name: string): void {
-    setTyping(false);
-    editor.enter('merchant', name);
-    editor.revise(async (draft, db) => {
-      const merchant = await proposeForName(db, name);
-      return merchant ? withMerchantHabits(draft, merchant) : draft;
-    });
-  }
-
-  const suggestions = (typing ? saved : []).map((name): Offer => ({
+export function MerchantField({ review }: Props): ReactElement {
+  const { draft, form, choose } = review;
+  const { merchant } = form.texts;
+  const { t } = useLocale();
+  const saved = useMerchantSuggestions(merchant);
+  const misnamed = useMisnamedQuery(draft.id).data;
+  const sale = marketplaceSaleOf({
+    merchantName: merchant.trim(),
+    seller: { ...form.seller, details: {} },
+    orderUrl: form.texts.orderUrl,
+  });
+  const isOpen = 'merchant' in draft.input.typed && !saved.includes(merchant);
+  const suggestions = (isOpen ? saved : []).map((name): Offer => ({
     label: name,
     icon: 'storefront',
-    take: () => pick(name),
+    take: () => choose(entering('merchant', name)),
   }));
-  const readings = offers.map(({ label }): Offer => ({ label, take: () => pick(label) }));
   return (
     <DraftTextField
-      editor={editor}
+      review={review}
       name="merchant"
       autoCapitalize="words"
       autoCorrect={false}
-      onChangeText={type}
-      below={<ChipRow offers={suggestions.length > 0 ? suggestions : readings} />}
+      moreOffers={suggestions}
+      hint={sale ? t('merchants.soldBy', { ...sale }) : undefined}
+      below={
+        misnamed && (
+          <CheckRow
+            name={t('review.correctOthers', { count: misnamed.receiptIds.length })}
+            value={misnamed.name}
+            checked={Boolean(draft.input.correctsOthers)}
+            strikes={false}
+            onToggle={() => choose(correctingOthers(!draft.input.correctsOthers))}
+          />
+        )
+      }
     />
   );
 }
 
-export function PurchaseDateField({ editor }: Props): ReactElement {
+export function PurchaseDateField({ review }: Props): ReactElement {
   const { t } = useLocale();
-  const { props, offers } = useDraftField(editor, 'purchaseDate');
-  const change = (date: string): void => editor.enter('purchaseDate', date);
-  const todayOffer: Offer = { label: t('review.today'), icon: 'today', take: () => change(today()) };
+  const todayOffer: Offer = {
+    label: t('review.today'),
+    icon: 'today',
+    take: () => review.choose(entering('purchaseDate', today())),
+  };
   return (
-    <MomentField
-      mode="date"
-      onChange={change}
-      below={<ChipRow offers={props.value === '' ? [todayOffer, ...offers] : offers} />}
-      {...props}
-    />
+    <DraftField
+      review={review}
+      name="purchaseDate"
+      moreOffers={review.form.texts.purchaseDate === '' ? [todayOffer] : []}
+    >
+      {(control) => <MomentField mode="date" {...control} />}
+    </DraftField>
   );
 }
 
-export function CategoryField({ editor }: Props): ReactElement {
+/** The other items are chips, the dearest first. */
+export function ProductField({ review }: Props): ReactElement {
+  const { items, texts } = review.form;
+  const byPrice = [...items].sort((a, b) => (b.amount ?? 0) - (a.amount ?? 0));
+  const names = [...new Set(byPrice.map(({ name }) => name))].filter((name) => name !== texts.product);
+  const offers = names.slice(0, MAX_ITEM_CHIPS).map((name): Offer => ({
+    label: name,
+    take: () => review.choose(entering('product', name)),
+  }));
+  return <DraftTextField review={review} name="product" moreOffers={offers} />;
+}
+
+export function CategoryField({ review }: Props): ReactElement {
   const { t } = useLocale();
-  const { label, value } = useDraftField(editor, 'categoryId').props;
   const categories = useCategories().map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <ChoiceField
-      label={label}
-      choices={[{ value: '', label: t('review.fields.noCategory') }, ...categories]}
-      // A category that has been deleted counts as none.
-      value={categories.some((category) => category.value === value) ? value : ''}
-      onChange={(id) => editor.enter('categoryId', id)}
-    />
+    <DraftField review={review} name="categoryId">
+      {({ value, onFocus: _onFocus, ...control }) => (
+        <ChoiceField
+          choices={[{ value: '', label: t('review.fields.noCategory') }, ...categories]}
+          // A category that has been deleted counts as none.
+          value={categories.some((category) => category.value === value) ? value : ''}
+          {...control}
+        />
+      )}
+    </DraftField>
   );
 }

@@ -24,6 +24,7 @@ export function ReadingStage({ draft, onStop }: Props): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const [toRead] = useState(draft);
+  const [stopping] = useState(() => new AbortController());
   const [page, setPage] = useState(1);
   const pages = pagesOf(toRead.pages);
   // A long PDF's text is read faster than its pages can be drawn, so each file shows its first page.
@@ -31,9 +32,15 @@ export function ReadingStage({ draft, onStop }: Props): ReactElement {
 
   useEffect(() => {
     const reading = new AbortController();
-    readDraft(toRead, { signal: reading.signal, onProgress: setPage }).catch(onStop);
-    return () => reading.abort();
-  }, [toRead, onStop]);
+    readDraft(toRead, { signal: reading.signal, stop: stopping.signal, onProgress: setPage }).catch(onStop);
+    // After Cancel it runs out in the background, to keep the pages that were read.
+    return () => void (stopping.signal.aborted || reading.abort());
+  }, [toRead, stopping, onStop]);
+
+  function cancel(): void {
+    stopping.abort();
+    onStop();
+  }
 
   return (
     <View role="main" style={styles.stage}>
@@ -48,12 +55,7 @@ export function ReadingStage({ draft, onStop }: Props): ReactElement {
           <AppText variant="caption" color="onStage" centered>
             {t('review.reading.onDevice')}
           </AppText>
-          <ActionButton
-            kind="tinted"
-            label={t('common.cancel')}
-            onPress={() => onStop()}
-            style={styles.cancel}
-          />
+          <ActionButton kind="tinted" label={t('common.cancel')} onPress={cancel} style={styles.cancel} />
         </View>
       </View>
     </View>

@@ -2,144 +2,114 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/ActionButton';
 import { FormLayout } from '@/components/form/FormLayout';
-import { Notice } from '@/components/Notice';
 import { StackScreen } from '@/components/Screen';
 import { pagesOf } from '@/src/features/receipts/domain/pages';
 import { PageViewer } from '@/src/features/receipts/presentation/components/PageViewer';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import type { OpenDraft } from '../../draftQueries';
-import { useDraftForm } from '../../useDraftForm';
-import { PageExcerpt } from '../pages/PageExcerpt';
-import { PagePane } from '../pages/PagePane';
-import { PageStrip } from '../pages/PageStrip';
+import type { DraftEditor } from '../../useDraftEditor';
+import { PagePreview } from '../pages/PagePreview';
 import { AmountSection } from './AmountSection';
-import { CategoryField, DraftTextField, MerchantField, PurchaseDateField } from './DraftFields';
+import { DraftTextField } from './DraftField';
+import { CategoryField, MerchantField, ProductField, PurchaseDateField } from './DraftFields';
+import { FieldEvidence } from './FieldEvidence';
+import { ItemTable } from './ItemTable';
+import { ReviewNotices } from './ReviewNotices';
+import type { ReviewQueue } from './ReviewQueue';
 import { SaveBar } from './SaveBar';
 import { SectionHeading } from './SectionHeading';
 import { SellerSection } from './SellerSection';
-import { TermsSection } from './TermsSection';
-import { FIELD_LABELS } from './useDraftField';
+import { DeadlineOffer, TermsSection } from './TermsSection';
+import { useReviewForm } from './useReviewForm';
+import { useSaving } from './useSaving';
 
 const SIDE_BY_SIDE_FROM = 740;
 const SIDE_BY_SIDE_WIDTH = 1200;
+const PREVIEW_SHARE = 0.27;
 
-type Props = OpenDraft & {
+type Props = {
+  editor: DraftEditor;
+  queue?: ReviewQueue;
   readingStopped: boolean;
   onReadAgain: () => void;
   onAddPages: () => void;
   onArrangePages: () => void;
 };
 
-export function ReviewForm({ draft, statutoryMonths, merchant, ...actions }: Props): ReactElement {
+export function ReviewForm({ editor, queue, ...actions }: Props): ReactElement {
   const { t } = useLocale();
-  const editor = useDraftForm(draft);
+  const review = useReviewForm(editor);
+  const saving = useSaving(review, queue?.onSaved);
   const [enlarged, setEnlarged] = useState<number | null>(null);
-  const [chosenIndex, setChosenIndex] = useState(0);
   const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
 
+  const { draft } = review;
   const pages = pagesOf(draft.pages);
-  const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM && pages.length > 0;
-  const { focused } = editor;
-  const place = focused ? draft.evidence[focused]?.place : undefined;
-  const shownIndex = Math.min(place?.page ?? chosenIndex, pages.length - 1);
-  const shownPage = pages[shownIndex];
-
-  function showBeside(index: number): void {
-    editor.setFocused(null);
-    setChosenIndex(index);
-  }
-
-  const strip = (
-    <PageStrip
+  const wide = width >= SIDE_BY_SIDE_FROM && pages.length > 0;
+  const preview = (
+    <PagePreview
+      review={review}
       pages={pages}
-      onOpen={wide ? showBeside : setEnlarged}
+      height={wide ? undefined : Math.round(height * PREVIEW_SHARE)}
+      onEnlarge={setEnlarged}
       onAdd={actions.onAddPages}
       onArrange={actions.onArrangePages}
     />
   );
   const link = (
     <DraftTextField
-      editor={editor}
+      review={review}
       name="orderUrl"
       inputMode="url"
       autoCapitalize="none"
       autoCorrect={false}
     />
   );
-  // Above Save, the strip rides on the keyboard and moves no field when it comes or goes.
+  // Above Save, the evidence rides on the keyboard and moves no field when it comes or goes.
   const footer = (
-    <>
-      {focused && place && shownPage && (
-        <PageExcerpt
-          key={shownPage.key}
-          page={shownPage}
-          place={place}
-          label={t('review.excerpt', { field: t(FIELD_LABELS[focused]) })}
-          onPress={() => setEnlarged(shownIndex)}
-        />
-      )}
-      <SaveBar editor={editor} />
-    </>
+    <SaveBar review={review} saving={saving} queue={queue}>
+      <FieldEvidence review={review} pages={wide ? [] : pages} onEnlarge={setEnlarged} />
+    </SaveBar>
   );
 
   return (
     <StackScreen
-      title={t(draft.savedHashes ? 'review.editTitle' : 'review.title')}
+      title={queue?.title ?? t(draft.savedHashes ? 'review.editTitle' : 'review.title')}
+      actions={queue?.actions}
       maxWidth={wide ? SIDE_BY_SIDE_WIDTH : undefined}
     >
       <View style={styles.columns}>
-        {wide && shownPage && (
-          <View style={[styles.pages, { paddingBottom: bottom + space.md }]}>
-            <PagePane
-              key={shownPage.key}
-              page={shownPage}
-              spot={place?.frame}
-              label={t('receipts.pageOf', { page: shownIndex + 1, pages: pages.length })}
-              onPress={() => setEnlarged(shownIndex)}
-            />
-            {strip}
-          </View>
-        )}
-        <FormLayout footer={footer}>
-          {!wide && strip}
-          {draft.reading === 'failed' && !actions.readingStopped && (
-            <Notice tone="warning" text={t('failures.unreadable')} />
-          )}
-          {actions.readingStopped && (
-            <Notice text={t('review.reading.stopped')}>
-              <ActionButton
-                kind="quiet"
-                icon="refresh"
-                label={t('review.reading.again')}
-                onPress={actions.onReadAgain}
-              />
-            </Notice>
-          )}
+        {wide && <View style={[styles.pages, { paddingBottom: bottom + space.md }]}>{preview}</View>}
+        <FormLayout footer={footer} anchors={review.anchors}>
+          {queue?.notice}
+          <ReviewNotices review={review} stopped={actions.readingStopped} onReadAgain={actions.onReadAgain} />
+          {!wide && preview}
           {draft.source === 'link' && link}
-          <MerchantField editor={editor} />
-          <PurchaseDateField editor={editor} />
-          <AmountSection editor={editor} />
-          <DraftTextField editor={editor} name="product" />
-          <CategoryField editor={editor} />
+          <MerchantField review={review} />
+          <PurchaseDateField review={review} />
+          <AmountSection review={review} saving={saving} />
+          <DeadlineOffer review={review} />
+          <ProductField review={review} />
+          <ItemTable review={review} />
+          <CategoryField review={review} />
 
           <SectionHeading text={t('review.sections.terms')} />
-          <TermsSection editor={editor} statutoryMonths={statutoryMonths} />
+          <TermsSection review={review} />
 
           <SectionHeading text={t('review.sections.more')} />
           <DraftTextField
-            editor={editor}
+            review={review}
             name="orderNumber"
             autoCapitalize="characters"
             autoCorrect={false}
           />
           {draft.source !== 'link' && link}
-          <DraftTextField editor={editor} name="notes" multiline />
+          <DraftTextField review={review} name="notes" multiline />
 
-          <SellerSection editor={editor} merchant={merchant} />
+          <SellerSection review={review} />
         </FormLayout>
       </View>
       {enlarged !== null && (
@@ -151,5 +121,5 @@ export function ReviewForm({ draft, statutoryMonths, merchant, ...actions }: Pro
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  pages: { flex: 1, gap: space.md, paddingTop: space.sm, paddingLeft: space.lg },
+  pages: { flex: 1, paddingTop: space.sm, paddingLeft: space.lg },
 });

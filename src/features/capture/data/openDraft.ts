@@ -1,0 +1,67 @@
+import { getLocales } from 'expo-localization';
+
+import { listCategories } from '@/src/features/categories/data/categoryStore';
+import { proposeForName, proposeMerchant } from '@/src/features/merchants/data/merchantMatching';
+import { listMisnamed, type Misnamed } from '@/src/features/merchants/data/misnamed';
+import { findReceipt } from '@/src/features/receipts/data/receiptStore';
+import { readSettings } from '@/src/features/settings/data/settingsStore';
+import type { Db } from '@/src/infrastructure/database/database';
+import { currentLocale } from '@/src/infrastructure/localization/locale';
+import { cleanText } from '@/src/utils/cleanText';
+import { CURRENCIES } from '@/src/utils/currencies';
+
+import type { Draft } from '../domain/draft';
+import { deriveForm } from '../domain/form/deriveForm';
+import type { FormContext, FormState, KnownShop } from '../domain/form/FormState';
+import { shopEvidenceIn } from '../domain/form/seller';
+
+/** A draft with all that it stands for. */
+export interface OpenDraft {
+  draft: Draft;
+  context: FormContext;
+  form: FormState;
+}
+
+const FALLBACK_CURRENCY = 'EUR';
+
+async function knownShop(db: Db, form: FormState): Promise<KnownShop | null> {
+  const { text, origin } = form.fields.merchant;
+  const isTyped = origin === 'typed';
+  const recognised = isTyped ? null : await proposeMerchant(db, shopEvidenceIn(form));
+  const proposal = recognised ?? (await proposeForName(db, cleanText(text)));
+  if (!proposal) return null;
+  const { name, doubtful, categoryId, returnDays, noDeadlines } = proposal;
+  const forMeals = noDeadlines ? { returnDays: 0, statutoryMonths: 0 } : {};
+  return {
+    name,
+    doubtful,
+    // A typed name does not stand for the printed one.
+    askedFor: isTyped ? null : (form.seller.printedName ?? ''),
+    habits: { categoryId, ...(form.consumable ? forMeals : { returnDays: returnDays ?? undefined }) },
+  };
+}
+
+export async function openDraft(db: Db, draft: Draft): Promise<OpenDraft> {
+  const { defaultReturnDays: returnDays, statutoryMonths } = await readSettings(db);
+  const local = getLocales()[0]?.currencyCode ?? '';
+  const unaware: FormContext = {
+    saved: draft.savedHashes ? await findReceipt(db, draft.id) : null,
+    defaults: { currency: CURRENCIES.has(local) ? local : FALLBACK_CURRENCY, returnDays, statutoryMonths },
+    shop: null,
+    categoryIds: (await listCategories(db)).map(({ id }) => id),
+    language: currentLocale().language,
+  };
+  const context = { ...unaware, shop: await knownShop(db, deriveForm(draft, unaware)) };
+  return { draft, context, form: deriveForm(draft, context) };
+}
+
+/** The shop's other receipts that still bear the name which this draft corrects. */
+export async function findMisnamed(db: Db, { draft, form }: OpenDraft): Promise<Misnamed | null> {
+  const name = cleanText(draft.input.typed.merchant ?? '');
+  return listMisnamed(db, { ...shopEvidenceIn(form), name, receiptId: draft.id });
+}
+
+/** Whether it can be saved without a look: read, valid and with nothing marked. */
+export function isReady({ draft, form }: OpenDraft): boolean {
+  return draft.reading === 'settled' && form.values !== null && form.toCheck.length === 0;
+}

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 /** Serves a web build behind a relay that sees every byte, also those of the service worker and its updates. */
 export async function serveCounted(folder: string) {
@@ -10,7 +10,7 @@ export async function serveCounted(folder: string) {
   });
   const [address] = await once(server.stdout, 'data');
   const traffic = { requests: '', bytes: 0 };
-  const sockets = [];
+  const sockets: Socket[] = [];
   const relay = createServer((browser) => {
     const files = connect(Number(new URL(String(address)).port), '127.0.0.1');
     browser
@@ -25,7 +25,7 @@ export async function serveCounted(folder: string) {
   await once(relay, 'listening');
 
   return {
-    url: `http://localhost:${relay.address().port}`,
+    url: `http://localhost:${(relay.address() as AddressInfo).port}`,
     traffic,
     resetTraffic: () => Object.assign(traffic, { requests: '', bytes: 0 }),
     stop() {

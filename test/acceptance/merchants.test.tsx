@@ -5,7 +5,8 @@ import { Linking, Platform } from 'react-native';
 import { proposeMerchant } from '@/src/features/merchants/data/merchantMatching';
 import { findMerchant, listMerchantNames } from '@/src/features/merchants/data/merchantStore';
 import { setArchived } from '@/src/features/receipts/data/receiptChanges';
-import { readDb } from '@/src/infrastructure/database/database';
+import { readDb, writeDb } from '@/src/infrastructure/database/database';
+import { writeLocalValue } from '@/src/infrastructure/database/localValues';
 import { localeFor } from '@/src/infrastructure/localization/locale';
 import { plusDays, today } from '@/src/utils/calendar';
 import { launchApp, press } from '@/test/support/app';
@@ -91,6 +92,14 @@ test('the page sums each currency, marks archived receipts and ignores their dea
   const end = localeFor('en').formatDate(plusDays(today(), 30));
   expect(button(`Next deadline, ${end}, Return ends, Toaster`)).toBeOnTheScreen();
   expect(button('Delete merchant')).toBeNull();
+});
+
+test('the page sums all receipts, also those past the first that it shows', async () => {
+  const merchantId = await seedMerchant('Muster');
+  await writeDb([], (db) => writeLocalValue(db, 'settings', { unlocked: true }));
+  for (let count = 0; count < 60; count++) await seedReceipt({ merchantId, amount: 100 });
+  await openPage('Muster');
+  expect(await screen.findByText('€60.00')).toBeOnTheScreen();
 });
 
 test('the list counts receipts and is searched without case and accents', async () => {

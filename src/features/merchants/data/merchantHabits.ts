@@ -10,8 +10,8 @@ export interface MerchantHabits {
   categoryId: string | null;
   /** For receipts other than meals and fuel. */
   returnDays: number | null;
-  /** The user chose "No deadlines" for its meals or fuel. */
-  noDeadlines: boolean;
+  /** Whether the user chose "No deadlines" for its meals or fuel. Null until they have answered. */
+  noDeadlines: boolean | null;
 }
 
 // Spelled as in the partial indexes, or SQLite would not use them.
@@ -38,6 +38,6 @@ export async function habitsOf(db: Db, merchantId: string): Promise<MerchantHabi
   return {
     categoryId: (await latest(wasTyped('categoryId')))?.categoryId ?? null,
     returnDays: goods?.returnDays ?? null,
-    noDeadlines: meal?.returnDays === 0 && meal.statutoryMonths === 0,
+    noDeadlines: meal ? meal.returnDays === 0 && meal.statutoryMonths === 0 : null,
   };
 }

@@ -247,7 +247,7 @@ describe('habits', () => {
     await chosen('returnDays', { returnDays: 100 });
     await chosen('categoryId', { categoryId });
     await file(shop('Muster'), { returnDays: 30, categoryId: otherId, origins: { returnDays: 'read' } });
-    expect(await pageOf('muster')).toMatchObject({ categoryId, returnDays: 100, noDeadlines: false });
+    expect(await pageOf('muster')).toMatchObject({ categoryId, returnDays: 100, noDeadlines: null });
 
     await writeDb([], (db) =>
       db.update(categories).set({ deleted: true }).where(eq(categories.id, categoryId)),

@@ -62,8 +62,8 @@ export async function countReceiptRows(db: Db, filter: ReceiptFilter): Promise<n
 }
 
 /** Newest purchase first, archived ones included. */
-export function listMerchantReceipts(db: Db, merchantId: string): Promise<ReceiptRow[]> {
-  return selectRows(db, eq(receipts.merchantId, merchantId));
+export function listMerchantReceipts(db: Db, merchantId: string, limit = -1): Promise<ReceiptRow[]> {
+  return selectRows(db, eq(receipts.merchantId, merchantId)).limit(limit);
 }
 
 export async function hasArchivedReceipts(db: Db): Promise<boolean> {

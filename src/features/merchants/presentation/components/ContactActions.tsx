@@ -27,7 +27,10 @@ const ACTIONS: { field: ContactField; icon: IconName; linkTo: (value: string) =>
 ];
 
 /** Call, Write, Open map and Website, each only where its field is filled. */
-export function ContactActions({ merchant, receipts }: MerchantPage): ReactElement | null {
+export function ContactActions({
+  merchant,
+  receipts,
+}: Pick<MerchantPage, 'merchant' | 'receipts'>): ReactElement | null {
   const locale = useLocale();
   const styles = useStyles();
   const { run, failure } = useAction();

@@ -29,17 +29,16 @@ function Figure({ title, values, note }: { title: string; values: string[]; note
   );
 }
 
-/** What was spent at a merchant, and the next deadline, which opens its receipt. */
-export function PurchaseSummary({ receipts }: { receipts: readonly ReceiptRow[] }): ReactElement | null {
+/** What was spent at a merchant, and the next deadline, which opens its receipt. Blank while the receipts load. */
+export function PurchaseSummary({ receipts }: { receipts?: readonly ReceiptRow[] }): ReactElement {
   const { t, formatDate, formatMoney } = useLocale();
   const today = useToday();
-  const spent = useMemo(() => spentByCurrency(receipts), [receipts]);
-  const deadline = useMemo(() => soonestDeadline(receipts, today), [receipts, today]);
-  if (receipts.length === 0) return null;
+  const spent = useMemo(() => spentByCurrency(receipts ?? []), [receipts]);
+  const deadline = useMemo(() => soonestDeadline(receipts ?? [], today), [receipts, today]);
 
   const title = t('merchants.page.nextDeadline');
   const date = deadline ? formatDate(deadline.date) : '–';
-  const note = t(`merchants.page.deadline.${deadline?.kind ?? 'none'}`);
+  const note = receipts ? t(`merchants.page.deadline.${deadline?.kind ?? 'none'}`) : '…';
   const figure = <Figure title={title} values={[date]} note={note} />;
   return (
     <View style={styles.figures}>
@@ -47,7 +46,7 @@ export function PurchaseSummary({ receipts }: { receipts: readonly ReceiptRow[] 
         <Figure
           title={t('merchants.page.spent')}
           values={spent.length > 0 ? spent.map(([currency, total]) => formatMoney(total, currency)) : ['–']}
-          note={t('merchants.receiptCount', { count: receipts.length })}
+          note={receipts ? t('merchants.receiptCount', { count: receipts.length }) : '…'}
         />
       </Card>
       {deadline ? (

@@ -19,7 +19,7 @@ import { ContactActions } from '../components/ContactActions';
 import { ContactDetails } from '../components/ContactDetails';
 import { DeleteMerchant } from '../components/DeleteMerchant';
 import { PurchaseSummary } from '../components/PurchaseSummary';
-import { useMerchantPageQuery, type MerchantPage } from '../merchantQueries';
+import { useAllReceipts, useMerchantPageQuery, type MerchantPage } from '../merchantQueries';
 
 const openEditor = (id: string): void => router.navigate({ pathname: '/edit-merchant', params: { id } });
 
@@ -30,8 +30,8 @@ const renderReceipt: ListRenderItem<ReceiptRow> = ({ item }) => (
   </View>
 );
 
-function Profile(page: MerchantPage): ReactElement {
-  const { merchant, receipts } = page;
+function Profile({ page, all }: { page: MerchantPage; all?: ReceiptRow[] }): ReactElement {
+  const { merchant } = page;
   const { t } = useLocale();
   return (
     <View style={styles.profile}>
@@ -49,8 +49,8 @@ function Profile(page: MerchantPage): ReactElement {
           {merchant.name}
         </AppText>
       </View>
-      <ContactActions {...page} />
-      <PurchaseSummary receipts={receipts} />
+      <ContactActions merchant={merchant} receipts={all ?? page.receipts} />
+      {page.receipts.length > 0 && <PurchaseSummary receipts={all} />}
       <ContactDetails page={page} onEdit={() => openEditor(merchant.id)} />
       <AppText role="heading" aria-level={2} variant="overline" color="muted" style={styles.heading}>
         {t('tabs.receipts')}
@@ -65,6 +65,7 @@ export function MerchantPageScreen(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const query = useMerchantPageQuery(id);
   const page = query.error ? undefined : query.currentData;
+  const all = useAllReceipts(page);
 
   return (
     <StackScreen
@@ -77,11 +78,11 @@ export function MerchantPageScreen(): ReactElement {
     >
       {page ? (
         <FlashList
-          data={page.receipts}
+          data={all ?? page.receipts}
           keyExtractor={(receipt) => receipt.id}
           renderItem={renderReceipt}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={<Profile {...page} />}
+          ListHeaderComponent={<Profile page={page} all={all} />}
           ListEmptyComponent={<DeleteMerchant merchant={page.merchant} />}
           contentContainerStyle={{ paddingBottom: bottom + space.md }}
         />

@@ -15,6 +15,7 @@ import {
   waitForReview,
 } from './support/capture';
 import { chromiumOptions } from './support/chromium';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 // Chromium's fake camera plays this file: a video whose one frame is the slip.
@@ -57,6 +58,7 @@ test('shots of a scan outlast a reload, and two of one slip are one invoice', as
   await page.reload();
   await button(page, 'Take photo').click();
   await expect(page.getByRole('heading', { name: '2 pages' })).toBeVisible();
+  await inspect(page, 'the camera during a scan');
   await button(page, 'Done').click();
 
   await waitForReview(page);
@@ -67,6 +69,7 @@ test('shots of a scan outlast a reload, and two of one slip are one invoice', as
 test('closing the camera leaves no trace', async ({ page }) => {
   await button(page, /^Camera photo/).click();
   await expect(button(page, 'Take photo')).toBeEnabled();
+  await inspect(page, 'the camera');
   await button(page, 'Close').click();
   await expect(page.getByText('No receipts yet')).toBeVisible();
   expect(await storedFiles(page)).toEqual([]);
@@ -78,6 +81,7 @@ test.describe('without permission', () => {
   test('the camera is explained, and Import PDF still works', async ({ page }) => {
     await button(page, /^Camera photo/).click();
     await expect(page.getByText('The camera is turned off for this app')).toBeVisible();
+    await inspect(page, 'the camera without permission');
     await button(page, 'Open settings').click();
     await button(page, 'OK').click();
     await chooseFiles(page, 'Import PDF', fixturePath('invoice.pdf'));

@@ -81,7 +81,11 @@ export function pickedPhotos(...sources: Source[]) {
 }
 
 export function willPickPhotos(...sources: Source[]) {
-  imagePicker.launchImageLibraryAsync.mockResolvedValueOnce(pickedPhotos(...sources));
+  const picked = pickedPhotos(...sources);
+  imagePicker.launchImageLibraryAsync.mockImplementationOnce(async ({ selectionLimit }) => {
+    if (selectionLimit > 100) throw new Error('More than Android’s photo picker allows');
+    return picked;
+  });
 }
 
 /** Leaves copies in the app's temporary folder, as iOS does. */

@@ -5,8 +5,6 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 
-import { MAX_PAGES } from '@/src/utils/limits';
-
 import type { IncomingFile } from '../domain/fileKind';
 
 function filesOf(assets: ImagePickerAsset[] | null): IncomingFile[] {
@@ -25,7 +23,8 @@ export async function pickPhotos(): Promise<IncomingFile[]> {
     mediaTypes: 'images',
     allowsMultipleSelection: true,
     orderedSelection: true,
-    selectionLimit: MAX_PAGES,
+    // The system's own limit. Android throws on a number above it, which is usually 100.
+    selectionLimit: 0,
     // The original bytes, so that the same photo has the same hash the next time.
     quality: 1,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,

@@ -24,10 +24,21 @@ export const hasHermes = binary !== undefined;
 const asMetroDoes: Plugin = {
   name: 'babel',
   setup(bundler) {
-    const caller = { name: 'metro', platform: 'ios', engine: 'hermes', isDev: false, supportsStaticESM: true };
+    const caller = {
+      name: 'metro',
+      platform: 'ios',
+      engine: 'hermes',
+      isDev: false,
+      supportsStaticESM: true,
+    };
     bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, async ({ path }) => {
       if (/node_modules.(@babel.runtime|core-js)/.test(path)) return undefined;
-      const result = await transformFileAsync(path, { caller, envName: 'production', sourceType: 'unambiguous', compact: true });
+      const result = await transformFileAsync(path, {
+        caller,
+        envName: 'production',
+        sourceType: 'unambiguous',
+        compact: true,
+      });
       return { contents: result!.code! };
     });
   },
@@ -35,8 +46,17 @@ const asMetroDoes: Plugin = {
 
 /** Bundled, as the app is: under tsx every closure is slow, since it is given a name as it is made. */
 export async function runOnNode(entry: string, flags: string[] = [], values: string[] = []): Promise<string> {
-  const { outputFiles } = await build({ entryPoints: [entry], bundle: true, platform: 'node', external: NATIVE_PACKAGES, write: false });
-  return execFileSync(process.execPath, [...flags, '-', ...values], { ...OUTPUT, input: outputFiles[0]!.text });
+  const { outputFiles } = await build({
+    entryPoints: [entry],
+    bundle: true,
+    platform: 'node',
+    external: NATIVE_PACKAGES,
+    write: false,
+  });
+  return execFileSync(process.execPath, [...flags, '-', ...values], {
+    ...OUTPUT,
+    input: outputFiles[0]!.text,
+  });
 }
 
 export async function runOnHermes(entry: string): Promise<string> {

@@ -1,6 +1,5 @@
 // What the app's Hermes, React Native and Expo supply, and this older Hermes lacks. Nothing else belongs here,
 // since a call that a phone lacks too must fail.
-/* global print */
 import 'core-js/es/array/at';
 import 'core-js/es/string/at';
 import 'core-js/stable/atob';

@@ -6,6 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createElement, useEffect, useImperativeHandle } from 'react';
 
 import { device } from './device';
+import { modals } from './modal';
 
 /** The path of a file on this computer, or a name with its content. */
 type Source = string | { name: string; bytes: Uint8Array | string };
@@ -23,7 +24,10 @@ export function placeFile(source: Source, path = `cache/${++copies}`) {
 
 export const camera = { granted: true, broken: false, takePictureAsync: jest.fn() };
 
-const permission = async () => ({ granted: camera.granted });
+async function permission() {
+  if (modals.closing > 0) throw new Error('iOS cannot present a screen while a sheet is closing');
+  return { granted: camera.granted };
+}
 
 function CameraView({ ref, onCameraReady, onMountError, enableTorch, pictureSize }) {
   useImperativeHandle(ref, () => ({

@@ -25,7 +25,7 @@ export interface CaptureRoutes extends Action {
 /** The four ways to a page. With `backToReview` they add to the draft that is open; without, they open Review. */
 export function useCaptureRoutes(
   target: Omit<PageTarget, 'source'>,
-  backToReview?: () => void,
+  backToReview?: (then?: () => void) => void,
 ): CaptureRoutes {
   const action = useAction();
   const openInPlace = useOpenInPlace();
@@ -35,8 +35,7 @@ export function useCaptureRoutes(
 
   function leaveFor(href: string): void {
     if (!backToReview) return openInPlace(href);
-    backToReview();
-    router.push(href);
+    backToReview(() => router.push(href));
   }
 
   async function follow(route: CaptureRoute): Promise<void> {

@@ -26,6 +26,11 @@ import { importFiles } from '../importFiles';
 import { useIsBehind, useOpenInPlace } from '../stackNavigation';
 import { useCaptureRoutes } from '../useCaptureRoutes';
 
+function goBackAnd(then?: () => void): void {
+  goBack();
+  then?.();
+}
+
 /** Takes one photo, or for a scan as many as the user wants. Each shot is in the draft before the next. */
 export function CameraScreen(): ReactElement {
   const { t } = useLocale();
@@ -41,7 +46,7 @@ export function CameraScreen(): ReactElement {
   const focused = useIsFocused();
   const openInPlace = useOpenInPlace();
   const reviewIsBehind = useIsBehind('review', draftId);
-  const routes = useCaptureRoutes(target, reviewIsBehind ? goBack : undefined);
+  const routes = useCaptureRoutes(target, reviewIsBehind ? goBackAnd : undefined);
   const pages = pagesOf(useOpenDraftQuery(draftId).data?.draft.pages ?? []);
   const lastPage = source === 'scan' ? pages[pages.length - 1] : undefined;
 

@@ -8,7 +8,7 @@ import { askUser } from '@/components/askUser';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { FailureNotice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, type CloseSheet } from '@/components/Sheet';
 import { useAction } from '@/components/useAction';
 import { pagesOf } from '@/src/features/receipts/domain/pages';
 import type { Attachment } from '@/src/features/receipts/domain/receipt';
@@ -26,12 +26,16 @@ import { PageThumbnail } from './PageThumbnail';
 
 type Props = { draft: Draft; onClose: () => void };
 
+/** iOS freezes if a screen opens while a sheet is closing, so each waits for the other. */
+function AddPagesRows({ draftId, close }: { draftId: string; close: CloseSheet }): ReactElement {
+  return <RouteRows routes={useCaptureRoutes({ draftId }, close)} />;
+}
+
 export function AddPagesSheet({ draft, onClose }: Props): ReactElement {
   const { t } = useLocale();
-  const routes = useCaptureRoutes({ draftId: draft.id }, onClose);
   return (
     <Sheet title={t(draft.pages.length > 0 ? 'review.pages.add' : 'review.pages.attach')} onClose={onClose}>
-      <RouteRows routes={routes} />
+      {(close) => <AddPagesRows draftId={draft.id} close={close} />}
     </Sheet>
   );
 }
@@ -52,7 +56,13 @@ function toolsFor(file: Attachment, fileCount: number): Tool[] {
   return file.kind === 'image' ? [...moving, 'rotate', 'retake', 'remove'] : [...moving, 'remove'];
 }
 
-export function ArrangePagesSheet({ draft: { id, pages: files }, onClose }: Props): ReactElement {
+function PageTools({
+  draft: { id, pages: files },
+  close,
+}: {
+  draft: Draft;
+  close: CloseSheet;
+}): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const action = useAction();
@@ -62,8 +72,7 @@ export function ArrangePagesSheet({ draft: { id, pages: files }, onClose }: Prop
     later: (file) => changeDraft(id, (draft) => withPageMoved(draft, file.id, 1)),
     rotate: (file) => turnPage(id, file),
     async retake(file) {
-      onClose();
-      router.push(cameraHref({ draftId: id, source: 'camera', replacing: file.id }));
+      close(() => router.push(cameraHref({ draftId: id, source: 'camera', replacing: file.id })));
     },
     async remove(file) {
       const answer = await askUser({
@@ -75,12 +84,12 @@ export function ArrangePagesSheet({ draft: { id, pages: files }, onClose }: Prop
       });
       if (answer !== 'remove') return;
       const { pages } = await changeDraft(id, (draft) => withoutPage(draft, file.id));
-      if (pages.length === 0) onClose();
+      if (pages.length === 0) close();
     },
   };
 
   return (
-    <Sheet title={t('review.pages.arrange')} onClose={onClose}>
+    <>
       <FailureNotice code={action.failure} />
       {files.map((file, index) => {
         const first = countPages(files.slice(0, index)) + 1;
@@ -114,7 +123,15 @@ export function ArrangePagesSheet({ draft: { id, pages: files }, onClose }: Prop
           </View>
         );
       })}
-      <ActionButton label={t('common.done')} busy={action.busy} onPress={() => onClose()} />
+      <ActionButton label={t('common.done')} busy={action.busy} onPress={() => close()} />
+    </>
+  );
+}
+
+export function ArrangePagesSheet({ draft, onClose }: Props): ReactElement {
+  return (
+    <Sheet title={useLocale().t('review.pages.arrange')} onClose={onClose}>
+      {(close) => <PageTools draft={draft} close={close} />}
     </Sheet>
   );
 }

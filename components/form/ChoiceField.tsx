@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Sheet } from '../Sheet';
+import { Sheet, type CloseSheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
@@ -44,20 +44,22 @@ export function ChoiceSheet<Value>({
   onChange,
   onClose,
 }: SheetProps<Value>): ReactElement {
-  const choose = (chosen: Value): void => {
+  const choose = (chosen: Value, close: CloseSheet): void => {
     onChange(chosen);
-    onClose();
+    close();
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      {choices.map((choice) => (
-        <ChoiceRow
-          key={String(choice.value)}
-          label={choice.label}
-          chosen={choice.value === value}
-          onPress={() => choose(choice.value)}
-        />
-      ))}
+      {(close) =>
+        choices.map((choice) => (
+          <ChoiceRow
+            key={String(choice.value)}
+            label={choice.label}
+            chosen={choice.value === value}
+            onPress={() => choose(choice.value, close)}
+          />
+        ))
+      }
     </Sheet>
   );
 }

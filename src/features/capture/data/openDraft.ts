@@ -24,14 +24,15 @@ export interface OpenDraft {
 
 const FALLBACK_CURRENCY = 'EUR';
 
-async function knownShop(db: Db, form: FormState): Promise<KnownShop | null> {
+async function knownShop(db: Db, form: FormState, { defaults }: FormContext): Promise<KnownShop | null> {
   const { text, origin } = form.fields.merchant;
   const isTyped = origin === 'typed';
   const recognised = isTyped ? null : await proposeMerchant(db, shopEvidenceIn(form));
   const proposal = recognised ?? (await proposeForName(db, cleanText(text)));
   if (!proposal) return null;
   const { name, doubtful, categoryId, returnDays, noDeadlines } = proposal;
-  const forMeals = noDeadlines ? { returnDays: 0, statutoryMonths: 0 } : {};
+  const kept = noDeadlines === false ? { statutoryMonths: defaults.statutoryMonths } : {};
+  const forMeals = noDeadlines ? { returnDays: 0, statutoryMonths: 0 } : kept;
   return {
     name,
     doubtful,
@@ -51,7 +52,7 @@ export async function openDraft(db: Db, draft: Draft): Promise<OpenDraft> {
     categoryIds: (await listCategories(db)).map(({ id }) => id),
     language: currentLocale().language,
   };
-  const context = { ...unaware, shop: await knownShop(db, deriveForm(draft, unaware)) };
+  const context = { ...unaware, shop: await knownShop(db, deriveForm(draft, unaware), unaware) };
   return { draft, context, form: deriveForm(draft, context) };
 }
 

@@ -22,12 +22,20 @@ import { saveDraft, saveSeparately } from './saveDraft';
 
 const TOOLS = '00000000-0000-4000-8000-000000000005';
 const LINDNER = invoice(SLIP);
-const SOMMER = invoice({ merchant: found('Papeterie Sommer'), amount: found(1250), date: found('2024-03-04') });
+const SOMMER = invoice({
+  merchant: found('Papeterie Sommer'),
+  amount: found(1250),
+  date: found('2024-03-04'),
+});
 
 const open = (id) => readDb(async (db) => openDraft(db, await findDraft(db, id)));
 const receiptOf = (id) => readDb((db) => findReceipt(db, id));
 const allReceipts = async () =>
-  Promise.all((await readDb((db) => db.select().from(receipts).orderBy(receipts.amount))).map(({ id }) => receiptOf(id)));
+  Promise.all(
+    (await readDb((db) => db.select().from(receipts).orderBy(receipts.amount))).map(({ id }) =>
+      receiptOf(id),
+    ),
+  );
 
 /** A draft of one file that was read as these invoices. */
 async function drafted(invoices, content = randomUUID()) {
@@ -76,7 +84,10 @@ describe("a merchant's habits", () => {
     const meal = { ...LINDNER, consumable: true };
     await saved([meal], droppingDeadlines);
     expect(await nextField('statutoryMonths', meal)).toMatchObject({ text: '0', origin: 'habit' });
-    expect([(await nextField('statutoryMonths')).text, (await nextField('returnDays')).text]).toEqual(['24', '14']);
+    expect([(await nextField('statutoryMonths')).text, (await nextField('returnDays')).text]).toEqual([
+      '24',
+      '14',
+    ]);
 
     await saved([meal], keepingDeadlines({ returnDays: 14, statutoryMonths: 24 }));
     expect(await nextField('statutoryMonths', meal)).toMatchObject({ text: '24', origin: 'habit' });
@@ -86,8 +97,14 @@ describe("a merchant's habits", () => {
 test('the items, the seller and the text are saved', async () => {
   const items = [item('Washer', 4000, { serial: 'WM814' })];
   const id = await saved([{ ...LINDNER, items, seller: { address: 'Ringstr. 4' }, language: 'de' }]);
-  expect(await receiptOf(id)).toMatchObject({ items, language: 'de', seller: { details: { address: 'Ringstr. 4' } } });
-  expect(await readDb((db) => db.select().from(transcripts))).toMatchObject([{ id, text: 'Elektro Lindner' }]);
+  expect(await receiptOf(id)).toMatchObject({
+    items,
+    language: 'de',
+    seller: { details: { address: 'Ringstr. 4' } },
+  });
+  expect(await readDb((db) => db.select().from(transcripts))).toMatchObject([
+    { id, text: 'Elektro Lindner' },
+  ]);
 });
 
 test("a corrected name reaches the shop's other receipts only when asked", async () => {
@@ -158,7 +175,10 @@ describe('saving invoices separately', () => {
   test('leaves one without a date as a draft', async () => {
     const undated = invoice({ ...SOMMER.fields, date: undefined });
     const { drafts } = await saveSeparately(await drafted([LINDNER, undated]));
-    expect((await open(drafts[0].id)).form).toMatchObject({ texts: { amount: '12.50' }, toCheck: ['purchaseDate'] });
+    expect((await open(drafts[0].id)).form).toMatchObject({
+      texts: { amount: '12.50' },
+      toCheck: ['purchaseDate'],
+    });
     expect(await holdings()).toEqual({ receipts: 1, drafts: 1, files: 2 });
   });
 

@@ -14,7 +14,7 @@ export function namedCurrencies(tag: string): NamedCurrency[] {
       maximumFractionDigits: 0,
     }).format(1);
     const name = spelled.replace('1', '').trim();
-    return { code, name: name.charAt(0).toUpperCase() + name.slice(1) };
+    return { code, name: name === code ? '' : name.charAt(0).toUpperCase() + name.slice(1) };
   });
 }
 

@@ -35,7 +35,7 @@ test.each([0, 1, 2, 3])('the print fills a cropped page after %i quarter turns',
 
 test('a long slip stays wide enough to read', () => {
   expect(layOutCrop(null, { width: 500, height: 4000 }, { width: 330, height: 240 }).paper).toEqual({
-    width: 260,
-    height: 2080,
+    width: 300,
+    height: 2400,
   });
 });

@@ -10,7 +10,7 @@ export interface ExcerptLayout {
   highlight: Frame;
 }
 
-const LINE_HEIGHT = 22;
+const LINE_HEIGHT = 17;
 const MAX_WIDTH_SHARE = 0.86;
 const MAX_HEIGHT_SHARE = 0.7;
 
@@ -85,8 +85,9 @@ const WHOLE_PAGE = { frame: { left: 0, top: 0, width: 1, height: 1 }, quarterTur
 /** The margin around the print, as a share of its width. */
 const MARGIN = 0.05;
 /** A long slip is shown narrower so that more of it is in view, but no narrower than can be read. */
+const SLIP_FROM = 1.8;
 const MAX_BOXES_TALL = 1.5;
-const MIN_PAPER_WIDTH = 260;
+const MIN_PAPER_WIDTH = 300;
 
 export function layOutCrop(
   printed: Omit<PagePlace, 'page'> | null | undefined,
@@ -102,7 +103,7 @@ export function layOutCrop(
   const height = Math.min(upright.height, print.top + print.height + margin) - top;
 
   const comfortable = Math.max(MIN_PAPER_WIDTH, (box.height * MAX_BOXES_TALL * width) / height);
-  const scale = Math.min(box.width, comfortable) / width;
+  const scale = (height > SLIP_FROM * width ? Math.min(box.width, comfortable) : box.width) / width;
   const page = {
     left: -left * scale,
     top: -top * scale,

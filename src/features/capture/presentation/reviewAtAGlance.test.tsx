@@ -78,7 +78,8 @@ test("the currency picker puts the receipt's and the recent ones first, and is s
   await seedReceipt({ currency: 'SEK' });
   await review(slip({ currency: found('CHF') }));
   await press('Currency, CHF');
-  const listed = () => screen.queryAllByRole('radio').map(({ props }) => props.accessibilityLabel.slice(0, 3));
+  const listed = () =>
+    screen.queryAllByRole('radio').map(({ props }) => props.accessibilityLabel.slice(0, 3));
   await waitFor(() => expect(listed().slice(0, 2)).toEqual(['CHF', 'SEK']));
   await type('Search currencies', 'EUT');
   expect(screen.getByText('No currency has this name or code.')).toBeOnTheScreen();
@@ -106,7 +107,10 @@ test('an item becomes the product with one tap, and is edited in the folded tabl
   await press('Done');
   await sheetIsGone();
   await save();
-  expect((await receiptOf(id)).items).toEqual([item('Washer', 2999, { serial: 'WM814', warrantyMonths: 0 }), items[1]]);
+  expect((await receiptOf(id)).items).toEqual([
+    item('Washer', 2999, { serial: 'WM814', warrantyMonths: 0 }),
+    items[1],
+  ]);
 });
 
 test('a meal is offered no deadlines', async () => {

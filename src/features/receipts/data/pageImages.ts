@@ -3,13 +3,17 @@ import { pdfPageImageUri } from '@/src/infrastructure/pdf/pdfDocuments';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 
 import { pagesOf, type ShownPage } from '../domain/pages';
+import { photoThumbnailUri } from './photoThumbnail';
 
-/** An image of the page. A PDF's page is drawn `width` pixels wide; a photo comes as it is. */
+const MAX_THUMBNAIL_WIDTH = 400;
+
+/** An image of the page. A PDF's page is drawn `width` pixels wide; a photo comes as it is, unless that is a thumbnail. */
 export function pageImageUri(
   { kind, localPath, pageIndex }: Pick<ShownPage, 'kind' | 'localPath' | 'pageIndex'>,
   width: number,
 ): Promise<string> {
-  return kind === 'pdf' ? pdfPageImageUri(localPath, pageIndex, width) : documentFiles.uriOf(localPath);
+  if (kind === 'pdf') return pdfPageImageUri(localPath, pageIndex, width);
+  return width <= MAX_THUMBNAIL_WIDTH ? photoThumbnailUri(localPath, width) : documentFiles.uriOf(localPath);
 }
 
 /** Either an image's address, or text that is never to be taken for markup. */

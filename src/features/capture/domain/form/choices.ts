@@ -90,14 +90,17 @@ export const droppingDeadlines: Choice = (input) =>
     { returnDays: '0', mfrWarrantyMonths: '', statutoryMonths: '0' },
   );
 
-/** The statutory months are typed, so that the merchant's next receipt of the kind is not asked again. */
+/** The usual periods count as typed, so that the merchant's next receipt of the kind is not asked again. */
 export function keepingDeadlines(defaults: { returnDays: number; statutoryMonths: number }): Choice {
-  return (input, { fields }) => {
-    const { text, origin } = fields.returnDays;
-    const wasDropped = text === '0' && origin !== 'read';
-    return withTyped(input, {
-      statutoryMonths: String(defaults.statutoryMonths),
-      ...(wasDropped ? { returnDays: String(defaults.returnDays) } : {}),
-    });
-  };
+  return (input, { fields }) =>
+    withTyped(
+      { ...input, fromDelivery: false },
+      {
+        statutoryMonths: String(defaults.statutoryMonths),
+        returnDays:
+          fields.returnDays.text === '0' && fields.returnDays.origin !== 'read'
+            ? String(defaults.returnDays)
+            : fields.returnDays.text,
+      },
+    );
 }

@@ -33,7 +33,9 @@ function readAmount(draft: Draft, tally: Tally, write: (cents: number) => string
   if (!tally.replacesSaved && draft.input.leftOut && tally.subTotals.length > 0)
     return { origin: 'read', text: write(sumOfCounted(tally.subTotals)) };
   const missesPages = draft.reading === 'due' || Boolean(draft.found?.unread.length);
-  return read && { ...read, doubtful: read.doubtful || tally.mixed || missesPages };
+  // A sum is printed nowhere.
+  const place = tally.counted.length > 1 ? undefined : read?.place;
+  return read && { ...read, place, doubtful: read.doubtful || tally.mixed || missesPages };
 }
 
 /** What the invoices that count say. */

@@ -11,7 +11,7 @@ interface FormerDraft {
   savedHashes: string[] | null;
   source: string;
   hasContent: boolean;
-  pages: { sha256: string }[];
+  pages: { sha256: string; pageCount: number }[];
   reading: string;
   texts: Texts;
   initialTexts: Texts;
@@ -62,8 +62,9 @@ function foundIn({
     doubtfulDetails: [],
     items: [],
     consumable: false,
+    // Where each invoice lay was not kept.
     firstPage: 0,
-    lastPage: 0,
+    lastPage: pages.reduce((last, { pageCount }) => last + pageCount, -1),
   };
   const sure = (value: unknown): object => ({ value, doubtful: false, runnersUp: [] });
   const parts = invoices.map(({ amount, currency, number }) => ({

@@ -73,10 +73,10 @@ export const review = {
     name: 'Name',
     amount: 'Preis',
     serial: 'Seriennummer oder IMEI',
-    warrantyMonths: 'Eigene Garantie in Monaten',
+    warrantyMonths: 'Eigene Herstellergarantie in Monaten',
     warrantyHint: 'Leer lassen, wenn die Garantie des Belegs gilt.',
     serialIs: 'Seriennr. %{serial}',
-    warrantyIs: { one: '%{count} Monat Garantie', other: '%{count} Monate Garantie' },
+    warrantyIs: { one: '%{count} Monat Herstellergarantie', other: '%{count} Monate Herstellergarantie' },
   },
   problems: {
     nameMissing: 'Gib einen Händler oder ein Produkt ein.',

@@ -73,10 +73,13 @@ export const review = {
     name: 'Name',
     amount: 'Price',
     serial: 'Serial number or IMEI',
-    warrantyMonths: 'Own warranty in months',
+    warrantyMonths: 'Own manufacturer warranty in months',
     warrantyHint: 'Leave it empty if the receipt’s warranty holds.',
     serialIs: 'Serial no. %{serial}',
-    warrantyIs: { one: '%{count} month of warranty', other: '%{count} months of warranty' },
+    warrantyIs: {
+      one: '%{count} month of manufacturer warranty',
+      other: '%{count} months of manufacturer warranty',
+    },
   },
   problems: {
     nameMissing: 'Enter a merchant or a product.',

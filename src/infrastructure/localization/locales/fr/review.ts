@@ -73,10 +73,10 @@ export const review = {
     name: 'Nom',
     amount: 'Prix',
     serial: 'Numéro de série ou IMEI',
-    warrantyMonths: 'Garantie propre en mois',
+    warrantyMonths: 'Garantie fabricant propre en mois',
     warrantyHint: 'Laissez vide si la garantie du reçu s’applique.',
     serialIs: 'N° de série %{serial}',
-    warrantyIs: { one: '%{count} mois de garantie', other: '%{count} mois de garantie' },
+    warrantyIs: { one: '%{count} mois de garantie fabricant', other: '%{count} mois de garantie fabricant' },
   },
   problems: {
     nameMissing: 'Saisissez un magasin ou un produit.',

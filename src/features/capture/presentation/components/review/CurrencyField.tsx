@@ -6,7 +6,7 @@ import { ChoiceRow } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
 import { PickerOpener } from '@/components/form/PickerOpener';
 import { SearchField } from '@/components/SearchField';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, type CloseSheet } from '@/components/Sheet';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { currencyChoices, namedCurrencies } from '../../../domain/currencyChoices';
@@ -28,31 +28,35 @@ function CurrencySheet({ review: { draft, form, context }, onChoose, onClose }: 
   const first = [form.texts.currency, ...printed, ...recent, context.defaults.currency];
   const { likely, others } = currencyChoices(named, first, search);
 
-  const rows = (currencies: typeof named): ReactElement[] =>
+  const rows = (currencies: typeof named, close: CloseSheet): ReactElement[] =>
     currencies.map(({ code, name }) => (
       <ChoiceRow
         key={code}
-        label={`${code} · ${name}`}
+        label={name ? `${code} · ${name}` : code}
         chosen={code === form.texts.currency}
         onPress={() => {
           onChoose(code);
-          onClose();
+          close();
         }}
       />
     ));
   return (
     <Sheet title={t('review.fields.currency')} onClose={onClose}>
-      <SearchField label={t('review.currencies.search')} value={search} onChange={setSearch} />
-      <View style={styles.list}>
-        {rows(likely)}
-        {search === '' && <SectionHeading text={t('review.currencies.all')} />}
-        {rows(others)}
-        {likely.length + others.length === 0 && (
-          <AppText color="muted" aria-live="polite">
-            {t('review.currencies.none')}
-          </AppText>
-        )}
-      </View>
+      {(close) => (
+        <>
+          <SearchField label={t('review.currencies.search')} value={search} onChange={setSearch} />
+          <View style={styles.list}>
+            {rows(likely, close)}
+            {search === '' && <SectionHeading text={t('review.currencies.all')} />}
+            {rows(others, close)}
+            {likely.length + others.length === 0 && (
+              <AppText color="muted" aria-live="polite">
+                {t('review.currencies.none')}
+              </AppText>
+            )}
+          </View>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { ActionButton } from '@/components/ActionButton';
-import { askUser } from '@/components/askUser';
 import { TextField, type TextFieldProps } from '@/components/form/TextField';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, type CloseSheet } from '@/components/Sheet';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import type { ReceiptItem } from '@/src/utils/receiptParts';
 
 import { amountText, itemFormSchema, type ItemTexts } from '../../../domain/receiptForm';
+import { confirmDiscardingChanges } from '../../confirmDiscard';
 import { problemText } from './fieldLabels';
 
 type Props = {
@@ -28,7 +28,9 @@ const LIMITS_OF = {
   warrantyMonths: 'mfrWarrantyMonths',
 };
 
-export function ItemSheet({ item, currency, onPut, onClose }: Props): ReactElement {
+export function ItemSheet({ item: opened, currency, onPut, onClose }: Props): ReactElement {
+  // It stays the same while the sheet slides away.
+  const [item] = useState(opened);
   const { t, language } = useLocale();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(itemFormSchema(currency)),
@@ -41,18 +43,20 @@ export function ItemSheet({ item, currency, onPut, onClose }: Props): ReactEleme
   });
   const { isDirty } = formState;
 
-  function put(changed: ReceiptItem | null): void {
+  const isSettled = useRef(false);
+  const [openings, setOpenings] = useState(0);
+
+  function put(changed: ReceiptItem | null, close: CloseSheet): void {
+    if (isSettled.current) return;
+    isSettled.current = true;
     onPut(changed);
-    onClose();
+    close();
   }
 
-  async function close(): Promise<void> {
-    const choices = [
-      { answer: 'discard', label: t('common.discard'), kind: 'danger' as const },
-      { answer: 'keep', label: t('review.discard.keep'), kind: 'tinted' as const },
-    ];
-    if (!isDirty || (await askUser({ title: t('review.discard.editTitle'), choices })) === 'discard')
-      onClose();
+  // A drag or a tap beside it closes a sheet unasked, so it comes back if the changes are to be kept.
+  async function closed(): Promise<void> {
+    if (isSettled.current || !isDirty || (await confirmDiscardingChanges())) onClose();
+    else setOpenings(openings + 1);
   }
 
   const input = (name: keyof ItemTexts, props: Partial<TextFieldProps> = {}): ReactElement => (
@@ -73,19 +77,30 @@ export function ItemSheet({ item, currency, onPut, onClose }: Props): ReactEleme
     />
   );
   return (
-    <Sheet title={t(item ? 'review.items.edit' : 'review.items.add')} onClose={() => void close()}>
-      {input('name')}
-      {input('amount', { inputMode: 'decimal' })}
-      {input('serial', { autoCapitalize: 'characters', autoCorrect: false })}
-      {input('warrantyMonths', { inputMode: 'numeric', hint: t('review.items.warrantyHint') })}
-      <ActionButton label={t('common.done')} onPress={() => void handleSubmit((valid) => put(valid))()} />
-      {item && (
-        <ActionButton
-          kind="danger"
-          icon="delete-outline"
-          label={t('review.items.remove')}
-          onPress={() => put(null)}
-        />
+    <Sheet
+      key={openings}
+      title={t(item ? 'review.items.edit' : 'review.items.add')}
+      onClose={() => void closed()}
+    >
+      {(close) => (
+        <>
+          {input('name')}
+          {input('amount', { inputMode: 'decimal' })}
+          {input('serial', { autoCapitalize: 'characters', autoCorrect: false })}
+          {input('warrantyMonths', { inputMode: 'numeric', hint: t('review.items.warrantyHint') })}
+          <ActionButton
+            label={t('common.done')}
+            onPress={() => void handleSubmit((valid) => put(valid, close))()}
+          />
+          {item && (
+            <ActionButton
+              kind="danger"
+              icon="delete-outline"
+              label={t('review.items.remove')}
+              onPress={() => put(null, close)}
+            />
+          )}
+        </>
       )}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,6 @@ import { Pill } from '@/components/Pill';
 import { RowGroup } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 import type { ReceiptItem } from '@/src/utils/receiptParts';
 
@@ -24,7 +23,6 @@ function ItemRow({
   onPress,
 }: RowProps): ReactElement {
   const { t, formatMoney } = useLocale();
-  const styles = useStyles();
   const price = amount === null ? '' : formatMoney(amount, currency);
   const facts = [
     serial && t('review.items.serialIs', { serial }),
@@ -57,7 +55,6 @@ function ItemRow({
 /** The receipt's items, folded away until they are asked for. */
 export function ItemTable({ review: { form, choose } }: { review: Review }): ReactElement {
   const { t } = useLocale();
-  const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
   const [edited, setEdited] = useState<number | null>(null);
   const { items, texts } = form;
@@ -100,7 +97,7 @@ export function ItemTable({ review: { form, choose } }: { review: Review }): Rea
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   table: { marginTop: -space.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   row: {
@@ -113,4 +110,4 @@ const useStyles = themedStyles(() => ({
   texts: { flex: 1, gap: 2 },
   pair: { flexDirection: 'row', gap: space.md },
   name: { flex: 1 },
-}));
+});

@@ -30,7 +30,7 @@ export function DeadlineOffer({ review: { form, context, choose } }: Props): Rea
     take: () => choose(droppingDeadlines),
   };
   const isOpen = origin === 'default';
-  if (!form.consumable || (!isOpen && text !== '0')) return null;
+  if (!form.consumable || (!isOpen && (text !== '0' || form.texts.returnDays !== '0'))) return null;
   const state = isOpen ? 'offer' : origin === 'habit' ? 'remembered' : 'taken';
   return (
     <Notice icon="restaurant" text={t(`review.noDeadlines.${state}`)}>

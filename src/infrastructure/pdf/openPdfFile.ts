@@ -2,9 +2,10 @@ import type * as PdfJs from 'pdfjs-dist';
 import type { DocumentInitParameters, TextContent } from 'pdfjs-dist/types/src/display/api';
 
 import { Failure } from '@/src/utils/failure';
-import { MAX_PAGES, MAX_PIXELS } from '@/src/utils/limits';
+import { MAX_FILE_BYTES, MAX_PAGES, MAX_PIXELS } from '@/src/utils/limits';
 
 import type { PageScale, PdfFile, TextLayer, TextRun } from './PdfFile';
+import { drawUnprinted, typedValuesOf } from './typedValues';
 
 type Library = Pick<typeof PdfJs, 'getDocument' | 'OPS' | 'PDFWorker' | 'Util'>;
 
@@ -19,6 +20,7 @@ export interface PdfRuntime<Canvas> {
 const MAX_CANVAS_PIXELS = 12_000_000;
 const MAX_CANVAS_SIDE = 16_000;
 const MAX_XML_BYTES = 2_000_000;
+const MAX_EMBEDDED_FILES = 50;
 /** Text that was turned into outlines takes at least this many paths; a table takes fewer. */
 const PATHS_OF_LETTERING = 100;
 
@@ -40,7 +42,7 @@ async function textLayerOf(page: PdfJs.PDFPageProxy, { Util }: Library): Promise
         runs.push({ text: item.str, x, y, angle: Math.atan2(b, a), length, fontSize, fontWidth });
     }
   }
-  return { width, height, runs };
+  return { width, height, runs: runs.concat(await typedValuesOf(page)) };
 }
 
 async function hasArtwork(page: PdfJs.PDFPageProxy, { OPS }: Library): Promise<boolean> {
@@ -70,49 +72,92 @@ async function draw<Canvas>(
   const viewport = page.getViewport({ scale });
   // Drawing for print does not wait for animation frames, which a hidden view never gets.
   await page.render({ canvas: canvas as HTMLCanvasElement, viewport, intent: 'print' }).promise;
+  drawUnprinted(await typedValuesOf(page), canvas as HTMLCanvasElement, scale);
   return canvas;
 }
 
-async function embeddedXmlOf(document: PdfJs.PDFDocumentProxy): Promise<string[]> {
-  const texts: string[] = [];
-  for (const [id, { filename }] of (await document.getAttachments()) ?? []) {
-    const content = /\.xml$/i.test(filename) ? await document.getAttachmentContent(id) : null;
-    if (content && content.length <= MAX_XML_BYTES) texts.push(new TextDecoder().decode(content));
+async function embeddedFilesOf(
+  document: PdfJs.PDFDocumentProxy,
+  name: RegExp,
+  maxBytes: number,
+): Promise<Uint8Array[]> {
+  const named = [...((await document.getAttachments()) ?? [])].filter(([, { filename }]) =>
+    name.test(filename),
+  );
+  const files: Uint8Array[] = [];
+  for (const [id] of named.slice(0, MAX_EMBEDDED_FILES)) {
+    const content = await document.getAttachmentContent(id);
+    if (content && content.length <= maxBytes) files.push(content);
   }
-  return texts;
+  return files;
 }
 
-/** Takes the bytes over: they cannot be used afterwards. */
+async function openDocument<Canvas>(
+  data: Uint8Array,
+  { library, options }: PdfRuntime<Canvas>,
+): Promise<PdfJs.PDFDocumentProxy> {
+  const task = library.getDocument({ ...options, data, verbosity: 0, maxImageSize: MAX_PIXELS });
+  return task.promise.catch(async (cause: unknown) => {
+    await task.destroy();
+    throw new Failure('pdf-cannot-open', { cause });
+  });
+}
+
+/** The PDFs inside a portfolio, whose own page only asks for another viewer. */
+async function portfolioOf<Canvas>(
+  cover: PdfJs.PDFDocumentProxy,
+  runtime: PdfRuntime<Canvas>,
+): Promise<PdfJs.PDFDocumentProxy[]> {
+  const { info } = await cover.getMetadata();
+  if (!(info as { IsCollectionPresent?: boolean }).IsCollectionPresent) return [];
+  const files = await embeddedFilesOf(cover, /\.pdf$/i, MAX_FILE_BYTES);
+  const opened = await Promise.allSettled(files.map((file) => openDocument(file, runtime)));
+  return opened.flatMap((one) => (one.status === 'fulfilled' ? one.value : []));
+}
+
+/** Takes the bytes over: they cannot be used afterwards. A portfolio's pages are those of the PDFs in it. */
 export async function openPdfFile<Canvas>(
   data: Uint8Array,
   runtime: PdfRuntime<Canvas>,
 ): Promise<PdfFile<Canvas>> {
-  const { library, options } = runtime;
-  const task = library.getDocument({ ...options, data, verbosity: 0, maxImageSize: MAX_PIXELS });
-  const document = await task.promise.catch(async (cause: unknown) => {
-    await task.destroy();
-    throw new Failure('pdf-cannot-open', { cause });
-  });
-  if (document.numPages === 0 || document.numPages > MAX_PAGES) {
-    await task.destroy();
-    throw new Failure(document.numPages === 0 ? 'pdf-cannot-open' : 'too-many-pages');
+  const { library } = runtime;
+  const outer = await openDocument(data, runtime);
+  // A damaged list of embedded files leaves the cover to show.
+  const inner = await portfolioOf(outer, runtime).catch(() => []);
+  const shown = inner.length > 0 ? inner : [outer];
+  const pageCount = shown.reduce((count, { numPages }) => count + numPages, 0);
+
+  async function close(): Promise<void> {
+    await Promise.all([outer, ...inner].map(({ loadingTask }) => loadingTask.destroy()));
+  }
+  if (pageCount === 0 || pageCount > MAX_PAGES) {
+    await close();
+    throw new Failure(pageCount === 0 ? 'pdf-cannot-open' : 'too-many-pages');
   }
 
+  const pages = shown.flatMap((document) =>
+    Array.from({ length: document.numPages }, (_, at) => () => document.getPage(at + 1)),
+  );
   async function onPage<Result>(
     index: number,
     job: (page: PdfJs.PDFPageProxy) => Promise<Result>,
   ): Promise<Result> {
-    const page = await document.getPage(index + 1);
+    const page = await pages[index]!();
     // Lets go of the page's decoded images.
     return job(page).finally(() => page.cleanup());
   }
 
   return {
-    pageCount: document.numPages,
+    pageCount,
     textLayer: (index) => onPage(index, (page) => textLayerOf(page, library)),
     hasArtwork: (index) => onPage(index, (page) => hasArtwork(page, library)),
     draw: (index, scale) => onPage(index, (page) => draw(page, scale, runtime)),
-    embeddedXml: () => embeddedXmlOf(document),
-    close: () => task.destroy(),
+    async embeddedXml() {
+      const files = await Promise.all(
+        [outer, ...inner].map((one) => embeddedFilesOf(one, /\.xml$/i, MAX_XML_BYTES)),
+      );
+      return files.flat().map((file) => new TextDecoder().decode(file));
+    },
+    close,
   };
 }

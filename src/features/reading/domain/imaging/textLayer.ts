@@ -1,5 +1,6 @@
 import type { TextLayer, TextRun } from '@/src/infrastructure/pdf/PdfFile';
 
+import { gapBetween, withoutDoubling, withoutLetterSpacing } from './letterSpacing';
 import { cornersOf, fractionsOf, quarterTurnsFor, turned } from './placement';
 import type { PlacedBlock, PlacedText } from './placement';
 
@@ -8,6 +9,7 @@ const ASCENT = 0.8;
 const SAME_BASELINE = 0.2;
 const WORD_GAP = 0.12;
 const COLUMN_GAP = 0.7;
+const OVERPRINT = { least: 0.1, most: 1.2 };
 
 const QUARTER = Math.PI / 2;
 const MAX_SLANT = 0.2;
@@ -23,13 +25,21 @@ function joinNeighbours(runs: readonly TextRun[]): TextRun[] {
   return baselines.flatMap((baseline) => {
     const phrases: TextRun[] = [];
     let previous: TextRun | undefined;
-    for (const run of baseline.sort((a, b) => a.x - b.x)) {
+    for (const run of withoutLetterSpacing(baseline.sort((a, b) => a.x - b.x).map(withoutDoubling))) {
       if (previous?.text === run.text && run.x - previous.x < 0.3 * Math.min(run.length, run.fontSize))
         continue;
       previous = run;
       const phrase = phrases.at(-1);
-      const gap = phrase ? (run.x - phrase.x - phrase.length) / run.fontSize : Infinity;
-      if (phrase && Math.abs(gap) < COLUMN_GAP && Math.abs(phrase.fontSize / run.fontSize - 1) < 0.35) {
+      const gap = phrase ? gapBetween(phrase, run) : Infinity;
+      // Where each letter is printed twice, a run begins with the second print of the letter before it.
+      if (phrase?.text.endsWith(run.text.charAt(0)) && -gap > OVERPRINT.least && -gap < OVERPRINT.most) {
+        phrase.text += run.text.slice(1).replace(/(.)\1/g, '$1');
+        phrase.length = run.x + run.length - phrase.x;
+      } else if (
+        phrase &&
+        Math.abs(gap) < COLUMN_GAP &&
+        Math.abs(phrase.fontSize / run.fontSize - 1) < 0.35
+      ) {
         phrase.text += (gap > WORD_GAP ? ' ' : '') + run.text;
         phrase.length = run.x + run.length - phrase.x;
       } else phrases.push({ ...run });

@@ -53,11 +53,9 @@ describe('several invoices', () => {
     expect(totals(invoice('R-101', '12,50'), invoice('G-7', '5,00', 'Gutschrift'))).toEqual([1250]);
   });
 
-  it('doubts a credit note that stands alone', () => {
-    expect(extract(invoice('G-7', '5,00', 'Gutschrift')).fields.amount).toMatchObject({
-      value: 500,
-      doubtful: true,
-    });
+  it('takes no amount from a credit note that stands alone', () => {
+    const { fields, looksLike } = extract(invoice('G-7', '5,00', 'Gutschrift'));
+    expect([fields.amount, looksLike]).toEqual([undefined, 'refund']);
   });
 
   it('lists other currencies without adding them', () => {

@@ -25,7 +25,7 @@ export function readInvoice(
   const itemCells = goods.items.map(({ cell }) => cell);
   const merchant = findMerchant({ ...setting, knownMerchants, itemCells, statedSeller: stated?.seller });
   const date = findDate(lines, today, country);
-  const { itemWarranties, ...periods } = readTerms(sheet, goods, date?.value);
+  const { itemWarranties, deliveryDate, ...periods } = readTerms(sheet, goods, date);
   const looksLike = nonPurchase(sheet);
   const { entry: _entry, ...amount } = total ?? {};
 
@@ -53,6 +53,7 @@ export function readInvoice(
     })),
     ...natureOf(sheet, goods, merchant?.value),
     language: language?.code,
+    deliveryDate,
     looksLike,
     number: sheet.number,
     firstPage: lines[0]!.page,

@@ -247,7 +247,7 @@ Net à payer             21,00
 Chèque                  21,00
 Merci de votre visite chez Lune & Lin
 Ni repris ni échangé`,
-    { merchant: 'Lune & Lin', product: 'Bougie parfumée', amount: '21.00', returnDays: undefined },
+    { merchant: 'Lune & Lin', product: 'Bougie parfumée', amount: '21.00', returnDays: 0 },
   ],
   [
     'a web shop’s invoice with the buyer first',

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { attachLostFiles } from '@/src/features/capture/data/attachLostFiles';
 import { ShareActions } from '@/src/features/claims/presentation/components/ShareActions';
 import { ReceiptDetailScreen } from '@/src/features/receipts/presentation/screens/ReceiptDetailScreen';
 
 export default function ReceiptRoute(): ReactElement {
-  return <ReceiptDetailScreen renderActions={(receipt) => <ShareActions receipt={receipt} />} />;
+  return (
+    <ReceiptDetailScreen
+      attachLostFiles={attachLostFiles}
+      renderActions={(receipt) => <ShareActions receipt={receipt} />}
+    />
+  );
 }

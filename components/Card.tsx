@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, shadow, space } from '@/src/infrastructure/theme/tokens';
 
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
@@ -12,10 +12,7 @@ export function Card({ children, style }: Props): ReactElement {
   return <View style={[useStyles().card, style]}>{children}</View>;
 }
 
-export function TouchableCard({
-  style,
-  ...rest
-}: Props & { label: string; onPress: () => void }): ReactElement {
+export function TouchableCard({ style, ...rest }: TouchableProps): ReactElement {
   return <Touchable style={[useStyles().card, style]} {...rest} />;
 }
 

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { themedStyles } from '@/src/infrastructure/theme/theme';
-import { radius } from '@/src/infrastructure/theme/tokens';
+import { usePalette } from '@/src/infrastructure/theme/theme';
+import { radius, type Hue } from '@/src/infrastructure/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-type Props = { side?: number } & ({ icon: IconName } | { letters: string });
+type Props = { side?: number; hue?: Hue } & ({ icon: IconName } | { letters: string });
 
 /** A tinted square with an icon or a name's initials. */
-export function IconTile({ side = 44, ...content }: Props): ReactElement {
-  const styles = useStyles();
+export function IconTile({ side = 44, hue, ...content }: Props): ReactElement {
+  const color = hue ?? 'primary';
+  const backgroundColor = usePalette()[`${color}Tint`];
   return (
-    <View aria-hidden style={[styles.tile, { minWidth: side, minHeight: side }]}>
+    <View aria-hidden style={[styles.tile, { minWidth: side, minHeight: side, backgroundColor }]}>
       {'icon' in content ? (
-        <Icon name={content.icon} size={Math.round(side * 0.54)} />
+        <Icon name={content.icon} size={Math.round(side * 0.54)} color={color} />
       ) : (
-        <AppText variant={side > 56 ? 'section' : 'strong'} color="primary">
+        <AppText variant={side > 56 ? 'section' : 'strong'} color={color}>
           {content.letters}
         </AppText>
       )}
@@ -25,11 +26,6 @@ export function IconTile({ side = 44, ...content }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: palette.primaryTint,
-  },
-}));
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+});

@@ -17,11 +17,15 @@ import {
   localValues,
   merchants,
   receipts,
+  transcripts,
 } from '@/src/infrastructure/database/schema';
 import { fold } from '@/src/utils/folding';
+import { SAMPLE_RECEIPT } from '@/test/support/sampleReceipt';
 
 export type SeededReceipt = Partial<typeof receipts.$inferInsert> & {
   merchant?: string;
+  /** What was read from its pages. */
+  text?: string;
   /** Paths of JPEG, PNG or PDF files on this computer. */
   files?: { path: string; pageCount?: number }[];
 };
@@ -133,7 +137,7 @@ export async function seedBrowser(
         .map(({ name, id }) => [name, id]),
     );
 
-    for (const { merchant, files: pages = [], product = 'Toaster', id = randomUUID(), ...rest } of seeds) {
+    for (const { merchant, files: pages = [], text, id = randomUUID(), ...rest } of seeds) {
       if (merchant && !merchantIds.has(merchant)) {
         const row = { id: randomUUID(), name: merchant, nameFolded: fold(merchant), ...stamp };
         db.insert(merchants).values(row).run();
@@ -141,24 +145,18 @@ export async function seedBrowser(
       }
       db.insert(receipts)
         .values({
+          ...SAMPLE_RECEIPT,
           id,
           merchantId: merchantIds.get(merchant ?? ''),
-          product,
-          productFolded: fold(product),
-          amount: 4990,
-          currency: 'EUR',
-          purchaseDate: '2024-03-10',
-          mfrWarrantyMonths: 0,
-          returnDays: 14,
-          statutoryMonths: 24,
-          notes: '',
-          subTotals: [],
-          source: 'manual',
           createdAt: stamp.updatedAt - seeds.length + ids.push(id),
           ...stamp,
           ...rest,
         })
         .run();
+      if (text !== undefined)
+        db.insert(transcripts)
+          .values({ id, text, items: [], ...stamp })
+          .run();
 
       for (const [position, { path, pageCount = 1 }] of pages.entries()) {
         const bytes = readFileSync(path);

@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 
 import { QuestionHost } from '@/components/askUser';
 import { FailurePlaceholder } from '@/components/Placeholder';
+import { ToastHost } from '@/components/showToast';
 import { store } from '@/src/infrastructure/state/store';
 import { usePalette, useScheme } from '@/src/infrastructure/theme/theme';
 
@@ -39,6 +40,7 @@ export function AppRoot(): ReactElement {
               <>
                 <AppStack />
                 <AppServices />
+                <ToastHost />
                 <QuestionHost />
               </>
             )}

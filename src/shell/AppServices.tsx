@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CaptureService } from '@/src/features/capture/presentation/CaptureService';
 import { ShareService } from '@/src/features/intake/presentation/ShareService';
 import { PdfEngineMount } from '@/src/infrastructure/pdf/PdfEngineMount';
+import { ReceiptService } from '@/src/features/receipts/presentation/ReceiptService';
 import { ReminderService } from '@/src/features/reminders/presentation/ReminderService';
 import { SyncService } from '@/src/features/sync/presentation/SyncService';
 
@@ -13,6 +14,8 @@ export function AppServices(): ReactElement {
       <PdfEngineMount />
 
       <ReminderService />
+
+      <ReceiptService />
 
       <CaptureService />
 

@@ -5,6 +5,8 @@ import { Icon } from '@/components/Icon';
 import { NotchedTabBar } from '@/components/NotchedTabBar';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
+import { withScreenBoundary } from './ScreenBoundary';
+
 const TABS = [
   { route: 'index', title: 'tabs.receipts', icon: 'receipt-long' },
   { route: 'merchants', title: 'tabs.merchants', icon: 'storefront' },
@@ -17,6 +19,7 @@ export function AppTabs(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={withScreenBoundary}
       tabBar={(bar) => (
         <NotchedTabBar {...bar} addLabel={t('tabs.add')} onAdd={() => router.navigate('/capture')} />
       )}

@@ -17,7 +17,7 @@ test('acceptance check 8: "49,90" finds an archived receipt with "Include archiv
   await launchApp();
 
   await search('49,90');
-  await screen.findByText('No matching receipts');
+  await screen.findByText('Only archived receipts match');
   await toggle('Include archived');
   expect(
     await screen.findByRole('button', { name: 'Kettle, €49.90, 10 Mar 2024, Archived' }),
@@ -75,7 +75,8 @@ test('typing a word searches once', async () => {
   await launchApp();
   const field = await screen.findByRole('searchbox');
   const searches = [];
-  device.beforeStatement = (statement) => statement.includes('instr(') && searches.push(statement);
+  device.beforeStatement = (statement) =>
+    statement.includes('GLOB') && !statement.includes('search_grams') && searches.push(statement);
 
   for (const text of ['l', 'la', 'lam', 'lamp']) {
     fireEvent.changeText(field, text);

@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { blankMerchant, putMerchant } from '@/src/features/merchants/data/merchantStore';
 import { withClues } from '@/src/features/merchants/domain/clues';
 import { putReceipt } from '@/src/features/receipts/data/receiptStore';
+import { putTranscript } from '@/src/features/receipts/data/transcriptStore';
 import { writeDb } from '@/src/infrastructure/database/database';
 import { writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
+
+import { SAMPLE_RECEIPT } from './sampleReceipt';
 
 export async function seedMerchant(name, contact = {}) {
   const merchant = withClues({ ...blankMerchant(name), ...contact }, []);
@@ -16,30 +19,26 @@ export async function seedMerchant(name, contact = {}) {
 export async function seedReceipt(content = {}, id = randomUUID()) {
   await writeDb(['receipts', 'reminders'], (db) =>
     putReceipt(db, id, {
-      merchantId: null,
-      product: 'Toaster',
-      amount: 4990,
-      currency: 'EUR',
-      purchaseDate: '2024-03-10',
-      orderNumber: null,
-      orderUrl: null,
-      categoryId: null,
-      mfrWarrantyMonths: 0,
-      returnDays: 14,
-      statutoryMonths: 24,
-      notes: '',
-      subTotals: [],
-      items: null,
-      seller: null,
-      origins: {},
-      consumable: false,
-      source: 'manual',
-      pages: [],
+      ...SAMPLE_RECEIPT,
       ...content,
     }),
   );
   return id;
 }
+
+export async function seedTranscript(receiptId, text, items = []) {
+  await writeDb(['receipts', 'reminders'], (db) =>
+    putTranscript(db, receiptId, { text, items, language: null }),
+  );
+}
+
+export const itemNamed = (name, more = {}) => ({
+  name,
+  amount: null,
+  serial: null,
+  warrantyMonths: null,
+  ...more,
+});
 
 /** Stores a file and returns it as a page for `seedReceipt`. */
 export async function seedPage(

@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createObservable } from '@/src/utils/observable';
+
 import { documentFiles } from './documentFiles';
 import type { Bytes } from './FileStorage';
 
@@ -33,9 +35,13 @@ export async function writeAttachmentFile(bytes: Bytes, mimeType: string): Promi
   return path;
 }
 
+/** The files that were removed last, for caches of what was drawn from them. */
+export const removedFiles = createObservable<readonly string[]>([]);
+
 /** Call it after the rows are gone. A file that will not go now is left to the next launch's sweep. */
 export async function removeAttachmentFiles(paths: readonly string[]): Promise<void> {
   await Promise.allSettled(paths.map((path) => documentFiles.remove(path)));
+  removedFiles.set(paths);
 }
 
 /** Removes what an earlier run wrote but never got to name in a row. */

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { removedFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import { pdfHost } from './pdfHost';
@@ -17,6 +18,15 @@ const pageImages = new LRUCache<string, PageImageFile>({
 const inTurn = createSerialQueue();
 let pagesWaiting = 0;
 let held: { localPath: string; pdf: Awaited<ReturnType<typeof pdfHost.open>> } | undefined;
+
+// In turn, so that a page that is still being drawn goes too.
+removedFiles.subscribe(() => {
+  const gone = new Set(removedFiles.get());
+  void inTurn(async () => {
+    for (const key of [...pageImages.keys()])
+      if (gone.has(key.slice(0, key.indexOf(' ')))) pageImages.delete(key);
+  }).catch(console.warn);
+});
 
 /** Rejects with the failure `pdf-cannot-open` or `too-many-pages`. */
 export async function countPdfPages(localPath: string): Promise<number> {

@@ -1,4 +1,4 @@
-import { palettes, tones } from './tokens';
+import { HUES, palettes, tones } from './tokens';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -15,6 +15,7 @@ function contrast(first, second) {
 const pairs = [
   ['onPrimary', 'primary'],
   ['primary', 'primaryTint'],
+  ...HUES.map((hue) => [hue, `${hue}Tint`]),
   ...Object.values(tones).flatMap(({ color, ground }) => [
     [color, ground],
     ['text', ground],

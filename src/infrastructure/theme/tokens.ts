@@ -19,6 +19,20 @@ const light = {
   warningTint: '#FFF4E0',
   success: '#1B7332',
   successTint: '#E6F4EA',
+  blue: '#1565C0',
+  blueTint: '#E3F2FD',
+  teal: '#00695C',
+  tealTint: '#E0F2F1',
+  green: '#256B29',
+  greenTint: '#E8F5E9',
+  orange: '#A84300',
+  orangeTint: '#FFF0E0',
+  brown: '#6D4C41',
+  brownTint: '#F1EAE6',
+  pink: '#AD1457',
+  pinkTint: '#FCE4EC',
+  purple: '#6A1B9A',
+  purpleTint: '#F3E5F5',
   scrim: 'rgba(0, 0, 0, 0.5)',
   // The camera, the viewer and the reading step are dark in both themes, and paper is white in both.
   stage: '#000000',
@@ -50,6 +64,20 @@ const dark: Palette = {
   warningTint: '#382A14',
   success: '#32D74B',
   successTint: '#17301C',
+  blue: '#64B5F6',
+  blueTint: '#1B2C3D',
+  teal: '#4DD0C0',
+  tealTint: '#15312E',
+  green: '#81C784',
+  greenTint: '#1D3020',
+  orange: '#FFB74D',
+  orangeTint: '#3A2B15',
+  brown: '#D7B8A8',
+  brownTint: '#342A26',
+  pink: '#F48FB1',
+  pinkTint: '#3A212B',
+  purple: '#CE93D8',
+  purpleTint: '#32223A',
 };
 
 export const palettes = { light, dark };
@@ -64,6 +92,11 @@ export const tones = {
 } as const satisfies Record<string, { color: ColorName; ground: ColorName }>;
 
 export type Tone = keyof typeof tones;
+
+/** Colours that tell things apart and mean nothing. Each has a tint. */
+export const HUES = ['blue', 'teal', 'green', 'orange', 'brown', 'pink', 'purple'] as const;
+
+export type Hue = (typeof HUES)[number];
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { small: 8, control: 12, card: 16, chip: 20, sheet: 20 } as const;

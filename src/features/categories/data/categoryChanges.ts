@@ -5,19 +5,27 @@ import { writeDb } from '@/src/infrastructure/database/database';
 import { categories } from '@/src/infrastructure/database/schema';
 import { insertStamp, updateStamp } from '@/src/infrastructure/database/stamps';
 import { currentLocale } from '@/src/infrastructure/localization/locale';
+import { translatorFor } from '@/src/infrastructure/localization/texts';
+import { cleanText } from '@/src/utils/cleanText';
 import { Failure } from '@/src/utils/failure';
 import { fold } from '@/src/utils/folding';
+import { LANGUAGES } from '@/src/utils/language';
 
-import type { Category } from '../domain/category';
+import { sortAfterMove, type Category } from '../domain/category';
 import { categoryName, listCategories } from './categoryStore';
 
 const shownName = (category: Category): string => categoryName(category, currentLocale().t);
 
+/** A default category holds its name in every language, or a change of language would show that name twice. */
 function refuseTakenName(others: Category[], name: string): void {
-  if (others.some((other) => fold(shownName(other)) === fold(name))) throw new Failure('name-taken');
+  const taken = others.flatMap((other) =>
+    LANGUAGES.map((language) => categoryName(other, translatorFor(language))),
+  );
+  if (taken.map(fold).includes(fold(name))) throw new Failure('name-taken');
 }
 
-export function addCategory(name: string): Promise<void> {
+export function addCategory(typed: string): Promise<void> {
+  const name = cleanText(typed);
   return writeDb(['categories'], async (db) => {
     const all = await listCategories(db);
     refuseTakenName(all, name);
@@ -26,7 +34,8 @@ export function addCategory(name: string): Promise<void> {
   });
 }
 
-export function renameCategory(id: string, name: string): Promise<void> {
+export function renameCategory(id: string, typed: string): Promise<void> {
+  const name = cleanText(typed);
   return writeDb(['categories'], async (db) => {
     const all = await listCategories(db);
     // Saving a default's name as it stands must not stop it from being translated.
@@ -42,21 +51,15 @@ export function renameCategory(id: string, name: string): Promise<void> {
   });
 }
 
+/** Only the moved one is written, so that the move cannot undo another device's change to its neighbour. */
 export function moveCategory(id: string, step: -1 | 1): Promise<void> {
   return writeDb(['categories'], async (db) => {
-    const order = await listCategories(db);
-    const from = order.findIndex((category) => category.id === id);
-    if (from < 0 || !order[from + step]) return;
-    order.splice(from + step, 0, ...order.splice(from, 1));
-
-    // Numbered afresh, since two devices can have given two categories the same place.
-    for (const [sort, category] of order.entries()) {
-      if (category.sort === sort) continue;
-      await db
-        .update(categories)
-        .set({ sort, ...(await updateStamp(db)) })
-        .where(eq(categories.id, category.id));
-    }
+    const sort = sortAfterMove(await listCategories(db), id, step);
+    if (sort === null) return;
+    await db
+      .update(categories)
+      .set({ sort, ...(await updateStamp(db)) })
+      .where(eq(categories.id, id));
   });
 }
 

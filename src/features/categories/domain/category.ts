@@ -5,6 +5,8 @@ export interface Category {
   sort: number;
 }
 
+export type NamedCategory = { id: string; name: string };
+
 /** The same ids on every device, so that sync does not double them. */
 export const DEFAULT_CATEGORIES = {
   '00000000-0000-4000-8000-000000000001': 'electronics',
@@ -23,3 +25,16 @@ export function defaultCategoryOf(id: string): DefaultCategory | undefined {
 }
 
 export const MAX_CATEGORY_NAME = 60;
+
+/**
+ * The place of a category after one step through `order`, or null at either end. Two devices can have given
+ * two categories one place, and there is no room between those: the step passes them all.
+ */
+export function sortAfterMove(order: readonly Category[], id: string, step: -1 | 1): number | null {
+  const from = order.findIndex((category) => category.id === id);
+  const passed = from < 0 ? undefined : order[from + step];
+  if (!passed) return null;
+  const ahead = step === 1 ? order : [...order].reverse();
+  const next = ahead.find(({ sort }) => (sort - passed.sort) * step > 0);
+  return next ? (passed.sort + next.sort) / 2 : passed.sort + step;
+}

@@ -4,8 +4,8 @@ import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';
 
-import { categoryName, listCategories } from '../data/categoryStore';
-import type { Category } from '../domain/category';
+import { listCategories, nameCategories } from '../data/categoryStore';
+import type { Category, NamedCategory } from '../domain/category';
 
 export const { useCategoryListQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
@@ -16,14 +16,9 @@ export const { useCategoryListQuery } = queries.injectEndpoints({
   }),
 });
 
-export type NamedCategory = { id: string; name: string };
-
 /** The categories in the user's order, named in the user's language. */
 export function useCategories(): NamedCategory[] {
   const { t } = useLocale();
   const { data } = useCategoryListQuery();
-  return useMemo(
-    () => (data ?? []).map((category) => ({ id: category.id, name: categoryName(category, t) })),
-    [data, t],
-  );
+  return useMemo(() => nameCategories(data ?? [], t), [data, t]);
 }

@@ -1,13 +1,18 @@
 import { and, eq } from 'drizzle-orm';
 
 import { replanReminders } from '@/src/features/reminders/data/reminderStore';
-import { writeDb, type Db } from '@/src/infrastructure/database/database';
+import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';
 import { receipts } from '@/src/infrastructure/database/schema';
 import { updateStamp } from '@/src/infrastructure/database/stamps';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
+import { inspectFile } from '@/src/infrastructure/files/checkedFiles';
+import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { clearSharedFiles } from '@/src/infrastructure/files/shareFile';
+import { failureCodeOf } from '@/src/utils/failure';
 
-import { dropPages } from './attachmentStore';
+import { dropPages, listPages } from './attachmentStore';
+import { keepReserve, releaseReserve } from './storageReserve';
+import { blankTranscript } from './transcriptStore';
 
 type Columns = typeof receipts.$inferSelect;
 type Content = Omit<Columns, 'id' | 'updatedAt' | 'updatedBy' | 'queued'>;
@@ -17,7 +22,7 @@ const TOMBSTONE: Content = {
   deleted: true,
   merchantId: null,
   product: '',
-  productFolded: '',
+  productKey: '',
   amount: null,
   currency: 'XXX',
   purchaseDate: '1970-01-01',
@@ -50,11 +55,36 @@ export function setArchived(id: string, archived: boolean): Promise<void> {
   return writeDb(['receipts', 'reminders'], (db) => change(db, id, { archived }));
 }
 
-export async function deleteReceipt(id: string): Promise<void> {
-  const files = await writeDb(['receipts', 'reminders'], async (db) => {
+function writeTombstones(id: string): Promise<string[]> {
+  return writeDb(['receipts', 'reminders'], async (db) => {
     await change(db, id, TOMBSTONE);
+    await blankTranscript(db, id);
     return dropPages(db, id);
   });
-  await removeAttachmentFiles(files);
+}
+
+/** Takes the room of the receipt's largest file, and puts the file back if even that is not enough. */
+async function writeTombstonesOverFile(id: string): Promise<string[]> {
+  const [file] = (await readDb((db) => listPages(db, id))).sort((one, other) => other.bytes - one.bytes);
+  const held = file && (await inspectFile(file));
+  if (file) await documentFiles.remove(file.localPath);
+  try {
+    return await writeTombstones(id);
+  } catch (error) {
+    if (file && typeof held === 'object') await documentFiles.write(file.localPath, held);
+    throw error;
+  }
+}
+
+/** Works with storage full too, which is when people delete. */
+export async function deleteReceipt(id: string): Promise<void> {
   clearSharedFiles();
+  const files = await writeTombstones(id)
+    // Whatever the error says: a browser reports a full disk to SQLite as any failure to write.
+    .catch(() => releaseReserve().then(() => writeTombstones(id)))
+    .catch((error: unknown) =>
+      failureCodeOf(error) === 'storage-full' ? writeTombstonesOverFile(id) : Promise.reject(error),
+    );
+  await removeAttachmentFiles(files);
+  await keepReserve().catch(console.warn);
 }

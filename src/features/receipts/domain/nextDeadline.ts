@@ -8,12 +8,14 @@ export interface NextDeadline {
   daysLeft: number;
 }
 
-/** The soonest deadline that has not passed, or null. */
-export function nextDeadline(terms: PurchaseTerms, today: CalendarDate): NextDeadline | null {
+/** The soonest deadline that has not passed, or null. `itemEnds` are those of items' own warranties. */
+export function nextDeadline(
+  terms: PurchaseTerms,
+  today: CalendarDate,
+  itemEnds: readonly CalendarDate[] = [],
+): NextDeadline | null {
   const { returnEnd, warrantyEnd } = deadlinesOf(terms);
-  const open = (kind: NextDeadline['kind'], date: CalendarDate | null): NextDeadline | null =>
-    date && date >= today ? { kind, date, daysLeft: daysBetween(today, date) } : null;
-  const toReturn = open('return', returnEnd);
-  const warranty = open('warranty', warrantyEnd);
-  return toReturn && warranty && warranty.date < toReturn.date ? warranty : (toReturn ?? warranty);
+  const date = [returnEnd, warrantyEnd, ...itemEnds].sort().find((end) => end !== null && end >= today);
+  if (!date) return null;
+  return { kind: date === returnEnd ? 'return' : 'warranty', date, daysLeft: daysBetween(today, date) };
 }

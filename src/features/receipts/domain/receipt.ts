@@ -1,4 +1,5 @@
 import type { PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import type { CalendarDate } from '@/src/utils/calendar';
 import type { Language } from '@/src/utils/language';
 import type { Cents } from '@/src/utils/money';
 import type { Origins, ReceiptItem, SellerEvidence, SubTotal } from '@/src/utils/receiptParts';
@@ -66,4 +67,9 @@ export type ReceiptRow = PurchaseTerms &
   Pick<
     Receipt,
     'id' | 'merchantName' | 'product' | 'amount' | 'currency' | 'categoryId' | 'source' | 'archived'
-  >;
+  > & {
+    /** The days on which items' own warranties end. */
+    itemEnds: CalendarDate[];
+    /** Why a search found it, where merchant and product do not show that. */
+    matchedLine?: string;
+  };

@@ -1,67 +1,63 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
 
-import { readDb } from '@/src/infrastructure/database/database';
-import { queries } from '@/src/infrastructure/state/queries';
-
-import { countReceiptRows, listReceiptRows } from '../data/receiptRows';
 import type { ReceiptRow } from '../domain/receipt';
-import type { ReceiptFilter } from '../domain/search';
+import type { ReceiptFilter } from '../domain/receiptFilter';
+import { useNameMatchesQuery, useReceiptTotalQuery, useTextMatchesQuery } from './listQueries';
 
 // The window moves by this many rows. It holds the step at the top of the screen, one before and two after.
 const STEP = 20;
 
-type Stretch = { filter: ReceiptFilter; first: number; rows: ReceiptRow[]; reachesEnd: boolean };
-
-const { useReceiptStretchQuery, useReceiptTotalQuery } = queries.injectEndpoints({
-  endpoints: (build) => ({
-    receiptStretch: build.query<Stretch, { filter: ReceiptFilter; step: number }>({
-      query:
-        ({ filter, step }) =>
-        async () => {
-          const first = Math.max(0, step - 1) * STEP;
-          const count = (step + 3) * STEP - first;
-          const rows = await readDb((db) => listReceiptRows(db, filter, { first, count }));
-          return { filter, first, rows, reachesEnd: rows.length < count };
-        },
-      providesTags: ['receipts', 'merchants'],
-      keepUnusedDataFor: 0,
-    }),
-    receiptTotal: build.query<number, ReceiptFilter>({
-      query: (filter) => () => readDb((db) => countReceiptRows(db, filter)),
-      providesTags: ['receipts', 'merchants'],
-    }),
-  }),
-});
-
-export interface ReceiptWindow {
-  query: ReturnType<typeof useReceiptStretchQuery>;
-  /** The filter that `slots` answer. It trails the requested one while that loads. */
-  filter: ReceiptFilter | undefined;
+export interface Answer {
+  /** It trails the requested filter while that loads. */
+  filter: ReceiptFilter;
   /** One for each matching receipt. Those far from the screen are null. */
   slots: (ReceiptRow | null)[];
+  /** The search index is still catching up, so receipts can be missing. */
+  partial: boolean;
+}
+
+interface ReceiptWindow {
+  /** The one that failed, if any did. */
+  query: ReturnType<typeof useNameMatchesQuery> | ReturnType<typeof useTextMatchesQuery>;
+  answer: Answer | undefined;
   onTopRow: (index: number) => void;
 }
 
-/** Holds only the rows around the screen, however long the list is. `filter` must keep its identity. */
+/**
+ * Holds only the rows around the screen, however long the list is. Those that match by name never wait for
+ * those that match by text, which follow them. `filter` must keep its identity.
+ */
 export function useReceiptWindow(filter: ReceiptFilter): ReceiptWindow {
   const [place, setPlace] = useState({ filter, step: 0 });
   if (place.filter !== filter) setPlace({ filter, step: 0 });
 
-  const query = useReceiptStretchQuery(place);
-  const { data } = query;
+  const first = Math.max(0, place.step - 1) * STEP;
+  const names = useNameMatchesQuery({ filter: place.filter, first, count: (place.step + 3) * STEP - first });
+  const named = names.data;
   // Counted after the first rows are there, so that they never wait for it.
-  const allLoaded = !data || (data.first === 0 && data.reachesEnd);
-  const { currentData: total = 0 } = useReceiptTotalQuery(allLoaded ? skipToken : data.filter);
-  const length = data ? Math.max(data.first + data.rows.length, data.reachesEnd ? 0 : total) : 0;
+  const counted = useReceiptTotalQuery(named && named.total === null ? named.filter : skipToken);
+  const texts = useTextMatchesQuery(named?.rest ? { filter: named.filter, ...named.rest } : skipToken);
+  const isForNamed = JSON.stringify(texts.data?.filter) === JSON.stringify(named?.filter);
+  const further = named?.rest && isForNamed ? texts.data : undefined;
 
-  const slots = useMemo(
-    () => Array.from({ length }, (_, index) => data?.rows[index - data.first] ?? null),
-    [data, length],
-  );
+  const fresh = useMemo(() => {
+    // "No matching receipts" has to wait for the text.
+    if (!named || (named.total === 0 && named.rest && !further)) return undefined;
+    const total = named.total ?? Math.max(named.first + named.rows.length, counted.currentData ?? 0);
+    const furtherStart = total + (further?.first ?? 0);
+    const slots = Array.from(
+      { length: furtherStart + (further?.rows.length ?? 0) },
+      (_, index) => named.rows[index - named.first] ?? further?.rows[index - furtherStart] ?? null,
+    );
+    return { filter: named.filter, slots, partial: named.partial };
+  }, [named, further, counted.currentData]);
+  const [last, setLast] = useState(fresh);
+  if (fresh && fresh !== last) setLast(fresh);
+
   const onTopRow = useCallback((index: number) => {
     const step = Math.floor(index / STEP);
-    setPlace((last) => (last.step === step ? last : { ...last, step }));
+    setPlace((before) => (before.step === step ? before : { ...before, step }));
   }, []);
-  return { query, filter: data?.filter, slots, onTopRow };
+  return { query: texts.error ? texts : names, answer: fresh ?? last, onTopRow };
 }

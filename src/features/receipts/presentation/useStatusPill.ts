@@ -7,7 +7,9 @@ import {
   URGENT_WITHIN_DAYS,
   type PurchaseTerms,
 } from '@/src/features/reminders/domain/deadlines';
+import { timeLeft } from '@/src/features/reminders/domain/timeLeft';
 import { useLocale } from '@/src/infrastructure/localization/locale';
+import type { CalendarDate } from '@/src/utils/calendar';
 
 import { nextDeadline } from '../domain/nextDeadline';
 
@@ -19,16 +21,19 @@ const LOOKS = {
 /** Where a receipt stands today: archived, before a deadline or past them all. Null if it never had one. */
 export function useStatusPill(
   receipt: PurchaseTerms & { archived: boolean },
+  itemEnds: readonly CalendarDate[],
 ): ComponentProps<typeof Pill> | null {
   const { t } = useLocale();
-  const next = nextDeadline(receipt, useToday());
+  const today = useToday();
+  const next = nextDeadline(receipt, today, itemEnds);
 
   if (receipt.archived) return { text: t('receipts.archived'), tone: 'neutral', icon: 'inventory-2' };
   if (next) {
-    const { kind, daysLeft } = next;
+    const { kind, date, daysLeft } = next;
+    const { unit, ...left } = timeLeft(today, date);
     const { icon, calm } = LOOKS[kind];
     return {
-      text: t(`receipts.badge.${kind}.${daysLeft === 0 ? 'today' : 'ahead'}`, { days: daysLeft }),
+      text: t(`receipts.badge.${kind}.${daysLeft === 0 ? 'today' : unit}`, left),
       tone: daysLeft <= URGENT_WITHIN_DAYS[kind] ? 'warning' : calm,
       icon,
     };

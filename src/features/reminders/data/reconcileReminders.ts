@@ -1,17 +1,19 @@
-import { and, eq, gte, inArray, lte, notInArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, notInArray, or } from 'drizzle-orm';
 
 import { readSettings } from '@/src/features/settings/data/settingsStore';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/localValues';
-import { merchants, receipts, reminders } from '@/src/infrastructure/database/schema';
+import { merchants, receipts, reminders, transcripts } from '@/src/infrastructure/database/schema';
+import { shownItems } from '@/src/infrastructure/database/shownItems';
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 import { today } from '@/src/utils/calendar';
 import { createSerialQueue } from '@/src/utils/serialQueue';
 import { currentTimeZone } from '@/src/utils/wallClock';
 
+import { ownWarrantiesOf } from '../domain/deadlines';
 import type { ReminderMessage } from '../domain/ReminderScheduler';
 import { reminderScheduler } from './reminderScheduler';
-import { replanReminders } from './reminderStore';
+import { makeUpForMissed, replanReminders } from './reminderStore';
 
 // iOS keeps the soonest 64 and drops the rest without a word.
 const MOST_HANDED_OVER = 60;
@@ -30,28 +32,39 @@ async function catchUp(db: Db): Promise<void> {
   const stale = await db
     .select({ receiptId: reminders.receiptId })
     .from(reminders)
-    .where(and(isScheduled, sameTiming ? lte(reminders.fireAt, Date.now()) : undefined));
+    .where(
+      sameTiming
+        ? and(isScheduled, lte(reminders.fireAt, Date.now()))
+        : or(isScheduled, and(eq(reminders.state, 'fired'), gte(reminders.deadline, today()))),
+    );
   await replanReminders(db, [...new Set(stale.map(({ receiptId }) => receiptId))]);
 }
 
 async function soonestMessages(db: Db): Promise<ReminderMessage[]> {
   const { t, formatDate } = currentLocale();
+  const { product, purchaseDate, returnDays, statutoryMonths, mfrWarrantyMonths } = receipts;
+  const terms = { purchaseDate, returnDays, statutoryMonths, mfrWarrantyMonths, items: shownItems };
   const rows = await db
-    .select({ reminder: reminders, product: receipts.product, merchant: merchants.name })
+    .select({ reminder: reminders, terms, product, merchant: merchants.name })
     .from(reminders)
     .innerJoin(receipts, eq(receipts.id, reminders.receiptId))
     .leftJoin(merchants, eq(merchants.id, receipts.merchantId))
+    .leftJoin(transcripts, eq(transcripts.id, receipts.id))
     .where(isScheduled)
     .orderBy(reminders.fireAt)
     .limit(MOST_HANDED_OVER);
 
-  return rows.map(({ reminder: { id, receiptId, fireAt, kind, deadline }, product, merchant }) => ({
-    id,
-    receiptId,
-    fireAt,
-    title: t(`reminders.message.${kind}`, { date: formatDate(deadline) }),
-    body: [...[product, merchant].filter(Boolean).join(' · ')].slice(0, MOST_BODY_CHARACTERS).join(''),
-  }));
+  return rows.map(({ reminder: { id, receiptId, fireAt, kind, deadline, itemMonths }, ...row }) => {
+    const goods =
+      ownWarrantiesOf(row.terms).find(({ months }) => months === itemMonths)?.names ?? row.product;
+    return {
+      id,
+      receiptId,
+      fireAt,
+      title: t(`reminders.message.${kind}`, { date: formatDate(deadline) }),
+      body: [...[goods, row.merchant].filter(Boolean).join(' · ')].slice(0, MOST_BODY_CHARACTERS).join(''),
+    };
+  });
 }
 
 /** Android can deliver late, and a browser only while it is open: these are due but still worth showing. */
@@ -96,6 +109,7 @@ async function reconcile(): Promise<void> {
   const pending = new Map((await reminderScheduler.pending()).map((message) => [message.id, message]));
   const { wanted, late } = await writeDb([], async (db) => {
     await catchUp(db);
+    if (granted) await makeUpForMissed(db);
     return {
       wanted: granted ? await soonestMessages(db) : [],
       late: await stillOnTheirWay(db, [...pending.keys()]),

@@ -41,12 +41,18 @@ test('a fired reminder fires again only for another deadline, even after archivi
   });
 });
 
-test('one that the system never had is made up for', () => {
+test('one that the system never had keeps its time', () => {
   const missed = plan(undefined, '2026-03-24', '2026-03-10T12:00Z');
-  expect(plan(missed, '2026-03-24', '2026-03-22T12:00Z')).toMatchObject({
-    state: 'scheduled',
-    fireAt: at('2026-03-22T12:01Z'),
-  });
+  expect(plan(missed, '2026-03-24', '2026-03-22T12:00Z')).toBe(missed);
+});
+
+test('a fired one comes again for a shorter lead time that is still ahead, and for nothing else', () => {
+  const due = handed(plan(undefined, '2026-03-24', '2026-03-10T12:00Z'));
+  const replan = (changes) =>
+    planReminder(due, '2026-03-24', { ...timing, ...changes }, at('2026-03-21T12:00Z'));
+  expect(replan({ leadDays: 1 })).toMatchObject({ state: 'scheduled', fireAt: at('2026-03-23T08:00Z') });
+  expect(replan({ leadDays: 5 }).state).toBe('fired');
+  expect(replan({ timeOfDay: '18:00' }).state).toBe('fired');
 });
 
 test('one that was cancelled comes back with its deadline', () => {

@@ -5,6 +5,8 @@ export type ReminderKind = 'return' | 'warranty';
 
 export interface ReminderPlan {
   deadline: CalendarDate;
+  /** Null where it was not recorded. */
+  leadDays: number | null;
   fireAt: number;
   state: 'scheduled' | 'fired' | 'cancelled';
   /** The system has taken it for this `fireAt`. One that it never had cannot have fired. */
@@ -15,6 +17,8 @@ export interface Reminder extends ReminderPlan {
   id: string;
   receiptId: string;
   kind: ReminderKind;
+  /** For items whose warranty ends on another day than the receipt's, its length. */
+  itemMonths: number | null;
 }
 
 export interface ReminderTiming {
@@ -23,9 +27,9 @@ export interface ReminderTiming {
   timeOfDay: string;
 }
 
-const CATCH_UP_MS = 60_000;
+export const CATCH_UP_MS = 60_000;
 
-export function hasFired({ state, handedOver, fireAt }: ReminderPlan, now: number): boolean {
+function hasFired({ state, handedOver, fireAt }: ReminderPlan, now: number): boolean {
   return state === 'fired' || (state === 'scheduled' && handedOver && fireAt <= now);
 }
 
@@ -34,7 +38,7 @@ function regularTime(deadline: CalendarDate, { leadDays, timeOfDay }: ReminderTi
 }
 
 /**
- * What becomes of a receipt's reminder of one kind. `deadline` is null where there is nothing to remind of,
+ * What becomes of one of a receipt's reminders. `deadline` is null where there is nothing to remind of,
  * as on an archived receipt. Null means that there is no reminder.
  */
 export function planReminder(
@@ -43,19 +47,26 @@ export function planReminder(
   timing: ReminderTiming,
   now: number,
 ): ReminderPlan | null {
-  const sameDeadline = previous?.deadline === deadline;
-  if (previous && hasFired(previous, now) && (sameDeadline || deadline === null)) {
-    return { ...previous, state: 'fired' };
-  }
+  const fired = previous !== undefined && hasFired(previous, now);
   if (deadline === null || deadline < dayAt(now)) {
-    return previous ? { ...previous, state: 'cancelled', handedOver: false } : null;
+    if (!previous) return null;
+    const ended = { ...previous, deadline: deadline ?? previous.deadline };
+    return fired ? { ...ended, state: 'fired' } : { ...ended, state: 'cancelled', handedOver: false };
   }
 
+  const { leadDays } = timing;
   const regular = regularTime(deadline, timing);
+  const sameDeadline = previous?.deadline === deadline;
+  // Neither another time of day nor another time zone is a reason to remind twice.
+  if (fired && (regular <= now || (sameDeadline && previous.leadDays === leadDays))) {
+    return { ...previous, deadline, leadDays, state: 'fired' };
+  }
+
   const fireAt = regular > now ? regular : now + CATCH_UP_MS;
   if (sameDeadline && previous.state === 'scheduled') {
-    const catchingUp = regular <= now && previous.fireAt > now && previous.fireAt <= fireAt;
+    // One that is late already keeps its time, also while the system refuses it.
+    const catchingUp = regular <= now && previous.fireAt <= fireAt;
     if (catchingUp || previous.fireAt === fireAt) return previous;
   }
-  return { deadline, fireAt, state: 'scheduled', handedOver: false };
+  return { deadline, leadDays, fireAt, state: 'scheduled', handedOver: false };
 }

@@ -24,7 +24,6 @@ function rowOf(record: SyncRecord): object {
     ...record,
     ...('kind' in record.content && { kind: record.content.kind }),
   };
-  if (record.kind === 'receipt') return { ...row, productFolded: fold(record.content.product) };
   if (record.kind === 'merchant') return { ...row, nameFolded: fold(record.content.name) };
   return row;
 }

@@ -5,3 +5,4 @@ export * from './local';
 export * from './merchants';
 export * from './receipts';
 export * from './reminders';
+export * from './search';

@@ -9,7 +9,8 @@ export const receipts = sqliteTable('receipts', {
   id: text('id').primaryKey(),
   merchantId: text('merchant_id'),
   product: text('product').notNull(),
-  productFolded: text('product_folded').notNull(),
+  /** Part of the search index, and written only by it. Here it is in reach of the list's own index. */
+  productKey: text('product_key').notNull().default(''),
   amount: integer('amount'),
   currency: text('currency').notNull(),
   purchaseDate: text('purchase_date').notNull(),
@@ -40,4 +41,11 @@ export const transcripts = sqliteTable('transcripts', {
   items: text('items', { mode: 'json' }).$type<ReceiptItem[]>().notNull(),
   language: text('language').$type<Language>(),
   ...syncColumns,
+});
+
+/** How often reading a saved receipt has been started without success. It stays on the device. */
+export const readingAttempts = sqliteTable('reading_attempts', {
+  /** The receipt's id. */
+  id: text('id').primaryKey(),
+  count: integer('count').notNull(),
 });

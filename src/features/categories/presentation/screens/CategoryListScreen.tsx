@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { askUser } from '@/components/askUser';
 import { PromptSheet } from '@/components/form/PromptSheet';
 import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
 import { FailureNotice } from '@/components/Notice';
 import { EmptyPlaceholder, QueryPlaceholder } from '@/components/Placeholder';
 import { RowGroup } from '@/components/Row';
@@ -14,10 +15,12 @@ import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/components/useAction';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
+import { cleanText } from '@/src/utils/cleanText';
 
 import { addCategory, deleteCategory, moveCategory, renameCategory } from '../../data/categoryChanges';
-import { MAX_CATEGORY_NAME } from '../../domain/category';
-import { useCategories, useCategoryListQuery, type NamedCategory } from '../useCategories';
+import { MAX_CATEGORY_NAME, type NamedCategory } from '../../domain/category';
+import { categoryLook } from '../categoryLook';
+import { useCategories, useCategoryListQuery } from '../useCategories';
 
 export function CategoryListScreen(): ReactElement {
   const { t } = useLocale();
@@ -45,7 +48,8 @@ export function CategoryListScreen(): ReactElement {
         onPress={() => setEditing({ id, name })}
         style={styles.name}
       >
-        <AppText>{name}</AppText>
+        <IconTile {...categoryLook(id)} side={36} />
+        <AppText style={styles.text}>{name}</AppText>
       </Touchable>
       <IconButton
         icon="arrow-upward"
@@ -94,7 +98,7 @@ export function CategoryListScreen(): ReactElement {
           label={t('categories.name')}
           initial={editing.name}
           maxLength={MAX_CATEGORY_NAME}
-          problemWith={(name) => (name ? undefined : t('categories.nameMissing'))}
+          problemWith={(name) => (cleanText(name) ? undefined : t('categories.nameMissing'))}
           onSave={(name) => (editing.id ? renameCategory(editing.id, name) : addCategory(name))}
           onClose={() => setEditing(null)}
         />
@@ -105,5 +109,6 @@ export function CategoryListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  name: { flex: 1, justifyContent: 'center', paddingHorizontal: space.md },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.sm },
+  text: { flex: 1 },
 });

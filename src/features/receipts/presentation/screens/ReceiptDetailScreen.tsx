@@ -1,27 +1,31 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { askUser } from '@/components/askUser';
 import { IconButton } from '@/components/IconButton';
 import { FailureNotice } from '@/components/Notice';
 import { QueryPlaceholder } from '@/components/Placeholder';
 import { Row, RowGroup } from '@/components/Row';
 import { goBack, ScreenScroll, StackScreen } from '@/components/Screen';
-import { useAction } from '@/components/useAction';
+import { useAction, type Action } from '@/components/useAction';
+import { useJustChanged } from '@/components/useJustChanged';
 import { DeadlineCard } from '@/src/features/reminders/presentation/components/DeadlineCard';
 import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import { deleteReceipt, setArchived } from '../../data/receiptChanges';
+import { deleteReceipt } from '../../data/receiptChanges';
 import { findReceipt } from '../../data/receiptStore';
 import type { Receipt } from '../../domain/receipt';
 import { Headline } from '../components/detail/Headline';
+import { InvoiceList } from '../components/detail/InvoiceList';
+import { ItemTable } from '../components/detail/ItemTable';
+import { LostFileNotice, type AttachLostFiles } from '../components/detail/LostFileNotice';
 import { PageGallery } from '../components/detail/PageGallery';
 import { PurchaseFacts } from '../components/detail/PurchaseFacts';
+import { archiveWithUndo, confirmDeletion, editReceipt } from '../receiptActions';
 
 const { useReceiptDetailQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
@@ -32,11 +36,33 @@ const { useReceiptDetailQuery } = queries.injectEndpoints({
   }),
 });
 
+function ArchiveButton({
+  receipt: { id, archived },
+  run,
+}: {
+  receipt: Receipt;
+  run: Action['run'];
+}): ReactElement {
+  const { t } = useLocale();
+  return (
+    <ActionButton
+      kind="tinted"
+      icon={archived ? 'unarchive' : 'archive'}
+      label={t(archived ? 'receipts.detail.unarchive' : 'receipts.detail.archive')}
+      disabled={useJustChanged(archived)}
+      onPress={() => run(() => archiveWithUndo(id, !archived))}
+      style={styles.button}
+    />
+  );
+}
+
 /** `renderActions` adds what later features do with a receipt. */
 export function ReceiptDetailScreen({
   renderActions,
+  attachLostFiles,
 }: {
   renderActions: (receipt: Receipt) => ReactElement;
+  attachLostFiles: AttachLostFiles;
 }): ReactElement {
   const { t } = useLocale();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
@@ -46,16 +72,8 @@ export function ReceiptDetailScreen({
   const [leaving, setLeaving] = useState<Receipt | null>(null);
   const receipt = leaving ?? query.currentData;
 
-  async function confirmDeletion(doomed: Receipt): Promise<void> {
-    const answer = await askUser({
-      title: t('receipts.detail.deleteTitle'),
-      text: t('receipts.detail.deleteText'),
-      choices: [
-        { answer: 'delete', label: t('common.delete'), kind: 'danger' },
-        { answer: 'cancel', label: t('common.cancel'), kind: 'quiet' },
-      ],
-    });
-    if (answer !== 'delete') return;
+  async function remove(doomed: Receipt): Promise<void> {
+    if (!(await confirmDeletion())) return;
     setLeaving(doomed);
     try {
       await deleteReceipt(doomed.id);
@@ -66,17 +84,18 @@ export function ReceiptDetailScreen({
     goBack();
   }
 
-  const edit = (extra?: { attach: 1 }): void =>
-    router.navigate({ pathname: '/review', params: { receipt: id, ...extra } });
-
   return (
     <StackScreen
       title={t('receipts.detail.title')}
-      actions={receipt && <IconButton icon="edit" label={t('common.edit')} onPress={() => edit()} />}
+      actions={receipt && <IconButton icon="edit" label={t('common.edit')} onPress={() => editReceipt(id)} />}
     >
       {receipt ? (
         <ScreenScroll>
-          <PageGallery files={receipt.pages} />
+          <LostFileNotice receipt={receipt} attachLostFiles={attachLostFiles} />
+          <PageGallery
+            files={receipt.pages}
+            opensAt={receipt.subTotals.find(({ leftOut }) => !leftOut)?.firstPage}
+          />
           <Headline receipt={receipt} />
           {receipt.pages.length === 0 && (
             <RowGroup>
@@ -84,27 +103,23 @@ export function ReceiptDetailScreen({
                 icon="attach-file"
                 title={t('receipts.detail.attach')}
                 description={t('receipts.detail.attachText')}
-                onPress={() => edit({ attach: 1 })}
+                onPress={() => editReceipt(id, { attach: 1 })}
               />
             </RowGroup>
           )}
           <PurchaseFacts receipt={receipt} />
+          <InvoiceList receipt={receipt} />
+          <ItemTable receipt={receipt} />
           <DeadlineCard receipt={receipt} />
           {renderActions(receipt)}
           <FailureNotice code={failure} />
           <View style={styles.buttons}>
-            <ActionButton
-              kind="tinted"
-              icon={receipt.archived ? 'unarchive' : 'archive'}
-              label={t(receipt.archived ? 'receipts.detail.unarchive' : 'receipts.detail.archive')}
-              onPress={() => run(() => setArchived(id, !receipt.archived))}
-              style={styles.button}
-            />
+            <ArchiveButton receipt={receipt} run={run} />
             <ActionButton
               kind="danger"
               icon="delete-outline"
               label={t('common.delete')}
-              onPress={() => run(() => confirmDeletion(receipt))}
+              onPress={() => run(() => remove(receipt))}
               style={styles.button}
             />
           </View>

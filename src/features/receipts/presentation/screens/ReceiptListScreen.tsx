@@ -5,73 +5,58 @@ import { Chip } from '@/components/Chip';
 import { QueryPlaceholder } from '@/components/Placeholder';
 import { TabScreen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { queries } from '@/src/infrastructure/state/queries';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import { hasArchivedReceipts } from '../../data/receiptRows';
-import type { ReceiptFilter } from '../../domain/search';
-import { CategoryChips } from '../components/list/CategoryChips';
+import type { ReceiptFilter } from '../../domain/receiptFilter';
+import { FilterChips } from '../components/list/FilterChips';
 import { ReceiptRows, type ListExtras } from '../components/list/ReceiptRows';
+import { useShelvesQuery } from '../listQueries';
 import { useReceiptFilter, type Choose } from '../useReceiptFilter';
 import { useReceiptWindow } from '../useReceiptWindow';
 
-const { useHasArchiveQuery } = queries.injectEndpoints({
-  endpoints: (build) => ({
-    hasArchive: build.query<boolean, void>({
-      query: () => () => readDb(hasArchivedReceipts),
-      providesTags: ['receipts'],
-    }),
-  }),
-});
+type ResultsProps = ListExtras & { filter: ReceiptFilter; choose: Choose };
 
-const Results = memo(function Results({
-  filter,
-  choose,
-  ...extras
-}: ListExtras & {
-  filter: ReceiptFilter;
-  choose: Choose;
-}): ReactElement {
-  const { query, filter: answered, ...window } = useReceiptWindow(filter);
-  const archive = useHasArchiveQuery();
-  if (!answered || query.error || archive.isLoading) return <QueryPlaceholder query={query} />;
-  return (
-    <ReceiptRows
-      {...window}
-      {...extras}
-      filter={answered}
-      hasArchive={archive.data ?? false}
-      choose={choose}
-    />
-  );
+const Results = memo(function Results({ filter, ...rest }: ResultsProps): ReactElement {
+  const { query, answer, onTopRow } = useReceiptWindow(filter);
+  const shelves = useShelvesQuery();
+  if (!answer || query.error) return <QueryPlaceholder query={query} />;
+  if (!shelves.data) return <QueryPlaceholder query={shelves} />;
+  return <ReceiptRows {...rest} {...answer} onTopRow={onTopRow} hasArchive={shelves.data.archived} />;
 });
 
 export function ReceiptListScreen(extras: ListExtras): ReactElement {
   const { t } = useLocale();
-  const { typed, categoryId, archiveView, filter, choose } = useReceiptFilter();
+  const { data: shelves } = useShelvesQuery();
+  const hasReceipts = Boolean(shelves?.active || shelves?.archived);
+  const { typed, categoryId, endingSoon, archiveView, filter, choose } = useReceiptFilter(!hasReceipts);
 
   return (
     <TabScreen
       title={t('tabs.receipts')}
       actions={
-        <Chip
-          icon="inventory-2"
-          label={t('receipts.list.archiveView')}
-          selected={archiveView}
-          onPress={() => choose({ archiveView: !archiveView })}
-        />
+        hasReceipts && (
+          <Chip
+            icon="inventory-2"
+            label={t('receipts.list.archiveView')}
+            selected={archiveView}
+            onPress={() => choose({ archiveView: !archiveView })}
+          />
+        )
       }
     >
-      <View style={styles.search}>
-        <SearchField
-          label={t('receipts.list.search')}
-          value={typed}
-          onChange={(text) => choose({ typed: text })}
-        />
-      </View>
-      <CategoryChips chosen={categoryId} choose={choose} />
+      {hasReceipts && (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              label={t('receipts.list.search')}
+              value={typed}
+              onChange={(text) => choose({ typed: text })}
+            />
+          </View>
+          <FilterChips categoryId={categoryId} endingSoon={archiveView ? null : endingSoon} choose={choose} />
+        </>
+      )}
       <Results {...extras} filter={filter} choose={choose} />
     </TabScreen>
   );

@@ -10,6 +10,7 @@ import { QueryPlaceholder } from '@/components/Placeholder';
 import { Row, RowGroup } from '@/components/Row';
 import { ScreenScroll, StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
+import { useJustChanged } from '@/components/useJustChanged';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
@@ -25,6 +26,7 @@ function Purchase({ price, unlocked }: { price: Price | null; unlocked: boolean 
   const { t, formatMoney } = useLocale();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const { run, busy, failure } = useAction();
+  const justChanged = useJustChanged(unlocked);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(price ? null : 'store-unavailable');
 
   const settle = (purchase: () => Promise<PurchaseOutcome>): Promise<void> =>
@@ -46,6 +48,7 @@ function Purchase({ price, unlocked }: { price: Price | null; unlocked: boolean 
           <ActionButton
             kind="quiet"
             label={t('unlock.lockAgain')}
+            disabled={justChanged}
             onPress={() => run(testBilling.lockAgain)}
           />
         </>
@@ -58,12 +61,13 @@ function Purchase({ price, unlocked }: { price: Price | null; unlocked: boolean 
                 : t('unlock.buy')
             }
             busy={busy}
+            disabled={justChanged}
             onPress={() => settle(() => testBilling.buy())}
           />
           <ActionButton
             kind="tinted"
             label={t('unlock.restore')}
-            disabled={busy}
+            disabled={busy || justChanged}
             onPress={() => settle(() => testBilling.restore())}
           />
         </>
@@ -77,10 +81,12 @@ function Purchase({ price, unlocked }: { price: Price | null; unlocked: boolean 
 
 export function UnlockScreen(): ReactElement {
   const { t } = useLocale();
+  const { kept } = useLocalSearchParams<{ kept?: string }>();
   const offer = useOfferQuery();
   return (
     <StackScreen title={t('unlock.title')}>
       <ScreenScroll>
+        {kept && !offer.data?.unlocked ? <Notice tone="success" text={t('unlock.kept')} /> : null}
         <View style={styles.hero}>
           <IconTile icon="workspace-premium" side={80} />
           <AppText

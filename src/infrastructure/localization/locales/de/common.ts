@@ -15,6 +15,9 @@ export const common = {
   clearSearch: 'Suche leeren',
   openSettings: 'Einstellungen öffnen',
   chooseDate: 'Datum wählen',
+  undo: 'Rückgängig',
+  crashed: 'Diese Ansicht ließ sich nicht anzeigen',
+  crashedText: 'Deine Belege und Entwürfe sind sicher.',
   noSuchPage: 'Diese Seite gibt es nicht',
   toReceipts: 'Zu den Belegen',
 };

@@ -2,19 +2,27 @@ export const receipts = {
   archived: 'Archiviert',
   badge: {
     return: {
-      ahead: 'Rückgabe endet in %{days} T.',
+      days: 'Rückgabe endet in %{count} T.',
+      months: 'Rückgabe endet in %{count} Monaten',
+      years: 'Rückgabe endet in %{count} Jahren',
+      yearsAndMonths: 'Rückgabe endet in %{count} J. %{months} Mon.',
+
       today: 'Rückgabe endet heute',
       ended: 'Rückgabefrist abgelaufen',
     },
     warranty: {
-      ahead: 'Garantie endet in %{days} T.',
+      days: 'Garantie endet in %{count} T.',
+      months: 'Garantie endet in %{count} Monaten',
+      years: 'Garantie endet in %{count} Jahren',
+      yearsAndMonths: 'Garantie endet in %{count} J. %{months} Mon.',
+
       today: 'Garantie endet heute',
       ended: 'Garantie abgelaufen',
     },
   },
   list: {
     archiveView: 'Archiv',
-    search: 'Händler, Produkt oder Betrag',
+    search: 'Händler, Artikel, Betrag oder Text',
     all: 'Alle',
     includeArchived: 'Archivierte einbeziehen',
     empty: 'Noch keine Belege',
@@ -27,6 +35,14 @@ export const receipts = {
     noResults: 'Keine passenden Belege',
     noResultsText: 'Versuche ein anderes Wort, einen genauen Betrag oder eine andere Kategorie.',
     clearFilters: 'Suche und Filter zurücksetzen',
+    endingSoon: 'Endet bald',
+    nothingSoon: 'Keine Frist endet bald',
+    nothingSoonText:
+      'Belege erscheinen hier in den letzten %{return} Tagen ihrer Rückgabefrist und den letzten %{warranty} Tagen einer Garantie.',
+    onlyArchived: 'Nur archivierte Belege passen',
+    showArchived: 'Diese anzeigen',
+    indexing: 'Die Suche wird noch vorbereitet, daher können Belege fehlen.',
+    more: 'Weitere Aktionen',
   },
   page: 'Seite %{page}',
   pageOf: 'Seite %{page} von %{pages}',
@@ -47,6 +63,24 @@ export const receipts = {
     notes: 'Notizen',
     warrantyEnd: 'Garantieende',
   },
+  items: {
+    title: 'Artikel',
+    serial: 'Seriennummer',
+    showAll: 'Alle %{count} anzeigen',
+    months: { one: '%{count} Monat', other: '%{count} Monate' },
+  },
+  lost: {
+    missing:
+      'Eine Datei dieses Belegs fehlt auf diesem Gerät. Hänge sie erneut an oder stelle eine Sicherung wieder her. Stammt sie von einem anderen Gerät, kommt sie mit der Synchronisierung.',
+    damaged:
+      'Eine Datei dieses Belegs ist beschädigt. Hänge sie erneut an oder stelle eine Sicherung wieder her.',
+    attach: 'Erneut anhängen',
+    restore: 'Wiederherstellen',
+    another: 'Das ist eine andere Datei',
+    anotherText:
+      'Beim Bearbeiten kannst du ein neues Foto oder PDF hinzufügen und die verlorene Seite entfernen.',
+    addPages: 'Beleg bearbeiten',
+  },
   detail: {
     title: 'Beleg',
     purchase: 'Kauf',
@@ -57,14 +91,17 @@ export const receipts = {
     attachText: 'Füge ein Foto oder PDF hinzu. Es wird gelesen und füllt die leeren Felder.',
     archive: 'Archivieren',
     unarchive: 'Aus dem Archiv holen',
+    wasArchived: 'Beleg archiviert',
+    wasUnarchived: 'Beleg ist wieder in der Liste',
+    invoices: { one: 'Rechnung', other: 'Rechnungen' },
     deleteTitle: 'Diesen Beleg löschen?',
     deleteText: 'Seine Seiten und Erinnerungen werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
   },
   share: {
+    pageRange: 'Seiten %{first} bis %{last}',
     title: 'Teilen',
     summary: 'Übersicht als PDF teilen',
     original: 'Original teilen',
-    pageRange: 'Seiten %{first} bis %{last}',
   },
   summary: { title: 'Belegübersicht', fileName: 'Übersicht' },
 };

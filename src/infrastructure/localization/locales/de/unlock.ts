@@ -16,6 +16,7 @@ export const unlock = {
   buyFor: 'Für %{price} kaufen',
   restore: 'Kauf wiederherstellen',
   thanks: 'Die App ist freigeschaltet. Speichere so viele Belege, wie du möchtest.',
+  kept: 'Was du hinzugefügt hast, bleibt erhalten. Es wartet in deiner Liste, bis du die App freischaltest oder einen Beleg löschst.',
   lockAgain: 'Testkauf ausschalten',
   testNote: 'Dies ist ein Testkauf. Es wird nichts berechnet.',
   problems: {

@@ -15,6 +15,9 @@ export const common = {
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   chooseDate: 'Choose a date',
+  undo: 'Undo',
+  crashed: 'This screen could not be shown',
+  crashedText: 'Your receipts and unfinished captures are safe.',
   noSuchPage: 'This page does not exist',
   toReceipts: 'Go to receipts',
 };

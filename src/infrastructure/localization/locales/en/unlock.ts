@@ -16,6 +16,7 @@ export const unlock = {
   buyFor: 'Buy for %{price}',
   restore: 'Restore purchase',
   thanks: 'The app is unlocked. Save as many receipts as you like.',
+  kept: 'What you added was kept. It waits in your list until you unlock the app or delete a receipt.',
   lockAgain: 'Switch the test purchase off',
   testNote: 'This is a test purchase. Nothing is charged.',
   problems: {

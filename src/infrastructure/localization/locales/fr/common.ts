@@ -15,6 +15,9 @@ export const common = {
   clearSearch: 'Effacer la recherche',
   openSettings: 'Ouvrir les réglages',
   chooseDate: 'Choisir une date',
+  undo: 'Annuler',
+  crashed: 'Impossible d’afficher cet écran',
+  crashedText: 'Vos reçus et vos brouillons sont intacts.',
   noSuchPage: 'Cette page n’existe pas',
   toReceipts: 'Voir les reçus',
 };

@@ -2,19 +2,27 @@ export const receipts = {
   archived: 'Archivé',
   badge: {
     return: {
-      ahead: 'Fin du retour dans %{days} j',
+      days: 'Fin du retour dans %{count} j',
+      months: 'Fin du retour dans %{count} mois',
+      years: 'Fin du retour dans %{count} ans',
+      yearsAndMonths: 'Fin du retour dans %{count} ans %{months} mois',
+
       today: 'Fin du retour aujourd’hui',
       ended: 'Délai de retour expiré',
     },
     warranty: {
-      ahead: 'Fin de garantie dans %{days} j',
+      days: 'Fin de garantie dans %{count} j',
+      months: 'Fin de garantie dans %{count} mois',
+      years: 'Fin de garantie dans %{count} ans',
+      yearsAndMonths: 'Fin de garantie dans %{count} ans %{months} mois',
+
       today: 'Fin de garantie aujourd’hui',
       ended: 'Garantie expirée',
     },
   },
   list: {
     archiveView: 'Archivés',
-    search: 'Magasin, produit ou montant',
+    search: 'Magasin, article, montant ou texte',
     all: 'Tous',
     includeArchived: 'Inclure les archivés',
     empty: 'Aucun reçu pour l’instant',
@@ -27,6 +35,14 @@ export const receipts = {
     noResults: 'Aucun reçu ne correspond',
     noResultsText: 'Essayez un autre mot, un montant exact ou une autre catégorie.',
     clearFilters: 'Effacer la recherche et les filtres',
+    endingSoon: 'Expire bientôt',
+    nothingSoon: 'Rien n’expire bientôt',
+    nothingSoonText:
+      'Les reçus apparaissent ici les %{return} derniers jours du délai de retour et les %{warranty} derniers jours d’une garantie.',
+    onlyArchived: 'Seuls des reçus archivés correspondent',
+    showArchived: 'Les afficher',
+    indexing: 'La recherche est en cours de préparation. Des reçus peuvent manquer.',
+    more: 'Autres actions',
   },
   page: 'Page %{page}',
   pageOf: 'Page %{page} sur %{pages}',
@@ -47,6 +63,22 @@ export const receipts = {
     notes: 'Notes',
     warrantyEnd: 'Fin de garantie',
   },
+  items: {
+    title: 'Articles',
+    serial: 'Numéro de série',
+    showAll: 'Afficher les %{count}',
+    months: { one: '%{count} mois', other: '%{count} mois' },
+  },
+  lost: {
+    missing:
+      'Un fichier de ce reçu manque sur cet appareil. Joignez-le de nouveau ou restaurez une sauvegarde. S’il vient d’un autre appareil, la synchronisation l’apportera.',
+    damaged: 'Un fichier de ce reçu est endommagé. Joignez-le de nouveau ou restaurez une sauvegarde.',
+    attach: 'Joindre de nouveau',
+    restore: 'Restaurer',
+    another: 'Ce n’est pas le même fichier',
+    anotherText: 'En modifiant le reçu, vous pouvez ajouter une photo ou un PDF et retirer la page perdue.',
+    addPages: 'Modifier le reçu',
+  },
   detail: {
     title: 'Reçu',
     purchase: 'Achat',
@@ -57,14 +89,17 @@ export const receipts = {
     attachText: 'Ajoutez une photo ou un PDF. Sa lecture remplit les champs vides.',
     archive: 'Archiver',
     unarchive: 'Désarchiver',
+    wasArchived: 'Reçu archivé',
+    wasUnarchived: 'Le reçu est de retour dans la liste',
+    invoices: { one: 'Facture', other: 'Factures' },
     deleteTitle: 'Supprimer ce reçu\u00a0?',
     deleteText: 'Ses pages et ses rappels seront supprimés avec lui. Cette action est définitive.',
   },
   share: {
+    pageRange: 'Pages %{first} à %{last}',
     title: 'Partager',
     summary: 'Partager le résumé PDF',
     original: 'Partager l’original',
-    pageRange: 'Pages %{first} à %{last}',
   },
   summary: { title: 'Résumé du reçu', fileName: 'Résumé' },
 };

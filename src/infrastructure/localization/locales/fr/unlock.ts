@@ -16,6 +16,7 @@ export const unlock = {
   buyFor: 'Acheter pour %{price}',
   restore: 'Restaurer l’achat',
   thanks: 'L’app est débloquée. Enregistrez autant de reçus que vous le souhaitez.',
+  kept: 'Votre ajout est conservé. Il attend dans votre liste jusqu’à ce que vous déverrouilliez l’app ou supprimiez un reçu.',
   lockAgain: 'Désactiver l’achat de test',
   testNote: 'Ceci est un achat de test. Rien ne sera facturé.',
   problems: {

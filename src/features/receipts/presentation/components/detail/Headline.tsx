@@ -6,8 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
+import { ownWarrantiesOf } from '@/src/features/reminders/domain/deadlines';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
+import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';
 
 import type { Receipt } from '../../../domain/receipt';
 import { useStatusPill } from '../../useStatusPill';
@@ -15,20 +17,25 @@ import { useStatusPill } from '../../useStatusPill';
 /** Who, what and how much, and where the receipt stands today. */
 export function Headline({ receipt }: { receipt: Receipt }): ReactElement {
   const { t, formatMoney } = useLocale();
-  const pill = useStatusPill(receipt);
+  const pill = useStatusPill(
+    receipt,
+    ownWarrantiesOf(receipt).map(({ end }) => end),
+  );
   const { merchantId, merchantName, product, amount, currency } = receipt;
+  const sale = marketplaceSaleOf(receipt);
+  const shop = sale ? t('merchants.soldBy', { ...sale }) : merchantName;
 
   return (
     <View style={styles.headline}>
-      {merchantId !== null && merchantName !== null && (
+      {merchantId !== null && shop !== null && (
         <Touchable
           role="link"
-          label={t('receipts.detail.openMerchant', { name: merchantName })}
+          label={t('receipts.detail.openMerchant', { name: shop })}
           onPress={() => router.navigate({ pathname: '/merchant', params: { id: merchantId } })}
           style={styles.merchant}
         >
           <AppText variant="section" color="primary" style={styles.shrinking}>
-            {merchantName}
+            {shop}
           </AppText>
           <Icon name="chevron-right" />
         </Touchable>

@@ -14,13 +14,21 @@ import { PageViewer } from '../PageViewer';
 
 const PREVIEW_HEIGHT = 300;
 const THUMBNAIL_SIDE = 60;
+const THUMBNAIL_STEP = THUMBNAIL_SIDE + space.sm;
+const THUMBNAILS_IN_VIEW = 4;
 
 /** A large look at one page, which opens the viewer, over a strip of all pages. */
-export function PageGallery({ files }: { files: Attachment[] }): ReactElement | null {
+export function PageGallery({
+  files,
+  opensAt = 0,
+}: {
+  files: Attachment[];
+  opensAt?: number;
+}): ReactElement | null {
   const { t } = useLocale();
   const styles = useStyles();
   const pages = useMemo(() => pagesOf(files), [files]);
-  const [chosen, setChosen] = useState(0);
+  const [chosen, setChosen] = useState(opensAt);
   const [viewing, setViewing] = useState(false);
 
   const current = chosen < pages.length ? chosen : 0;
@@ -44,10 +52,15 @@ export function PageGallery({ files }: { files: Attachment[] }): ReactElement | 
           horizontal
           data={pages}
           extraData={current}
+          initialScrollIndex={opensAt < pages.length && opensAt >= THUMBNAILS_IN_VIEW ? opensAt : undefined}
+          getItemLayout={(_pages, index) => ({
+            index,
+            length: THUMBNAIL_STEP,
+            offset: index * THUMBNAIL_STEP,
+          })}
           initialNumToRender={6}
           windowSize={3}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.strip}
           renderItem={({ item, index }) => (
             <Touchable
               role="radio"
@@ -90,8 +103,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.small,
     backgroundColor: palette.stageScrim,
   },
-  strip: { gap: space.sm },
   thumbnail: {
+    marginRight: space.sm,
     width: THUMBNAIL_SIDE,
     height: THUMBNAIL_SIDE,
     overflow: 'hidden',

@@ -14,8 +14,8 @@ import { space } from '@/src/infrastructure/theme/tokens';
 import type { Receipt } from '../../../domain/receipt';
 
 export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
-  const { t, formatDate, formatMoney } = useLocale();
-  const { purchaseDate, orderNumber, orderUrl, categoryId, subTotals, currency, notes } = receipt;
+  const { t, formatDate } = useLocale();
+  const { purchaseDate, orderNumber, orderUrl, categoryId, notes } = receipt;
   const category = useCategories().find(({ id }) => id === categoryId);
 
   return (
@@ -24,14 +24,6 @@ export function PurchaseFacts({ receipt }: { receipt: Receipt }): ReactElement {
         <ValueRow label={t('receipts.facts.purchaseDate')} value={formatDate(purchaseDate)} />
         {orderNumber ? <ValueRow label={t('receipts.facts.orderNumber')} value={orderNumber} /> : null}
         {category && <ValueRow label={t('receipts.facts.category')} value={category.name} />}
-        {subTotals.length > 1 &&
-          subTotals.map(({ amount: cents }, index) => (
-            <ValueRow
-              key={index}
-              label={t('receipts.facts.invoice', { number: index + 1 })}
-              value={formatMoney(cents, currency)}
-            />
-          ))}
         {orderUrl ? (
           <Row
             icon="link"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
 import { QuotaBanner } from '@/src/features/unlock/presentation/components/QuotaBanner';
 import { useLocale } from '@/src/infrastructure/localization/locale';
@@ -10,7 +11,13 @@ import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { Choose } from '../../useReceiptFilter';
 
-type Props = { offersArchive: boolean; includesArchive: boolean; choose: Choose; notice: ReactNode };
+type Props = {
+  offersArchive: boolean;
+  includesArchive: boolean;
+  choose: Choose;
+  notice: ReactNode;
+  partial: boolean;
+};
 
 /** What scrolls away with the rows: "Include archived" and the free receipts left. */
 export const ListHeader = memo(function ListHeader({
@@ -18,8 +25,10 @@ export const ListHeader = memo(function ListHeader({
   includesArchive,
   choose,
   notice,
+  partial,
 }: Props): ReactElement {
-  const label = useLocale().t('receipts.list.includeArchived');
+  const { t } = useLocale();
+  const label = t('receipts.list.includeArchived');
   return (
     <View style={styles.header}>
       {offersArchive && (
@@ -42,6 +51,7 @@ export const ListHeader = memo(function ListHeader({
       )}
       <QuotaBanner />
       {notice}
+      {partial && <Notice text={t('receipts.list.indexing')} />}
     </View>
   );
 });

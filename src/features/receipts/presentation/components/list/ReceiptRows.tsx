@@ -8,9 +8,8 @@ import { useAction } from '@/components/useAction';
 import { size, space } from '@/src/infrastructure/theme/tokens';
 
 import type { ReceiptRow } from '../../../domain/receipt';
-import type { ReceiptFilter } from '../../../domain/search';
 import type { Choose } from '../../useReceiptFilter';
-import type { ReceiptWindow } from '../../useReceiptWindow';
+import type { Answer } from '../../useReceiptWindow';
 import { ReceiptCard } from '../ReceiptCard';
 import { EmptyList } from './EmptyList';
 import { ListHeader } from './ListHeader';
@@ -38,8 +37,8 @@ export type ListExtras = {
 };
 
 type Props = ListExtras &
-  Pick<ReceiptWindow, 'slots' | 'onTopRow'> & {
-    filter: ReceiptFilter;
+  Answer & {
+    onTopRow: (index: number) => void;
     hasArchive: boolean;
     choose: Choose;
   };
@@ -47,6 +46,7 @@ type Props = ListExtras &
 export const ReceiptRows = memo(function ReceiptRows({
   filter,
   slots,
+  partial,
   onTopRow,
   hasArchive,
   choose,
@@ -80,6 +80,7 @@ export const ReceiptRows = memo(function ReceiptRows({
           includesArchive={shelf === 'both'}
           choose={choose}
           notice={notice}
+          partial={partial}
         />
       }
       refreshing={refreshing.busy}

@@ -1,4 +1,4 @@
-import { searchTermsOf } from './search';
+import { readingsOf } from './query';
 
 test.each([
   ['49,90', 4990],
@@ -10,9 +10,12 @@ test.each([
   ['1.234,50', 123450],
   ['1.234', 123400],
   ['50', 5000],
+  ['CHF 50', 5000],
+  ['50,- €', 5000],
   ['RTX 4090', null],
   ['toaster', null],
   ['', null],
 ])('the query "%s" stands for the amount %s', (query, amount) => {
-  expect(searchTermsOf(query).amount).toBe(amount);
+  const [terms = []] = readingsOf(query);
+  expect(terms.length === 1 ? terms[0].amount : null).toBe(amount);
 });

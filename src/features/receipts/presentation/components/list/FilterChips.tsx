@@ -8,9 +8,18 @@ import { size, space } from '@/src/infrastructure/theme/tokens';
 
 import type { Choose } from '../../useReceiptFilter';
 
-type Props = { chosen: string | null; choose: Choose };
+type Props = {
+  categoryId: string | null;
+  /** Null where it is not offered. */
+  endingSoon: boolean | null;
+  choose: Choose;
+};
 
-export const CategoryChips = memo(function CategoryChips({ chosen, choose }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  categoryId,
+  endingSoon,
+  choose,
+}: Props): ReactElement {
   const { t } = useLocale();
   const categories = useCategories();
   const { width } = useWindowDimensions();
@@ -23,12 +32,25 @@ export const CategoryChips = memo(function CategoryChips({ chosen, choose }: Pro
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {[{ id: null, name: t('receipts.list.all') }, ...categories].map(({ id, name }) => (
+      <Chip
+        label={t('receipts.list.all')}
+        selected={categoryId === null && !endingSoon}
+        onPress={() => choose({ categoryId: null, endingSoon: false })}
+      />
+      {endingSoon !== null && (
         <Chip
-          key={id ?? 'all'}
+          icon="schedule"
+          label={t('receipts.list.endingSoon')}
+          selected={endingSoon}
+          onPress={() => choose({ endingSoon: !endingSoon })}
+        />
+      )}
+      {categories.map(({ id, name }) => (
+        <Chip
+          key={id}
           label={name}
-          selected={id === chosen}
-          onPress={() => choose({ categoryId: id === chosen ? null : id })}
+          selected={id === categoryId}
+          onPress={() => choose({ categoryId: id === categoryId ? null : id })}
         />
       ))}
     </ScrollView>

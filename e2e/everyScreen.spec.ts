@@ -17,6 +17,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await inspect(page, 'Review');
     await saveReview(page);
     await inspect(page, 'Detail');
+    await button(page, 'Enlarge page 1').click();
+    await inspect(page, 'Viewer');
+    await button(page, 'Close').click();
     await Promise.all([page.waitForEvent('download'), button(page, 'Share original').click()]);
 
     await page.getByRole('link', { name: /merchant page/ }).click();
@@ -31,6 +34,18 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.goto(path);
       await inspect(page, path);
     }
+
+    await page.goto('/');
+    await page.getByRole('searchbox').fill('quay street');
+    const card = page.getByRole('button', { name: /14 Quay Street/ });
+    await card.waitFor();
+    await inspect(page, 'Search');
+    await card.click({ delay: 700 });
+    await button(page, 'Archive').waitFor();
+    await inspect(page, 'Menu');
+    await button(page, 'Archive').click();
+    await expect(button(page, 'Undo')).toBeEnabled();
+    await inspect(page, 'Undo');
 
     await page.goto('/share');
     await field(page, 'Link to the order').fill('https://www.lampen-muster.example/orders/88120');

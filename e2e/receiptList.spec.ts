@@ -21,7 +21,7 @@ test('acceptance check 8: "49,90" finds an archived receipt with "Include archiv
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('searchbox').fill('49,90');
-  await expect(page.getByText('No matching receipts')).toBeVisible();
+  await expect(page.getByText('Only archived receipts match')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Include archived' }).click();
   await expect(card(page, 'Kettle, €49.90, 10 Mar 2024, Archived')).toBeVisible();
   await expect(card(page, /^Lamp/)).toHaveCount(0);
@@ -104,4 +104,41 @@ test('the list behind a Detail that was opened by its address is whole', async (
   await expect(card(page, 'Product 600,')).toBeInViewport({ ratio: 1 });
   await expect(card(page, 'Product 597,')).toBeInViewport();
   expect(await card(page, /^Product/).count()).toBeLessThan(30);
+});
+
+test('a sheet follows a drag, and closes on a long one', async ({ page }) => {
+  await page.goto('/');
+  await card(page, 'Add receipt').click();
+  const heading = page.getByRole('heading', { name: 'Add receipt' });
+  async function dragBy(distance) {
+    await heading.hover();
+    const { x, y } = await heading.boundingBox();
+    await page.mouse.move(x + 20, y + 10);
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y + 10 + distance, { steps: 20 });
+    await expect.poll(async () => (await heading.boundingBox()).y).toBeGreaterThan(y + distance / 2);
+    await page.mouse.up();
+    return y;
+  }
+  const rest = await dragBy(50);
+  await expect.poll(async () => (await heading.boundingBox()).y).toBeCloseTo(rest, 0);
+  await dragBy(200);
+  await expect(heading).toHaveCount(0);
+});
+
+test('a receipt can be deleted with storage full', async ({ page, baseURL }) => {
+  await seedBrowser(page, numberedReceipts(2));
+  await page.goto('/');
+  await card(page, /^Product 1/).click();
+  const usage = () => page.evaluate(async () => (await navigator.storage.estimate()).usage);
+  // The reserve is written a moment after the start.
+  await expect.poll(usage).toBeGreaterThan(2 ** 20);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: await usage() });
+  await page.reload();
+
+  await card(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(card(page, /^Product 2/)).toBeVisible();
+  await expect(card(page, /^Product 1/)).toHaveCount(0);
 });

@@ -3,6 +3,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import { create } from 'axios';
 
 import { FORMAT, withAttachmentIds } from '../../protocol/records';
+import { SAMPLE_RECEIPT } from '../../test/support/sampleReceipt';
+
+const { pages: _pages, ...SAMPLE_CONTENT } = SAMPLE_RECEIPT;
 
 export const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
@@ -32,29 +35,7 @@ export function receiptRecord(head = {}, content = {}) {
     updatedBy: 'phone',
     deleted: false,
     ...head,
-    content: {
-      merchantId: null,
-      product: 'Toaster',
-      amount: 4990,
-      currency: 'EUR',
-      purchaseDate: '2024-03-10',
-      orderNumber: null,
-      orderUrl: null,
-      categoryId: null,
-      mfrWarrantyMonths: 0,
-      returnDays: 14,
-      statutoryMonths: 24,
-      notes: '',
-      archived: false,
-      subTotals: [],
-      items: null,
-      seller: null,
-      origins: {},
-      consumable: false,
-      source: 'manual',
-      createdAt: 1_700_000_000_000,
-      ...content,
-    },
+    content: { ...SAMPLE_CONTENT, archived: false, createdAt: 1_700_000_000_000, ...content },
   };
 }
 

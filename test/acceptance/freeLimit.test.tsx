@@ -45,6 +45,11 @@ test('Buy leads on to the capture that was asked for', async () => {
   expect(await screen.findByText('Camera photo')).toBeOnTheScreen();
 });
 
+async function pressOnceReady(name) {
+  await screen.findByRole('button', { name, disabled: false });
+  await press(name);
+}
+
 test('problems show inline, and Restore brings back an earlier purchase', async () => {
   await launchApp('/unlock');
   await press('Restore purchase');
@@ -55,7 +60,10 @@ test('problems show inline, and Restore brings back an earlier purchase', async 
   expect(await screen.findByText(/The store can’t be reached/)).toBeOnTheScreen();
 
   await press(/^Buy/);
+  await pressOnceReady('Switch the test purchase off');
+  await pressOnceReady('Restore purchase');
+  // The second half of a double tap lands on what has taken its place.
   await press('Switch the test purchase off');
-  await press('Restore purchase');
-  expect(await screen.findByText(/The app is unlocked/)).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Switch the test purchase off', disabled: false });
+  expect(screen.getByText(/The app is unlocked/)).toBeOnTheScreen();
 });

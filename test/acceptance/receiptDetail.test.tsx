@@ -7,7 +7,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { launchApp, press } from '@/test/support/app';
 import { fixtureBytes } from '@/test/support/fixtures';
-import { seedMerchant, seedPage, seedReceipt } from '@/test/support/seed';
+import { itemNamed, seedMerchant, seedPage, seedReceipt } from '@/test/support/seed';
 import { unreleased } from '@/test/support/standIns/imageManipulator';
 import { sharedFiles } from '@/test/support/standIns/sharing';
 
@@ -180,4 +180,35 @@ test('the viewer opens at the chosen page, and follows buttons and swipes', asyn
   expect(screen.getByText('Page 1 of 3')).toBeOnTheScreen();
   await press('Close');
   expect(screen.queryByText('Page 1 of 3')).toBeNull();
+});
+
+test('Detail lists the items, and one with its own warranty has its own end', async () => {
+  const groceries = Array.from({ length: 58 }, (_, index) => itemNamed(`Food ${index}`, { amount: 100 }));
+  await openDetail({
+    items: [itemNamed('Dryer', { amount: 39900, serial: 'SN-77', warrantyMonths: 120 }), ...groceries],
+  });
+  for (const text of ['Dryer', '€399.00', 'SN-77', '120 months', 'Warranty on Dryer']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getAllByText('10 Mar 2034')).toHaveLength(2);
+  expect(screen.queryByText('Food 57')).toBeNull();
+  await press('Show all 59');
+  expect(screen.getByText('Food 57')).toBeOnTheScreen();
+});
+
+test('Detail lists only the invoices that count, opens at their first page and names both sellers', async () => {
+  await openDetail({
+    merchantId: await seedMerchant('Lampen Muster'),
+    seller: { marketplace: 'eBay', details: {} },
+    pages: [await seedPage('%PDF', 'application/pdf', 3)],
+    subTotals: [
+      { amount: 1250, number: 'R-1', firstPage: 0, lastPage: 0, leftOut: true },
+      { amount: 3000, number: 'R-2', firstPage: 1, lastPage: 2, leftOut: false },
+    ],
+  });
+  for (const text of ['Invoice R-2', 'Pages 2 to 3', 'eBay, sold by Lampen Muster']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Invoice R-1')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Enlarge page 2' })).toBeOnTheScreen();
 });

@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { DEFAULT_CATEGORIES } from '@/src/features/categories/domain/category';
 import { setArchived } from '@/src/features/receipts/data/receiptChanges';
 import { changeSettings } from '@/src/features/settings/data/settingsStore';
+import { plusDays, today } from '@/src/utils/calendar';
 import { launchApp, press } from '@/test/support/app';
-import { seedMerchant, seedReceipt } from '@/test/support/seed';
+import { itemNamed, seedMerchant, seedReceipt, seedTranscript } from '@/test/support/seed';
 import { device } from '@/test/support/standIns/device';
 
 const search = async (text) => fireEvent.changeText(await screen.findByRole('searchbox'), text);
@@ -108,4 +109,66 @@ test('a list that cannot be read says so and can be tried again', async () => {
   device.beforeStatement = () => {};
   await press('Try again');
   expect(await screen.findByText('Toaster')).toBeOnTheScreen();
+});
+
+test('an empty list has no search field or chips', async () => {
+  await launchApp();
+  await screen.findByText('No receipts yet');
+  expect(screen.queryByRole('searchbox')).toBeNull();
+  expect(screen.queryAllByRole('checkbox')).toEqual([]);
+});
+
+test('a search shows the line that matched, and offers what is archived', async () => {
+  const id = await seedReceipt({ product: 'Washer' });
+  await seedTranscript(id, 'Elektro Nord\nModell WM814');
+  await setArchived(id, true);
+  await seedReceipt({ product: 'Lamp' });
+  await launchApp();
+
+  await search('wm 814');
+  await press('Show them');
+  expect(await screen.findByText('Modell WM814')).toBeOnTheScreen();
+});
+
+test('Ending soon keeps urgent deadlines, also those of items, and far ones are told in years', async () => {
+  const daysAgo = (days) => plusDays(today(), -days);
+  await seedReceipt({ product: 'New', purchaseDate: today(), returnDays: 0 });
+  await seedReceipt({ product: 'Shoes', purchaseDate: daysAgo(12) });
+  await seedReceipt({
+    product: 'Washer',
+    purchaseDate: daysAgo(1085),
+    items: [itemNamed('Dryer', { warrantyMonths: 36 })],
+  });
+  await launchApp();
+  await screen.findByText('Warranty ends in 2 years');
+
+  await toggle('Ending soon');
+  await gone('New');
+  expect(screen.getByRole('button', { name: /^Shoes.*Return ends in 2 d/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Washer.*Warranty ends in 1[01] d/ })).toBeOnTheScreen();
+});
+
+test('a receipt that is added while the archive shows is in view afterwards', async () => {
+  await seedReceipt();
+  await launchApp();
+  await toggle('Archived');
+  await screen.findByText('Nothing archived');
+  await act(() => seedReceipt({ product: 'Kettle' }));
+  expect(await screen.findByText('Kettle')).toBeOnTheScreen();
+});
+
+test('a long press offers to archive and to delete', async () => {
+  await seedReceipt();
+  await seedReceipt({ product: 'Kettle' });
+  await launchApp();
+  fireEvent(await screen.findByRole('button', { name: /^Toaster/ }), 'longPress');
+  await press('Archive');
+  await screen.findByText('Receipt archived');
+  await gone('Toaster');
+
+  fireEvent(screen.getByRole('button', { name: /^Kettle/ }), 'longPress');
+  await press('Delete');
+  await screen.findByText('Delete this receipt?');
+  await press('Delete');
+  await screen.findByText('All your receipts are archived');
 });

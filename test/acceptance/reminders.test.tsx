@@ -3,6 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { plusDays, today, toLocalMoment } from '@/src/utils/calendar';
 import { launchApp, press } from '@/test/support/app';
 import { capture, save, type } from '@/test/support/review';
+import { seedReceipt } from '@/test/support/seed';
 import { notifications } from '@/test/support/standIns/notifications';
 
 async function saveTodaysReceipt() {
@@ -43,4 +44,16 @@ test('tapping a notification opens its receipt', async () => {
   await act(async () => notifications.fireNext()());
   expect(await screen.findByRole('heading', { name: 'Receipt' })).toBeOnTheScreen();
   expect(screen.getAllByText('Kettle').length).toBeGreaterThan(0);
+});
+
+test.each([
+  [true, /^Reminded: /],
+  [false, /^Reminder not delivered: /],
+])('Detail stops promising a reminder once its time has come (allowed: %s)', async (allowed, state) => {
+  notifications.permission = { granted: allowed, canAskAgain: false };
+  const id = await seedReceipt({ purchaseDate: plusDays(today(), -13), statutoryMonths: 0 });
+  await launchApp(`/receipt?id=${id}`);
+  await screen.findByText(/^Reminder: /);
+  await act(() => jest.advanceTimersByTimeAsync(90_000));
+  expect(screen.getByText(state)).toBeOnTheScreen();
 });

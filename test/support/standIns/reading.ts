@@ -79,6 +79,6 @@ export const pdfHost = {
   async keep() {
     const file = new File(Paths.cache, `pdf-page-${++pagesDrawn}.jpg`);
     file.write(fixtureBytes('slip.jpg'));
-    return { uri: file.uri, bytes: file.size, discard: () => {} };
+    return { uri: file.uri, bytes: file.size, discard: () => file.exists && file.delete() };
   },
 };

@@ -1,7 +1,7 @@
 import { changeSettings } from '@/src/features/settings/data/settingsStore';
 import { readDb } from '@/src/infrastructure/database/database';
 import { plusDays } from '@/src/utils/calendar';
-import { seedMerchant, seedReceipt } from '@/test/support/seed';
+import { itemNamed, seedMerchant, seedReceipt, seedTranscript } from '@/test/support/seed';
 import { notifications } from '@/test/support/standIns/notifications';
 import { travelTo, travelWhileRunning } from '@/test/support/timeZone';
 
@@ -112,4 +112,50 @@ test('notifications that are switched off count as denied, whatever the permissi
   await reconcileReminders();
   expect(held()).toEqual([]);
   expect(await readDb((db) => listReminders(db, id))).toMatchObject([{ handedOver: false }]);
+});
+
+test('items that end on another day than the receipt share one reminder a day', async () => {
+  const lasting = (name, warrantyMonths) => itemNamed(name, { warrantyMonths });
+  const groceries = Array.from({ length: 60 }, (_, index) => itemNamed(`Food ${index}`));
+  const id = await seedReceipt({ purchaseDate: '2026-05-01', returnDays: 0, product: 'Washer' });
+  await seedTranscript(id, '', [
+    ...groceries,
+    lasting('Cable', 12),
+    lasting('Dryer', 60),
+    lasting('Fridge', 60),
+  ]);
+  await reconcileReminders();
+  expect(held().map(({ content }) => [content.title, content.body])).toEqual([
+    ['Warranty ends on 1 May 2028', 'Washer'],
+    ['Warranty ends on 1 May 2031', 'Dryer, Fridge'],
+  ]);
+
+  await seedReceipt({ purchaseDate: '2026-05-01', returnDays: 0, items: groceries }, id);
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2028-04-01T07:00:00.000Z']);
+});
+
+test('a shorter lead time reminds again of a receipt that was reminded', async () => {
+  await seedReceipt(returnOnly);
+  await reconcileReminders();
+  jest.setSystemTime(Date.parse('2026-05-12T08:00Z'));
+  notifications.fireNext();
+  await reconcileReminders();
+  await changeSettings({ returnLeadDays: 1 });
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-14T07:00:00.000Z']);
+});
+
+test('without permission a missed reminder keeps its time, and with it is made up for', async () => {
+  notifications.permission = { granted: false, canAskAgain: false };
+  const id = await seedReceipt(returnOnly);
+  jest.setSystemTime(Date.parse('2026-05-13T08:00Z'));
+  await reconcileReminders();
+  expect(await readDb((db) => listReminders(db, id))).toMatchObject([
+    { fireAt: Date.parse('2026-05-12T07:00Z') },
+  ]);
+
+  notifications.permission = { granted: true };
+  await reconcileReminders();
+  expect(heldTimes()).toEqual(['2026-05-13T08:01:00.000Z']);
 });

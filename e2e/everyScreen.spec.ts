@@ -48,7 +48,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await inspect(page, 'Undo');
 
     await page.goto('/share');
-    await field(page, 'Link to the order').fill('https://www.lampen-muster.example/orders/88120');
+    await field(page, 'Link or text of the order').fill('https://www.lampen-muster.example/orders/88120');
     await inspect(page, 'Paste a link');
     await button(page, 'Continue').click();
     await waitForReview(page);

@@ -68,7 +68,7 @@ test('a shared text without a web link is explained, and a link waits through Un
   await seedBrowser(page, numberedReceipts(20));
   await page.goto(shareAddress('javascript:alert(1)'));
   await expect(page.getByText('Only web links can be saved')).toBeVisible();
-  await field(page, 'Link to the order').fill(ORDER);
+  await field(page, 'Link or text of the order').fill(ORDER);
   await button(page, 'Continue').click();
   await button(page, /^Buy/).click();
   await waitForReview(page);

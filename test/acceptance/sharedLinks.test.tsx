@@ -11,13 +11,15 @@ import { listDrafts } from '@/src/features/capture/data/draftStore';
 import { openDraft } from '@/src/features/capture/data/openDraft';
 import { addToInbox, beginNextShare } from '@/src/features/intake/data/inbox';
 import { readDb } from '@/src/infrastructure/database/database';
+import { attachments, receipts } from '@/src/infrastructure/database/schema';
 import { today } from '@/src/utils/calendar';
 import { launchApp, press } from '@/test/support/app';
 import { fixturePath } from '@/test/support/fixtures';
 import { capture, holdings, inReview, save, textIn, type } from '@/test/support/review';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
-import { placeFile } from '@/test/support/standIns/capture';
+import { placeFile, willPickDocuments } from '@/test/support/standIns/capture';
 import { device } from '@/test/support/standIns/device';
+import { pdfShowing } from '@/test/support/standIns/reading';
 import { incoming } from '@/test/support/standIns/sharing';
 
 const SHARE_SHEET = 'receiptkeeper://expo-sharing';
@@ -161,7 +163,7 @@ test('a shared file that does not open is refused as a picked one is', async () 
 test('"Paste a link" explains a text without a link, and takes one from the clipboard', async () => {
   await launchApp();
   await capture('Paste a link');
-  await type('Link to the order', 'Rechnung.pdf');
+  await type('Link or text of the order', 'Rechnung.pdf');
   await press('Continue');
   expect(screen.getByText(/^There is no web link/)).toBeOnTheScreen();
 
@@ -177,4 +179,85 @@ test('the app’s own share address keeps the escapes of a link', async () => {
   await launchWith(`receiptkeeper://share?text=${encodeURIComponent(ORDER)}`);
   await inReview();
   expect(textIn('Order link')).toBe(ORDER);
+});
+
+const CONFIRMATION = [
+  'Lampen Muster GmbH',
+  'Vielen Dank für Ihre Bestellung',
+  'Bestellnummer 88120',
+  'Bestelldatum 14.03.2025',
+  'Stehlampe Luna  89,90 €',
+  'Versand  4,90 €',
+  'Gesamtbetrag  94,80 €',
+].join('\n');
+const text = (value) => ({ value, shareType: 'text' });
+
+test('a shared text is read like a page, kept as the original, and known when it comes again', async () => {
+  await launchApp();
+  await share(text(CONFIRMATION));
+  await screen.findByDisplayValue('94.80');
+  expect(['Merchant', 'Product', 'Order number'].map(textIn)).toEqual([
+    'Lampen Muster',
+    'Stehlampe Luna',
+    '88120',
+  ]);
+  await save();
+  expect(await readDb((db) => db.select().from(receipts))).toMatchObject([{ purchaseDate: '2025-03-14' }]);
+  const [{ localPath }] = await readDb((db) => db.select().from(attachments));
+  expect(fs.readFileSync(join(device.root, 'documents', localPath), 'utf8')).toBe(CONFIRMATION);
+
+  for (const again of [text(CONFIRMATION), link('https://lampen-muster.de/konto?order_id=88120')]) {
+    await share(again);
+    await screen.findByText('Already saved');
+    await press('Cancel');
+  }
+  expect(await holdings()).toEqual({ receipts: 1, drafts: 0, files: 1 });
+});
+
+test('a product’s title fills the product, and its make does not replace the link’s shop', async () => {
+  await launchApp();
+  await share(text('Sony Kopfhörer XM5 | Lampen Muster'), link('https://www.lampen-muster.de/p/17'));
+  await inReview();
+  expect(['Merchant', 'Product'].map(textIn)).toEqual(['Lampen Muster', 'Sony Kopfhörer XM5']);
+  expect(await holdings()).toMatchObject({ files: 1 });
+});
+
+test('an invoice with the order number of a saved link offers to attach itself there', async () => {
+  await launchApp();
+  await share(link());
+  await inReview();
+  await save();
+  await press('Back');
+
+  willPickDocuments({ name: 'invoice.pdf', bytes: pdfShowing(CONFIRMATION) });
+  await capture('Import PDF');
+  await press('Attach it there');
+  await screen.findByDisplayValue(ORDER);
+  await screen.findByDisplayValue('94.80');
+  await save();
+  expect(await readDb((db) => db.select().from(receipts))).toMatchObject([
+    { orderUrl: ORDER, amount: 9480, purchaseDate: '2025-03-14' },
+  ]);
+  expect(await holdings()).toEqual({ receipts: 1, drafts: 0, files: 1 });
+});
+
+test('at the free limit a link is listed at once', async () => {
+  for (let count = 0; count < 20; count++) await seedReceipt();
+  await launchApp();
+  await share(link());
+  await screen.findByRole('button', { name: /^Buy/ });
+  await press('Back');
+  await press('Continue Lampen Muster');
+  await screen.findByDisplayValue(ORDER);
+});
+
+test('several shared files become a pile, and the system’s copies go once they are stored', async () => {
+  fs.mkdirSync(join(device.root, 'cache/Documents/Inbox'), { recursive: true });
+  const copies = ['invoice.pdf', 'slip.jpg'].map((name) =>
+    placeFile(fixturePath(name), `cache/Documents/Inbox/${name}`),
+  );
+  await launchApp();
+  await share(...copies.map(({ uri }) => ({ value: uri, shareType: 'file' })));
+  await screen.findByRole('heading', { name: '2 new receipts' }, { timeout: 20_000 });
+  expect(copies.filter(({ uri }) => fs.existsSync(fileURLToPath(uri)))).toEqual([]);
 });

@@ -1,11 +1,14 @@
+import { and, ne, sql } from 'drizzle-orm';
+
 import type { Attachment, ReceiptSource } from '@/src/features/receipts/domain/receipt';
-import { readDb } from '@/src/infrastructure/database/database';
+import { readDb, type Db } from '@/src/infrastructure/database/database';
+import { drafts } from '@/src/infrastructure/database/schema';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
 import { Failure } from '@/src/utils/failure';
 import { MAX_PAGES } from '@/src/utils/limits';
 
-import { withPage } from '../domain/draft';
+import { addedPages, withPage, type Draft } from '../domain/draft';
 import type { IncomingFile } from '../domain/fileKind';
 import { changeDraft } from './draftStore';
 import { removeTemporaryFile } from './incomingFiles';
@@ -23,27 +26,36 @@ export interface PageTarget {
 
 export type RefusedFile = { file: IncomingFile; error: unknown };
 
-async function attach({ draftId, source, replacing }: PageTarget, page: Attachment): Promise<void> {
-  const begunBy: ReceiptSource = source ?? (page.kind === 'image' ? 'photo' : 'pdf');
-  let taken = false;
+/** A saved receipt, archived or not, or an unsaved one. */
+export type Holder = { savedId: string } | { draftId: string };
+
+const holds = ({ pages }: Pick<Draft, 'pages'>, hash: string): boolean =>
+  pages.some(({ sha256, sourceSha256 }) => sha256 === hash || sourceSha256 === hash);
+
+/** The route that a picked file counts as. */
+export const sourceOf = ({ kind }: Attachment): ReceiptSource => (kind === 'image' ? 'photo' : 'pdf');
+
+/** Runs `adopt`, which puts the page into a draft. If that fails, the page's file goes. */
+export async function adoptOrRemove(page: Attachment, adopt: () => Promise<unknown>): Promise<void> {
   try {
-    await changeDraft(
-      draftId,
-      (draft) => {
-        // The same file twice would double an invoice's total.
-        const pickedAgain =
-          !source && !replacing && draft.pages.some((other) => other.sourceSha256 === page.sourceSha256);
-        return pickedAgain ? draft : withPage(draft, page, replacing);
-      },
-      begunBy,
-    ).then((draft) => (taken = draft.pages.includes(page)));
-  } finally {
-    if (!taken) await removeAttachmentFiles([page.localPath]);
+    await adopt();
+  } catch (error) {
+    await removeAttachmentFiles([page.localPath]);
+    throw error;
   }
 }
 
+function attach({ draftId, source, replacing }: PageTarget, page: Attachment): Promise<void> {
+  function add(draft: Draft): Draft {
+    // The same file twice would double an invoice's total.
+    if (!source && !replacing && holds(draft, page.sourceSha256)) throw new Failure('already-added');
+    return withPage(draft, page, replacing);
+  }
+  return adoptOrRemove(page, () => changeDraft(draftId, add, source ?? sourceOf(page)));
+}
+
 export function refuseTooMany(files: readonly IncomingFile[]): void {
-  if (files.length > MAX_PAGES) throw new Failure('too-many-pages');
+  if (files.length > MAX_PAGES) throw new Failure('too-many-files');
 }
 
 /** Stores the files one by one, so that neither a bad one nor the app's end loses those before it. */
@@ -64,17 +76,31 @@ export async function turnPage(draftId: string, page: Attachment): Promise<void>
   await attach({ draftId, replacing: page.id }, await storeTurned(page));
 }
 
-/** The id of a saved receipt, archived or not, that already holds one of the files. */
-export async function findSavedCopy(
-  files: readonly IncomingFile[],
-  exceptId: string,
-): Promise<string | null> {
+/** The id of an unsaved draft that adds the file. */
+export async function findDraftWithFile(db: Db, hash: string, exceptId = ''): Promise<string | null> {
+  // The search in SQL spares parsing every draft of a pile for each of its files.
+  const rows = await db
+    .select()
+    .from(drafts)
+    .where(and(sql`instr(${drafts.content}, ${hash})`, ne(drafts.id, exceptId)));
+  const found = rows.map(({ content }) => content as Draft);
+  return found.find((draft) => holds({ pages: addedPages(draft) }, hash))?.id ?? null;
+}
+
+export async function findHolderOf(db: Db, hash: string, exceptId = ''): Promise<Holder | null> {
+  const savedId = await findReceiptWithFile(db, [hash], exceptId);
+  if (savedId) return { savedId };
+  const draftId = await findDraftWithFile(db, hash, exceptId);
+  return draftId ? { draftId } : null;
+}
+
+/** What already holds one of the files, other than the draft that they are meant for. */
+export async function findHolder(files: readonly IncomingFile[], draftId: string): Promise<Holder | null> {
   for (const file of files) {
     // A file that cannot be read is reported when it is added.
     const hash = await readIncoming(file).then(sha256Of, () => null);
-    if (!hash) continue;
-    const savedId = await readDb((db) => findReceiptWithFile(db, [hash], exceptId));
-    if (savedId) return savedId;
+    const holder = hash && (await readDb((db) => findHolderOf(db, hash, draftId)));
+    if (holder) return holder;
   }
   return null;
 }

@@ -14,7 +14,7 @@ import { device } from '@/test/support/standIns/device';
 import { savedImages, unreleased } from '@/test/support/standIns/imageManipulator';
 
 import { pdf, photo, picture } from '../testing/samples';
-import { addFiles, findSavedCopy, turnPage } from './draftPages';
+import { addFiles, findHolder, turnPage } from './draftPages';
 import { startEditDraft } from './draftBeginning';
 import { findDraft } from './draftStore';
 import { tidyStorage } from './storageTidying';
@@ -80,7 +80,7 @@ describe('adding files', () => {
     await turnPage(ID, (await draft()).pages[0]);
     expect([...savedImages.values()]).toMatchObject([{ steps: [{ rotate: 90 }] }]);
     await saveAs('Lindner');
-    expect(await findSavedCopy([file], 'other')).toBe(ID);
+    expect(await findHolder([file], 'other')).toEqual({ savedId: ID });
     expect(await holdings()).toEqual({ receipts: 1, drafts: 0, files: 1 });
   });
 });
@@ -92,9 +92,9 @@ test('a copy counts in an archived receipt, and not in a deleted one', async () 
   const mark = (flags) => writeDb([], (db) => db.update(receipts).set(flags).where(eq(receipts.id, ID)));
 
   await mark({ archived: true });
-  expect(await findSavedCopy([file], 'other')).toBe(ID);
+  expect(await findHolder([file], 'other')).toEqual({ savedId: ID });
   await mark({ deleted: true });
-  expect(await findSavedCopy([file], 'other')).toBeNull();
+  expect(await findHolder([file], 'other')).toBeNull();
 });
 
 describe('a disk that fills up', () => {

@@ -17,3 +17,15 @@ export function cameraHref({ draftId, source, replacing }: PageTarget): string {
 export function unlockHref(next: string): string {
   return `/unlock?next=${encodeURIComponent(next)}`;
 }
+
+/** Unlock, which says that what leads to `next` was kept. */
+export function keptHref(next: string): string {
+  return `${unlockHref(next)}&kept=1`;
+}
+
+export const PILE_HREF = '/pile';
+
+/** The pile in Review, from that draft on. */
+export function queueHref(draftId?: string): string {
+  return draftId ? `/queue?at=${draftId}` : '/queue';
+}

@@ -4,7 +4,9 @@ import { queries } from '@/src/infrastructure/state/queries';
 
 import { findDraft, listDrafts } from '../data/draftStore';
 import { findMisnamed, openDraft, type OpenDraft } from '../data/openDraft';
+import { readPile } from '../data/pile/pileStore';
 import { listRecentCurrencies } from '../data/recentCurrencies';
+import { draftIdsOf } from '../domain/pile';
 
 export type UnfinishedDraft = OpenDraft & { updatedAt: number };
 
@@ -37,8 +39,10 @@ export const { useOpenDraftQuery, useMisnamedQuery, useUnfinishedDraftsQuery, us
         query: () => () =>
           readDb(async (db) => {
             const unfinished: UnfinishedDraft[] = [];
+            const inPile = new Set(draftIdsOf(await readPile(db)));
             for (const { draft, updatedAt } of await listDrafts(db))
-              if (draft.hasContent) unfinished.push({ ...(await openDraft(db, draft)), updatedAt });
+              if (draft.hasContent && !inPile.has(draft.id))
+                unfinished.push({ ...(await openDraft(db, draft)), updatedAt });
             return unfinished;
           }),
         providesTags: FORM_TOPICS,

@@ -8,8 +8,8 @@ import { pickPdfs } from '../data/documentPicker';
 import { scanPages } from '../data/documentScanner';
 import type { PageTarget } from '../data/draftPages';
 import { pickPhotos } from '../data/photoPicker';
-import { cameraHref, receiptHref, reviewHref } from './captureLinks';
-import { importFiles } from './importFiles';
+import { cameraHref, reviewHref } from './captureLinks';
+import { beginWithFiles, importFiles } from './importFiles';
 import { useOpenInPlace } from './stackNavigation';
 
 export type CaptureRoute = 'camera' | 'scan' | 'photo' | 'pdf';
@@ -22,7 +22,7 @@ export interface CaptureRoutes extends Action {
   importing: boolean;
 }
 
-/** The four ways to a page. With `backToReview` they add to the draft that is open; without, they open Review. */
+/** The four ways to a page. With `backToReview` they add to the draft that is open; without, they open Review, or the pile. */
 export function useCaptureRoutes(
   target: Omit<PageTarget, 'source'>,
   backToReview?: (then?: () => void) => void,
@@ -44,9 +44,13 @@ export function useCaptureRoutes(
     if (!files) return leaveFor(cameraHref({ ...target, source }));
 
     setImporting(true);
-    const outcome = await importFiles({ ...target, source }, files).finally(() => setImporting(false));
-    if (outcome === 'dropped') return;
-    if (outcome !== 'added') leaveFor(receiptHref(outcome.savedId));
+    const taking =
+      source || backToReview
+        ? importFiles({ ...target, source }, files)
+        : beginWithFiles(files, target.draftId);
+    const outcome = await taking.finally(() => setImporting(false));
+    if (!outcome || outcome === 'dropped') return;
+    if (outcome !== 'added') leaveFor(outcome.href);
     else if (backToReview) backToReview();
     else openInPlace(reviewHref(target.draftId));
   }

@@ -41,7 +41,9 @@ export async function beginNextShare(): Promise<WaitingShare | null> {
   return begun;
 }
 
-export async function finishShare({ id, share }: WaitingShare): Promise<void> {
+/** Several files that were taken in belong to the pile, which removes each once it is stored. */
+export async function finishShare({ id, share }: WaitingShare, wasTakenIn: boolean): Promise<void> {
   await changeInbox((inbox) => inbox.filter((waiting) => waiting.id !== id));
-  if ('uris' in share) share.uris.filter(isOwnCopy).forEach(removeTemporaryFile);
+  if (!('uris' in share) || (wasTakenIn && share.uris.length > 1)) return;
+  share.uris.filter(isOwnCopy).forEach(removeTemporaryFile);
 }

@@ -1,4 +1,4 @@
-import { isSameLink } from './sameLink';
+import { isSameOrder } from './sameOrder';
 import { arrivalAt, isOwnCopy } from './share';
 
 test.each([
@@ -25,5 +25,5 @@ test.each([
   ['https://example.com/o?id=1', 'https://example.com/o?id=2', false],
   ['https://example.com/#/o/1', 'https://example.com/#/o/2', false],
 ])('%s and %s are one link: %s', (one, other, isSame) => {
-  expect(isSameLink(one, other)).toBe(isSame);
+  expect(isSameOrder({ url: one }, { url: other })).toBe(isSame);
 });

@@ -2,7 +2,7 @@ import { MAX_SHARED_CHARACTERS } from '@/src/utils/limits';
 
 import { queryValues } from './queryValues';
 
-/** What another app handed over: files, or else a text that should hold a link. */
+/** What another app handed over: files, or else a text. */
 export type Share = { uris: string[] } | { text: string };
 
 const FILE_URI = /^(?:file|content):\/\//i;

@@ -15,7 +15,7 @@ export interface OrderLink {
   orderNumber?: string;
 }
 
-type LinkRefusal = 'no-link' | 'not-web' | 'too-long';
+export type LinkRefusal = 'no-link' | 'not-web' | 'too-long';
 
 // Direction marks, zero-width characters and soft hyphens, which apps put around links and inside long ones.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { useForeground } from '@/components/useForeground';
-import { tellUser } from '@/src/features/capture/presentation/importFiles';
+import { tellUser, type Destination } from '@/src/features/capture/presentation/importFiles';
 import { currentLocale, useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { radius, shadow, space } from '@/src/infrastructure/theme/tokens';
@@ -13,8 +13,8 @@ import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import { arrivals, collectArrivals } from '../data/arrivals';
 import { beginNextShare, finishShare, type WaitingShare } from '../data/inbox';
-import { readSharedLink } from '../domain/sharedLink';
-import { takeInFiles, takeInLink, type Destination } from './intake';
+import { readOrder } from '../domain/sharedOrder';
+import { takeInFiles, takeInOrder } from './intake';
 import { useOpenDestination } from './useOpenDestination';
 
 // A file that brings the app down must not do so at every launch.
@@ -31,10 +31,10 @@ const tellFailure = (error: unknown): null =>
 async function takeIn({ id, share, attempts }: WaitingShare): Promise<Destination | null> {
   if (attempts > MOST_ATTEMPTS) throw new Failure('unexpected');
   if ('uris' in share) return takeInFiles(id, share.uris);
-  const link = readSharedLink(share.text);
-  return 'refusal' in link
-    ? tellNotAdded(currentLocale().t(`intake.refusals.${link.refusal}`))
-    : takeInLink(link);
+  const order = readOrder(share.text);
+  return 'refusal' in order
+    ? tellNotAdded(currentLocale().t(`intake.refusals.${order.refusal}`))
+    : takeInOrder(order);
 }
 
 function AddingBanner(): ReactElement {
@@ -63,7 +63,7 @@ export function ShareService(): ReactElement | null {
         if (hasFiles) setAdding(true);
         const destination = await takeIn(waiting).catch(tellFailure);
         if (hasFiles) setAdding(false);
-        await finishShare(waiting);
+        await finishShare(waiting, destination !== null);
         if (destination) open(destination);
       }
     }

@@ -1,49 +1,53 @@
 import { startLinkDraft } from '@/src/features/capture/data/draftBeginning';
-import { receiptHref, reviewHref, unlockHref } from '@/src/features/capture/presentation/captureLinks';
-import { askAlreadySaved, importFiles } from '@/src/features/capture/presentation/importFiles';
-import { proposeMerchant } from '@/src/features/merchants/data/merchantMatching';
-import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
+import { findHolderOf, type Holder } from '@/src/features/capture/data/draftPages';
+import { startTextDraft } from '@/src/features/capture/data/textDraft';
+import {
+  beginWithFiles,
+  settleCopy,
+  toDraft,
+  type Destination,
+} from '@/src/features/capture/presentation/importFiles';
 import { readDb } from '@/src/infrastructure/database/database';
+import { sha256Of } from '@/src/infrastructure/files/sha256';
 
-import { findLinkDraft, findSavedLink } from '../data/knownLinks';
+import { findOrder } from '../data/knownOrders';
 import { decoded } from '../domain/queryValues';
-import type { OrderLink } from '../domain/sharedLink';
+import { isOwnCopy } from '../domain/share';
+import type { Order } from '../domain/sharedOrder';
 
 // Each way in resolves to where the user goes next, or to null if they backed out.
 
-export interface Destination {
-  href: string;
-  draftId?: string;
+async function findKnown({ link, text, isTitle }: Order): Promise<Holder | null> {
+  const hash = text && (await sha256Of(new TextEncoder().encode(text)));
+  const sameText = hash ? await readDb((db) => findHolderOf(db, hash)) : null;
+  if (sameText || !link) return sameText;
+  const known = await readDb((db) => findOrder(db, link));
+  if (!known || !text || isTitle) return known;
+  // A confirmation says more than its link did, so it is read. Review offers to attach it to the saved order.
+  return 'savedId' in known && !link.orderNumber ? known : null;
 }
 
-/** At the free limit the draft is kept, and waits behind Unlock. */
-async function toDraft(draftId: string): Promise<Destination> {
-  const review = reviewHref(draftId);
-  return { draftId, href: (await hasFreeSlot()) ? review : unlockHref(review) };
-}
+export async function takeInOrder(order: Order): Promise<Destination | null> {
+  const known = await findKnown(order);
+  if (known && 'draftId' in known) return toDraft(known.draftId);
+  const choice = known ? await settleCopy(known) : 'keep';
+  if (choice !== 'keep') return choice;
 
-export async function takeInLink(link: OrderLink): Promise<Destination | null> {
-  const begun = await readDb((db) => findLinkDraft(db, link.url));
-  if (begun) return toDraft(begun);
-
-  const savedId = await readDb((db) => findSavedLink(db, link.url));
-  if (savedId) {
-    const answer = await askAlreadySaved();
-    if (answer !== 'keep') return answer && { href: receiptHref(savedId) };
-  }
-  const known = await readDb((db) => proposeMerchant(db, { printedName: link.merchant, url: link.url }));
-  return toDraft(await startLinkDraft({ ...link, merchant: known?.name ?? link.merchant }));
+  const { link, text } = order;
+  return toDraft(
+    await (text ? startTextDraft({ ...order, text, copyAccepted: known !== null }) : startLinkDraft(link!)),
+  );
 }
 
 /** A content URI ends in an id, not in a name. */
 const nameIn = (uri: string): string | undefined =>
   (uri.startsWith('file:') && decoded(uri.slice(uri.lastIndexOf('/') + 1))) || undefined;
 
-export async function takeInFiles(draftId: string, uris: readonly string[]): Promise<Destination | null> {
-  const outcome = await importFiles(
-    { draftId },
-    uris.map((uri) => ({ uri, name: nameIn(uri) })),
+export function takeInFiles(draftId: string, uris: readonly string[]): Promise<Destination | null> {
+  // A single file goes with its share, since a second attempt would need it again.
+  const isPile = uris.length > 1;
+  return beginWithFiles(
+    uris.map((uri) => ({ uri, name: nameIn(uri), temporary: isPile && isOwnCopy(uri) })),
+    draftId,
   );
-  if (outcome === 'dropped') return null;
-  return outcome === 'added' ? toDraft(draftId) : { href: receiptHref(outcome.savedId) };
 }

@@ -2,7 +2,7 @@ import { findFocusedRoute, type NavigationState, type PartialState } from '@reac
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { Destination } from './intake';
+import type { Destination } from '@/src/features/capture/presentation/importFiles';
 
 type State = NavigationState | PartialState<NavigationState> | undefined;
 
@@ -12,7 +12,8 @@ const PASSING_ROUTES = ['capture', 'share'];
 function showsDraft(state: State, draftId: string): boolean {
   return (state?.routes ?? []).some(
     ({ name, params, state: inner }) =>
-      (name === 'review' && Object.values(params ?? {}).includes(draftId)) || showsDraft(inner, draftId),
+      (['review', 'queue'].includes(name) && Object.values(params ?? {}).includes(draftId)) ||
+      showsDraft(inner, draftId),
   );
 }
 
@@ -22,7 +23,9 @@ export function useOpenDestination(): (destination: Destination) => void {
   return useCallback(
     ({ href, draftId }) => {
       const state = navigation.getRootState();
-      const isPassing = PASSING_ROUTES.includes((state && findFocusedRoute(state)?.name) ?? '');
+      const shown = (state && findFocusedRoute(state)?.name) ?? '';
+      if (href === `/${shown}`) return;
+      const isPassing = PASSING_ROUTES.includes(shown);
       if (draftId && showsDraft(state, draftId)) {
         if (isPassing) router.back();
       } else if (isPassing) router.replace(href);

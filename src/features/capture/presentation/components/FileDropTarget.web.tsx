@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';
 import { failureCodeOf } from '@/src/utils/failure';
 
 import type { IncomingFile } from '../../domain/fileKind';
-import { receiptHref, unlockHref } from '../captureLinks';
-import { importFiles, startDraftFromFiles, tellUser } from '../importFiles';
+import { PILE_HREF, queueHref } from '../captureLinks';
+import { beginWithFiles, importFiles, tellUser } from '../importFiles';
 
 const carriesFiles = (data: DataTransfer | null): data is DataTransfer =>
   Boolean(data?.types.includes('Files'));
@@ -28,17 +27,17 @@ function filesOf({ files }: DataTransfer): IncomingFile[] {
 
 async function addToOpenDraft(draftId: string, files: IncomingFile[]): Promise<void> {
   const outcome = await importFiles({ draftId }, files);
-  if (typeof outcome === 'object') router.push(receiptHref(outcome.savedId));
+  if (typeof outcome === 'object') router.push(outcome.href);
 }
 
-async function beginDraft(files: IncomingFile[], inPlace: boolean): Promise<void> {
-  const href = await startDraftFromFiles(files);
-  if (!href) return;
-  const blocked = href.startsWith('/review') && !(await hasFreeSlot());
-  router[inPlace ? 'replace' : 'push'](blocked ? unlockHref(href) : href);
+async function begin(files: IncomingFile[], pathname: string): Promise<void> {
+  const destination = await beginWithFiles(files);
+  // The pile's own screens show what is added to it.
+  if (!destination || (files.length > 1 && [PILE_HREF, queueHref()].includes(pathname))) return;
+  router[pathname === '/capture' ? 'replace' : 'push'](destination.href);
 }
 
-/** Takes files that are dropped or pasted anywhere. In Review they join the draft; elsewhere they begin one. */
+/** Takes files that are dropped or pasted anywhere. In Review they join the draft; elsewhere they begin one, or a pile. */
 export function FileDropTarget(): ReactElement | null {
   const { t } = useLocale();
   const styles = useStyles();
@@ -57,8 +56,8 @@ export function FileDropTarget(): ReactElement | null {
       event.preventDefault();
 
       const files = filesOf(data);
-      (openDraft ? addToOpenDraft(openDraft, files) : beginDraft(files, pathname === '/capture')).catch(
-        (error: unknown) => tellUser(t('capture.notAdded'), t(`failures.${failureCodeOf(error)}`)),
+      (openDraft ? addToOpenDraft(openDraft, files) : begin(files, pathname)).catch((error: unknown) =>
+        tellUser(t('capture.notAdded'), t(`failures.${failureCodeOf(error)}`)),
       );
     },
     [openDraft, pathname, t],

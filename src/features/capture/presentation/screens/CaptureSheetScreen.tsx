@@ -12,10 +12,11 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import { startManualDraft } from '../../data/draftBeginning';
-import { reviewHref, unlockHref } from '../captureLinks';
+import { PILE_HREF, reviewHref, unlockHref } from '../captureLinks';
 import { RouteRows } from '../components/RouteRows';
 import { UnfinishedDrafts } from '../components/UnfinishedDrafts';
 import { useUnfinishedDraftsQuery } from '../draftQueries';
+import { PileRow } from '../pile/PileRow';
 import { useOpenInPlace } from '../stackNavigation';
 import { useCaptureRoutes } from '../useCaptureRoutes';
 
@@ -28,6 +29,7 @@ function CaptureChoices(): ReactElement {
 
   return (
     <SheetPanel title={t('capture.title')} onClose={goBack}>
+      <PileRow onPress={() => openInPlace(PILE_HREF)} />
       {unfinished.length > 0 && (
         <>
           <AppText role="heading" aria-level={2} variant="overline" color="muted">

@@ -13,8 +13,8 @@ import { useAction } from '@/components/useAction';
 import { parseWebAddress } from '@/src/shops/webAddress';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
-import { readSharedLink } from '../../domain/sharedLink';
-import { takeInLink } from '../intake';
+import { readOrder } from '../../domain/sharedOrder';
+import { takeInOrder } from '../intake';
 import { useOpenDestination } from '../useOpenDestination';
 
 function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
@@ -22,8 +22,8 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
   const open = useOpenDestination();
   const { run, busy, failure } = useAction();
   const [text, setText] = useState(sharedText);
-  const link = useMemo(() => readSharedLink(text), [text]);
-  const isRefused = 'refusal' in link;
+  const order = useMemo(() => readOrder(text), [text]);
+  const isRefused = 'refusal' in order;
   const [isPassingOn, setPassingOn] = useState(!isRefused);
   const [showsRefusal, setShowsRefusal] = useState(sharedText !== '');
   const [isClipboardEmpty, setClipboardEmpty] = useState(false);
@@ -32,7 +32,7 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
     setShowsRefusal(true);
     if (isRefused) return;
     await run(async () => {
-      const destination = await takeInLink(link);
+      const destination = await takeInOrder(order);
       if (destination) open(destination);
       else setPassingOn(false);
     });
@@ -71,10 +71,9 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
           setShowsRefusal(false);
           setClipboardEmpty(false);
         }}
-        error={showsRefusal && isRefused ? t(`intake.refusals.${link.refusal}`) : undefined}
+        error={showsRefusal && isRefused ? t(`intake.refusals.${order.refusal}`) : undefined}
         hint={t(isClipboardEmpty ? 'intake.clipboardEmpty' : 'intake.hint')}
         placeholder="https://"
-        inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
         multiline
@@ -82,11 +81,16 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
       <ActionButton kind="tinted" icon="content-paste" label={t('intake.paste')} onPress={paste} />
       {!isRefused && (
         <RowGroup>
-          <Row
-            icon="link"
-            title={link.merchant || t('intake.unknownShop')}
-            description={parseWebAddress(link.url)?.host}
-          />
+          {order.link && (
+            <Row
+              icon="link"
+              title={order.link.merchant || t('intake.unknownShop')}
+              description={parseWebAddress(order.link.url)?.host}
+            />
+          )}
+          {order.text !== undefined && (
+            <Row icon="notes" title={t('intake.text.title')} description={t('intake.text.description')} />
+          )}
         </RowGroup>
       )}
       <Notice tone="neutral" icon="lock-outline" text={t('intake.privacy')} />
@@ -94,7 +98,7 @@ function LinkIntake({ sharedText }: { sharedText: string }): ReactElement {
   );
 }
 
-/** With a link in `text`, it leads straight to Review. Otherwise it is the "Paste a link" form. */
+/** With a link or an order in `text`, it leads straight to Review. Otherwise it is the "Paste a link" form. */
 export function ShareScreen(): ReactElement {
   const { t } = useLocale();
   // useLocalSearchParams would decode the text a second time, which breaks a link that holds escapes.

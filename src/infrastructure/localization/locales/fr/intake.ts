@@ -1,16 +1,18 @@
 export const intake = {
-  field: 'Lien vers la commande',
-  hint: 'Depuis votre navigateur ou l’e-mail du magasin. Le texte autour ne gêne pas.',
+  field: 'Lien ou texte de la commande',
+  hint: 'Un lien de votre navigateur, ou le texte de l’e-mail du magasin.',
   paste: 'Coller',
-  clipboardEmpty:
-    'Le presse-papiers est vide ou l’app n’y a pas accès. Collez le lien vous-même dans le champ.',
+  clipboardEmpty: 'Le presse-papiers est vide ou l’app n’y a pas accès. Collez vous-même dans le champ.',
   go: 'Continuer',
   unknownShop: 'Le lien n’indique pas le magasin',
+  text: { title: 'Texte', description: 'Conservé comme original du reçu' },
   privacy:
-    'Le lien est seulement enregistré. L’app ne charge jamais la page, et vous pourrez joindre la facture plus tard.',
+    'Un lien est seulement enregistré. L’app ne charge jamais la page, et vous pourrez joindre la facture plus tard.',
   refusals: {
-    'no-link': 'Ce texte ne contient aucun lien web. Un lien ressemble à https://example.com/commande.',
+    'no-link':
+      'Ce texte ne contient aucun lien web et trop peu à lire. Un lien ressemble à https://example.com/commande.',
     'not-web': 'Seuls les liens web peuvent être enregistrés. Ils commencent par https:// ou http://.',
-    'too-long': 'Ce texte dépasse 20\u00a0000 caractères. N’utilisez que le lien.',
+    'too-long':
+      'Ce texte dépasse 20\u00a0000 caractères. N’utilisez que le lien ou le passage sur la commande.',
   },
 };

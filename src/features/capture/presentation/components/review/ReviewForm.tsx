@@ -11,6 +11,7 @@ import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { DraftEditor } from '../../useDraftEditor';
 import { PagePreview } from '../pages/PagePreview';
+import { SameOrderOffer } from '../SameOrderOffer';
 import { AmountSection } from './AmountSection';
 import { DraftTextField } from './DraftField';
 import { CategoryField, MerchantField, ProductField, PurchaseDateField } from './DraftFields';
@@ -85,6 +86,7 @@ export function ReviewForm({ editor, queue, ...actions }: Props): ReactElement {
         {wide && <View style={[styles.pages, { paddingBottom: bottom + space.md }]}>{preview}</View>}
         <FormLayout footer={footer} anchors={review.anchors}>
           {queue?.notice}
+          <SameOrderOffer draftId={draft.id} inQueue={Boolean(queue)} />
           <ReviewNotices review={review} stopped={actions.readingStopped} onReadAgain={actions.onReadAgain} />
           {!wide && preview}
           {draft.source === 'link' && link}

@@ -1,0 +1,1 @@
+export { PileScreen as default } from '@/src/features/capture/presentation/pile/PileScreen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionButton } from '@/components/ActionButton';
+import { FailureNotice, Notice } from '@/components/Notice';
+import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
+import { useQuota } from '@/src/features/unlock/presentation/useQuota';
+import { useLocale } from '@/src/infrastructure/localization/locale';
+import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { space } from '@/src/infrastructure/theme/tokens';
+import type { FailureCode } from '@/src/utils/failure';
+
+import { queueHref } from '../captureLinks';
+
+type Props = {
+  /** How many have nothing marked. */
+  ready: number;
+  saving: { done: number; total: number } | null;
+  failure: FailureCode | null;
+  onSaveAll: () => void;
+};
+
+export function PileFooter({ ready, saving, failure, onSaveAll }: Props): ReactElement {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const quota = useQuota();
+  const isFull = Boolean(quota && !allowsNewReceipt(quota)) && !saving;
+  const offersSaving = !isFull && (ready > 0 || saving !== null);
+  return (
+    <View style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
+      <FailureNotice code={failure === 'quota-reached' ? null : failure} />
+      {isFull && <Notice icon="lock-outline" text={t('capture.pile.full')} />}
+      <View style={styles.buttons}>
+        <ActionButton
+          kind={isFull || offersSaving ? 'tinted' : 'primary'}
+          label={t('capture.pile.oneByOne')}
+          disabled={saving !== null}
+          onPress={() => router.push(queueHref())}
+          style={styles.button}
+        />
+        {isFull && (
+          <ActionButton
+            icon="lock-open"
+            label={t('review.unlock')}
+            onPress={() => router.push('/unlock')}
+            style={styles.button}
+          />
+        )}
+        {offersSaving && (
+          <ActionButton
+            label={saving ? t('capture.pile.saving', saving) : t('capture.pile.saveReady', { count: ready })}
+            busy={saving !== null}
+            onPress={onSaveAll}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.background,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

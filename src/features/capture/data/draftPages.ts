@@ -58,13 +58,18 @@ export function refuseTooMany(files: readonly IncomingFile[]): void {
   if (files.length > MAX_PAGES) throw new Failure('too-many-files');
 }
 
+/** Removes those of the files that a picker copied for the app alone. */
+export function removeCopies(files: readonly IncomingFile[]): void {
+  for (const { uri, temporary } of files) if (temporary) removeTemporaryFile(uri);
+}
+
 /** Stores the files one by one, so that neither a bad one nor the app's end loses those before it. */
 export async function addFiles(target: PageTarget, files: readonly IncomingFile[]): Promise<RefusedFile[]> {
   const refused: RefusedFile[] = [];
   for (const file of files) {
     try {
       await attach(target, await storeIncoming(file));
-      if (file.temporary) removeTemporaryFile(file.uri);
+      removeCopies([file]);
     } catch (error) {
       refused.push({ file, error });
     }

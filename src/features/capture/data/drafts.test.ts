@@ -57,7 +57,7 @@ describe('adding files', () => {
   test('a PDF from a content URI is stored byte for byte, and once if it comes twice', async () => {
     const invoice = pdf(2);
     const file = { uri: placeFile(invoice).uri.replace('file://', 'content://mail') };
-    expect(await refusalsOf(file, file)).toEqual([]);
+    expect(await refusalsOf(file, file)).toEqual(['already-added']);
     expect((await storedPage()).equals(invoice.bytes)).toBe(true);
     expect(await holdings()).toEqual({ receipts: 0, drafts: 1, files: 1 });
   });

@@ -10,6 +10,7 @@ import {
   addFiles,
   findHolder,
   refuseTooMany,
+  removeCopies,
   type Holder,
   type PageTarget,
   type RefusedFile,
@@ -91,9 +92,14 @@ export async function importFiles(
   // What the camera has just seen cannot be a copy.
   const holder = target.source ? null : await findHolder(files, target.draftId);
   const choice = holder && (await settleCopy(holder));
-  if (holder && choice !== 'keep') return choice ?? 'dropped';
+  if (holder && choice !== 'keep') {
+    removeCopies(files);
+    return choice ?? 'dropped';
+  }
 
   const refused = await addFiles(target, files);
+  // A scan exists nowhere else, and is taken up again at the next launch.
+  if (!target.source) removeCopies(refused.map(({ file }) => file));
   if (refused.length === files.length) throw refused[0]?.error;
   if (holder && 'savedId' in holder)
     await changeDraft(target.draftId, (draft) => ({ ...draft, copyAccepted: true }));

@@ -132,14 +132,17 @@ describe('Scan document', () => {
 });
 
 describe('Choose photo', () => {
-  test('several photos are the pages of one receipt, and a bad one costs no other', async () => {
+  test('of several photos added to a receipt, a bad one costs no other', async () => {
     await launchApp();
-    phone.willPickPhotos(first, { name: 'notes.jpg', bytes: 'no image' }, second);
+    phone.willPickPhotos(first);
     await capture('Choose photo');
+    phone.willPickPhotos({ name: 'notes.jpg', bytes: 'no image' }, second);
+    await press(/^Add page/);
+    await press(/^Choose photo/);
     await screen.findByText(/notes.jpg\s+This file is not a PDF, an image or an email/);
     await press('OK');
     await inReview();
-    expect(pageButtons()).toHaveLength(2);
+    expect(await holdings()).toEqual({ receipts: 0, drafts: 1, files: 2 });
   });
 
   test('photos picked while Android had closed the app are offered at the next start', async () => {

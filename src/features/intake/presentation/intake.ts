@@ -39,9 +39,11 @@ export async function takeInOrder(order: Order): Promise<Destination | null> {
   );
 }
 
-/** A content URI ends in an id, not in a name. */
-const nameIn = (uri: string): string | undefined =>
-  (uri.startsWith('file:') && decoded(uri.slice(uri.lastIndexOf('/') + 1))) || undefined;
+/** A content URI, and the app's copy of its file, end in an id and not in a name. */
+function nameIn(uri: string): string | undefined {
+  const name = decoded(uri.slice(uri.lastIndexOf('/') + 1));
+  return !uri.startsWith('content:') && name?.includes('.') ? name : undefined;
+}
 
 export function takeInFiles(draftId: string, uris: readonly string[]): Promise<Destination | null> {
   // A single file goes with its share, since a second attempt would need it again.

@@ -4,10 +4,10 @@ import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFile
 import { Failure } from '@/src/utils/failure';
 
 import { newDraft, withPages, type Draft } from '../../domain/draft';
+import type { IncomingFile } from '../../domain/fileKind';
 import { draftIdsOf, NO_PILE, withPurchasesJoined, withPurchaseSplit } from '../../domain/pile';
-import { sourceOf } from '../draftPages';
+import { removeCopies, sourceOf } from '../draftPages';
 import { deleteDraft, draftOrFresh, findDraft, putDraft } from '../draftStore';
-import { removeTemporaryFile } from '../incomingFiles';
 import { changePile } from './pileStore';
 import { workOnPile } from './pileWork';
 
@@ -57,16 +57,16 @@ export async function splitDraft(id: string, firstPageId: string): Promise<void>
 /** Discards all that is not saved. */
 export async function discardPile(): Promise<void> {
   const unused: string[] = [];
-  const pickedCopies: string[] = [];
+  const picked: IncomingFile[] = [];
   await changePile(async (pile, db) => {
     for (const id of draftIdsOf(pile)) {
       const draft = await findDraft(db, id);
       if (draft) unused.push(...(await deleteDraft(db, draft)));
     }
-    pickedCopies.push(...pile.incoming.filter(({ temporary }) => temporary).map(({ uri }) => uri));
+    picked.push(...pile.incoming);
     return NO_PILE;
   });
-  pickedCopies.forEach(removeTemporaryFile);
+  removeCopies(picked);
   await removeAttachmentFiles(unused);
 }
 

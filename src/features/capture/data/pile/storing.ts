@@ -6,9 +6,8 @@ import { Failure, failureCodeOf } from '@/src/utils/failure';
 import { newDraft, withPage } from '../../domain/draft';
 import type { IncomingFile } from '../../domain/fileKind';
 import type { Pile, Refusal } from '../../domain/pile';
-import { adoptOrRemove, findDraftWithFile, sourceOf } from '../draftPages';
+import { adoptOrRemove, findDraftWithFile, removeCopies, sourceOf } from '../draftPages';
 import { putDraft } from '../draftStore';
-import { removeTemporaryFile } from '../incomingFiles';
 import { storeIncoming } from '../pageFiles';
 import { changePile } from './pileStore';
 
@@ -49,5 +48,5 @@ export async function storeFile(file: IncomingFile, isFromEarlierRun: boolean): 
     const code = failureCodeOf(error);
     await refuseFile(file, isFromEarlierRun && code === 'unexpected' ? 'interrupted' : code);
   }
-  if (file.temporary) removeTemporaryFile(file.uri);
+  removeCopies([file]);
 }

@@ -173,6 +173,8 @@ test('the queue survives the free limit and a restart', async () => {
   await press(/^2 receipts are waiting/);
   await press(/^Unlock/);
   await press(/^Buy/);
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull());
+  await press('Back');
   await press('Save 2 ready');
   await onList();
   expect(await holdings()).toMatchObject({ receipts: 22, drafts: 0 });

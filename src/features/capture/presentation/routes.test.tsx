@@ -11,7 +11,7 @@ import { pdf, photo, readerFinds } from '../testing/samples';
 
 const NOTHING = { receipts: 0, drafts: 0, files: 0 };
 const UNEXPECTED = 'Something went wrong. Please try again.';
-const pageButtons = () => screen.getAllByRole('button', { name: /^Enlarge page/ });
+const pageButtons = () => screen.getAllByRole('button', { name: /^Page \d+ of/ });
 
 let first, second, invoice, read;
 beforeAll(async () => {

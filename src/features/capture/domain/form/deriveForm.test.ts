@@ -287,6 +287,17 @@ describe('items', () => {
     ]);
   });
 
+  test("the chosen one's warranty outlasts another reading, also once the table was edited", () => {
+    const chosen = laundry.type('product', 'Dryer');
+    for (const before of [chosen, chosen.choose(puttingItem(2, item('Hose', 900)))]) {
+      const again = before
+        .edit()
+        .withFiles('a', 'b')
+        .read(...laundry.draft.found.invoices);
+      expect(again.save().mfrWarrantyMonths).toBe(60);
+    }
+  });
+
   test('a typed warranty stays, and is that of the product', () => {
     expect(warranties(laundry.type('mfrWarrantyMonths', '12').type('product', 'Dryer').save())).toEqual([
       12,

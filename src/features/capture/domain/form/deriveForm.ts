@@ -1,6 +1,5 @@
 import { DEFAULT_CATEGORIES } from '@/src/features/categories/domain/category';
 import { daysBetween } from '@/src/utils/calendar';
-import { ORIGINS } from '@/src/utils/receiptParts';
 
 import type { Draft } from '../draft';
 import {
@@ -13,15 +12,13 @@ import {
 } from '../receiptForm';
 import type { Candidate, Candidates, FieldState, FormContext, FormState } from './FormState';
 import { itemTableOf, rebased } from './items';
+import { ranked } from './ranking';
 import { readCandidates } from './readValues';
 import { savedCandidates, withdrawsEvidence } from './savedValues';
 import { sellerStateOf } from './seller';
 import { tallyOf, type Tally } from './tally';
 
 type Fields = FormState['fields'];
-
-const MAX_OFFERS = 3;
-const EXPECTED_ON_A_RECEIPT: FieldName[] = ['merchant', 'purchaseDate', 'amount'];
 
 function habitTexts({ shop, categoryIds }: FormContext): Partial<Record<FieldName, string>> {
   const { categoryId, returnDays, statutoryMonths } = shop?.habits ?? {};
@@ -47,31 +44,6 @@ function defaultTexts(draft: Draft, tally: Tally, context: FormContext): Partial
   };
 }
 
-/** The first candidate of the highest rank. A reading that lost is offered, as is what it replaced. */
-function settled(
-  candidates: (Candidate | undefined)[],
-  read: Candidate | undefined,
-  { former, confirmed }: { former?: Candidate; confirmed?: string },
-): FieldState {
-  const [winner] = ORIGINS.flatMap((origin) =>
-    candidates.filter((candidate) => candidate?.origin === origin),
-  );
-  const { text = '', origin = 'default' } = winner ?? {};
-  const wasChecked = text === confirmed || text === former?.text;
-  const doubtful = Boolean(winner?.doubtful) && !wasChecked;
-  const replaced = former?.origin === 'read' && origin !== 'typed' ? [former.text] : [];
-  const others = doubtful ? (read?.runnersUp ?? []) : [read?.text ?? ''];
-  const offers = [...new Set([...others, ...replaced])].filter((offer) => offer !== '' && offer !== text);
-  return {
-    text,
-    origin,
-    doubtful,
-    offers: offers.slice(0, MAX_OFFERS),
-    place: read?.place,
-    sentence: read?.sentence,
-  };
-}
-
 /** A later delivery adds its days to the return window, once the user has said so. */
 function deliveryOf(draft: Draft, tally: Tally, fields: Fields, saved: Candidates): FormState['delivery'] {
   const date = tally.purchase.deliveryDate;
@@ -84,6 +56,25 @@ function deliveryOf(draft: Draft, tally: Tally, fields: Fields, saved: Candidate
   if (days < 1 || base + days > FIELD_LIMITS.returnDays) return null;
   if (isSavedOnly && fields.returnDays.origin === 'read') return null;
   return { date, days, counted: draft.input.fromDelivery ?? saved.returnDays?.text === String(base + days) };
+}
+
+function withDelivery(returnDays: FieldState, days: number): FieldState {
+  // As a default or a habit it would give way to the next one.
+  const origin = returnDays.origin === 'typed' ? 'typed' : 'read';
+  return { ...returnDays, text: String(Number(returnDays.text) + days), origin, offers: [] };
+}
+
+function thingsToCheck({ found, reading, input }: Draft, fields: Fields, { shop }: FormContext): FieldName[] {
+  const wasRead = found !== null || reading === 'failed';
+  const isGuess: Partial<Record<FieldName, boolean>> = {
+    merchant: fields.merchant.text === '' || shop?.doubtful,
+    purchaseDate: true,
+    amount: true,
+  };
+  return FIELD_NAMES.filter((name) => {
+    const { text, origin, doubtful } = fields[name];
+    return doubtful || (wasRead && origin === 'default' && isGuess[name] && text !== input.confirmed[name]);
+  });
 }
 
 /**
@@ -101,30 +92,21 @@ export function deriveForm(draft: Draft, context: FormContext): FormState {
   const habits = habitTexts(context);
   const defaults = defaultTexts(draft, tally, context);
 
-  function settle(
-    name: FieldName,
-    hasNewMerchant: boolean,
-    found = read[name],
-    outranksSaved = false,
-  ): FieldState {
-    const given = (origin: Candidate['origin'], text?: string) =>
-      text === undefined ? undefined : { origin, text };
-    const before = former[name];
-    const stale = { typed: false, read: withdrawn, habit: hasNewMerchant, default: before?.text === '' };
-    const kept = before && !stale[before.origin] ? before : undefined;
-    const candidates = [
-      given('typed', typed[name]),
-      ...(tally.replacesSaved || outranksSaved ? [found, kept] : [kept, found]),
-      given('habit', hasNewMerchant ? habits[name] : undefined),
-      given('default', defaults[name]),
-    ];
-    return settled(candidates, found, { former: before, confirmed: confirmed[name] });
-  }
-
-  const hasNewMerchant = settle('merchant', false).text !== former.merchant?.text;
-  const fields = byField((name) =>
-    settle(name, hasNewMerchant, read[name], name === 'amount' && draft.input.leftOut !== undefined),
-  );
+  const sourcesOf = (name: FieldName) => ({
+    typed: typed[name],
+    read: read[name],
+    saved: former[name],
+    habit: habits[name],
+    preset: defaults[name],
+    confirmed: confirmed[name],
+  });
+  const since = { isReadAnew: tally.replacesSaved, withdrawn, hasNewMerchant: false };
+  const hasNewMerchant = ranked(sourcesOf('merchant'), since).text !== former.merchant?.text;
+  const changes = { ...since, hasNewMerchant };
+  const fields = byField((name) => {
+    const followsTicks = name === 'amount' && draft.input.leftOut !== undefined;
+    return ranked(sourcesOf(name), followsTicks ? { ...changes, isReadAnew: true } : changes);
+  });
   if (draft.orderNumberGuess && fields.orderNumber.text === '')
     fields.orderNumber.offers.push(draft.orderNumberGuess);
 
@@ -133,34 +115,26 @@ export function deriveForm(draft: Draft, context: FormContext): FormState {
   const isChosen = typed.product !== undefined || draft.input.items !== undefined || tally.replacesSaved;
   const ownMonths = table.items.find(({ name }) => isChosen && name === fields.product.text)?.warrantyMonths;
   const months = ownMonths ?? table.baseMonths;
-  if (months !== table.baseMonths) {
+  if (
+    typeof ownMonths === 'number' &&
+    ownMonths !== valueOf('mfrWarrantyMonths', fields.mfrWarrantyMonths.text)
+  ) {
     const own: Candidate = { origin: 'read', text: months === 0 ? '' : String(months) };
-    fields.mfrWarrantyMonths = settle('mfrWarrantyMonths', hasNewMerchant, own, true);
+    fields.mfrWarrantyMonths = ranked(
+      { ...sourcesOf('mfrWarrantyMonths'), read: own },
+      { ...changes, isReadAnew: true },
+    );
   }
 
   const delivery = deliveryOf(draft, tally, fields, former);
-  if (delivery?.counted) {
-    const { text, origin } = fields.returnDays;
-    // As a default or a habit it would give way to the next one.
-    const counted = {
-      text: String(Number(text) + delivery.days),
-      origin: origin === 'typed' ? origin : 'read',
-    } as const;
-    fields.returnDays = { ...fields.returnDays, ...counted, offers: [] };
-  }
+  if (delivery?.counted) fields.returnDays = withDelivery(fields.returnDays, delivery.days);
 
-  const wasRead = draft.found !== null || draft.reading === 'failed';
-  const isMissing = (name: FieldName): boolean =>
-    EXPECTED_ON_A_RECEIPT.includes(name) &&
-    fields[name].origin === 'default' &&
-    fields[name].text !== confirmed[name] &&
-    (fields[name].text === '' || name === 'purchaseDate');
   const texts = byField((name) => fields[name].text);
   return {
     fields,
     texts,
     values: receiptFormSchema.safeParse(texts).data ?? null,
-    toCheck: FIELD_NAMES.filter((name) => fields[name].doubtful || (wasRead && isMissing(name))),
+    toCheck: thingsToCheck(draft, fields, context),
     subTotals: tally.subTotals,
     separable: tally.mixed ? tally.ticked.length : 0,
     items: rebased(table.items, table.baseMonths, months).map((item) =>

@@ -62,7 +62,7 @@ test('shots of a scan outlast a reload, and two of one slip are one invoice', as
   await button(page, 'Done').click();
 
   await waitForReview(page);
-  await expect(button(page, /^Enlarge page/)).toHaveCount(2);
+  await expect(button(page, /^Page \d+ of/)).toHaveCount(2);
   await expect(field(page, 'Amount')).toHaveValue('49.90');
 });
 

@@ -117,7 +117,7 @@ test('WebP and GIF are taken whatever their names say, as the pages of one recei
     named('blank.jpg', await plain(50, 50).gif().toBuffer()),
   ]);
   await waitForReview(page);
-  await expect(button(page, /^Enlarge page/)).toHaveCount(2);
+  await expect(button(page, /^Page \d+ of/)).toHaveCount(2);
   await expect(field(page, 'Amount')).toHaveValue('1234.50');
 });
 
@@ -135,7 +135,7 @@ test('a dropped file begins a receipt, and one pasted into Review joins it', asy
   await handOver(page, 'drop', 'invoice.pdf');
   await waitForReview(page);
   await handOver(page, 'paste', 'two-invoices.pdf');
-  await expect(button(page, /^Enlarge page/)).toHaveCount(3);
+  await expect(button(page, /^Page \d+ of/)).toHaveCount(3);
 });
 
 test('the same file again is "Already saved", and Open leads to its receipt', async ({ page }) => {

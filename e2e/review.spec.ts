@@ -10,6 +10,7 @@ import {
   storedFiles,
   waitForReview,
 } from './support/capture';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -141,4 +142,31 @@ test('markup, formulas, emoji and long texts stay text, or are refused at their 
   await button(page, 'Edit').click();
   for (const label of texts)
     await expect(field(page, label)).toHaveValue(label === 'Notes' ? hostile + long : hostile);
+});
+
+test('on a small phone the strip of the page covers neither a field nor its error', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await importFile(page, fixturePath('invoice.pdf'));
+  for (const label of ['Merchant', 'Amount', 'Product', 'Order number']) {
+    await field(page, label).focus();
+    await expect(button(page, `${label} on the page. Enlarge`)).toBeVisible();
+    await expect(field(page, label)).toBeInViewport({ ratio: 1 });
+  }
+  await field(page, 'Amount').fill('12abc');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('the item table, its editor and the currency picker are accessible', async ({ page }) => {
+  await importFile(page, fixturePath('two-invoices.pdf'));
+  await button(page, /^Items/).click();
+  await inspect(page, 'Review with its items');
+  await button(page, 'Add item').click();
+  await inspect(page, 'item editor');
+  await button(page, 'Close').click();
+  await button(page, /^Currency/).click();
+  await page.getByRole('searchbox').fill('krona');
+  await inspect(page, 'currency picker');
+  await page.getByRole('radio', { name: /^SEK/ }).click();
+  await expect(button(page, 'Currency, SEK')).toBeVisible();
 });

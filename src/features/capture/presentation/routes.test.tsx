@@ -59,7 +59,7 @@ describe('Camera photo', () => {
     await screen.findByText(UNEXPECTED);
     await press('Take photo');
     await inReview();
-    expect(pageButtons()).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Enlarge page 1' })).toBeOnTheScreen();
   });
 
   test('a camera that does not start is explained', async () => {

@@ -16,6 +16,7 @@ const FEATURES = [
   'capture',
   'intake',
   'sync',
+  'backup',
 ];
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**', 'e2e/**'];
@@ -51,6 +52,12 @@ const zones = [
   { target: ['./src/infrastructure', './src/utils'], from: './components' },
   { target: './src/utils', from: './src/infrastructure' },
   { target: ['./components', './src/features', './src/infrastructure'], from: ['./src/shell', './app'] },
+  {
+    target: ['./server', './protocol'],
+    from: ['./app', './components', './src', './scripts'],
+    message: 'The server shares only protocol/ with the app.',
+  },
+  { target: './protocol', from: './server' },
   { target: ['./app', './components', './src'], from: ['./server', './scripts', './test', './bench'] },
 ];
 

@@ -62,6 +62,21 @@ test('commands make a further account and revoke a device with its open codes', 
   expect(await again.pullAll()).toHaveLength(1);
 });
 
+test('`devices` says when each was last seen, and which app has to be updated', async () => {
+  const phone = await joined(server.code);
+  const db = await openServerDb(readConfig(server.variables));
+  await db
+    .updateTable('devices')
+    .set({ seen_at: Date.UTC(2020, 0, 1) })
+    .execute();
+  await db.destroy();
+  expect(server.command('devices').stdout).toMatch(/last seen 2020-01-01T\S+ {2}Test phone$/m);
+
+  const { data } = await phone.http.get('/sync/pull', { params: { format: 1 } });
+  expect(data.error).toContain('Update the app');
+  expect(server.command('devices').stdout).toMatch(/last seen (?!2020).*Test phone.*Update the app/);
+});
+
 test('a wrong command or setting ends with a message that names it', async () => {
   for (const [words, message] of [
     [['add-account', 'main'], 'exists already'],

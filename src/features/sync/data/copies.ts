@@ -3,11 +3,12 @@ import { and, count, eq, gt, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { deleteReceipt } from '@/src/features/receipts/data/receiptChanges';
-import { findReceipt, putReceipt } from '@/src/features/receipts/data/receiptStore';
+import { findReceipt } from '@/src/features/receipts/data/receiptStore';
 import type { Receipt } from '@/src/features/receipts/domain/receipt';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/localValues';
 import { attachmentRecords, attachments, receipts } from '@/src/infrastructure/database/schema';
+import { updateStamp } from '@/src/infrastructure/database/stamps';
 
 import { pairCopies, type CopyPair } from '../domain/copies';
 
@@ -81,7 +82,10 @@ export async function dropCopy(pair: CopyPair): Promise<void> {
     const both = await readPair(db, pair);
     if (both && !both.kept.notes.includes(both.copy.notes)) {
       const notes = `${both.kept.notes}\n${both.copy.notes}`.trim();
-      await putReceipt(db, pair.keptId, { ...both.kept, notes });
+      await db
+        .update(receipts)
+        .set({ notes, ...(await updateStamp(db)) })
+        .where(eq(receipts.id, pair.keptId));
     }
     return both;
   });

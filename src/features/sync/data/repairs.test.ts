@@ -11,6 +11,7 @@ import { withClues } from '@/src/features/merchants/domain/clues';
 import { readDb, writeDb } from '@/src/infrastructure/database/database';
 import { seedMerchant, seedReceipt } from '@/test/support/seed';
 import {
+  agreed,
   connectTo,
   editReceipt,
   pickUp,
@@ -27,18 +28,6 @@ const merge = (kept, absorbed) =>
 const revise = (id, changes, learned = []) =>
   change(async (db) => putMerchant(db, withClues({ ...(await findMerchant(db, id)), ...changes }, learned)));
 const rename = (id, name) => revise(id, { name });
-
-/** Syncs both devices, expects `read` to give the same on each, and returns that. The phone is in hand after. */
-async function agreed(read = () => null) {
-  const results = [];
-  for (const name of ['phone', 'tablet', 'phone', 'tablet', 'phone']) {
-    await pickUp(name);
-    await syncOnce();
-    results.push(await read());
-  }
-  expect(results.at(-1)).toEqual(results.at(-2));
-  return results.at(-1);
-}
 
 beforeEach(async () => {
   server = serveFromMemory();

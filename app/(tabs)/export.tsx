@@ -1,1 +1,12 @@
-export { CsvExportScreen as default } from '@/src/features/export/presentation/screens/CsvExportScreen';
+import type { ReactElement } from 'react';
+
+import { BackupSection } from '@/src/features/backup/presentation/BackupSection';
+import { CsvExportScreen } from '@/src/features/export/presentation/screens/CsvExportScreen';
+
+export default function Export(): ReactElement {
+  return (
+    <CsvExportScreen>
+      <BackupSection />
+    </CsvExportScreen>
+  );
+}

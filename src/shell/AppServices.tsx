@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupService } from '@/src/features/backup/presentation/BackupService';
 import { CaptureService } from '@/src/features/capture/presentation/CaptureService';
 import { ShareService } from '@/src/features/intake/presentation/ShareService';
 import { PdfEngineMount } from '@/src/infrastructure/pdf/PdfEngineMount';
@@ -22,6 +23,8 @@ export function AppServices(): ReactElement {
       <ShareService />
 
       <SyncService />
+
+      <BackupService />
     </>
   );
 }

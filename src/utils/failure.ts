@@ -19,6 +19,11 @@ export type FailureCode =
   | 'page-damaged'
   | 'open-elsewhere'
   | 'newer-data'
+  | 'backup-damaged'
+  | 'backup-foreign'
+  | 'backup-newer'
+  | 'backup-unsafe'
+  | 'backup-too-large'
   | 'unexpected';
 
 /** A failure that the user is told about, in their language. */

@@ -128,17 +128,19 @@ test('Android does not deliver a share again when its task is restored', () => {
   assert.match(activity, /setIntent\(intent\).+LAUNCHED_FROM_HISTORY.+super\.onCreate/s);
 });
 
-test('Android backs up the database, transfers the attachments too, and takes the token nowhere', () => {
+test('Android backs up the compact copy, transfers the database and the attachments, and never the token', () => {
   const { allowBackup, fullBackupContent, dataExtractionRules } = manifest().application;
   const rules = (reference) => xml.parse(read(`android/app/src/main/res/${reference.slice(1)}.xml`));
   const extraction = rules(dataExtractionRules)['data-extraction-rules'];
+  const copy = { domain: 'file', path: 'cloud-copy/' };
+  const everything = ['SQLite/', 'attachments/'].map((path) => ({ domain: 'file', path }));
   assert.equal(allowBackup, 'true');
-  const [database, attachments] = ['SQLite/', 'attachments/'].map((path) => ({ domain: 'file', path }));
-  assert.deepEqual(extraction['cloud-backup'].include, database);
-  assert.deepEqual(extraction['device-transfer'].include, [database, attachments]);
-  assert.deepEqual(rules(fullBackupContent)['full-backup-content'].include, [
-    database,
-    { ...attachments, requireFlags: 'deviceToDeviceTransfer' },
+  assert.deepEqual(extraction['cloud-backup'].include, copy);
+  assert.deepEqual(extraction['device-transfer'].include, everything);
+  assert.deepEqual(rules(fullBackupContent)['full-backup-content'].include, copy);
+  assert.deepEqual(rules(fullBackupContent.replace('xml', 'xml-v28'))['full-backup-content'].include, [
+    copy,
+    ...everything.map((rule) => ({ ...rule, requireFlags: 'deviceToDeviceTransfer' })),
   ]);
 });
 

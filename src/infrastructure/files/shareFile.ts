@@ -32,12 +32,15 @@ export function outgoingCopyOf({ name, content }: OutgoingFile): string {
   return file.uri;
 }
 
-/** Hands a copy of the file to the system's share sheet. */
-export async function shareFile(file: OutgoingFile): Promise<void> {
-  const { name, mimeType } = file;
+export async function openShareSheet(uri: string, name: string, mimeType: string): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   await Promise.race([
-    shareAsync(outgoingCopyOf(file), { mimeType, dialogTitle: name }),
+    shareAsync(uri, { mimeType, dialogTitle: name }),
     new Promise((resolve) => (timer = setTimeout(resolve, REFUSAL_WAIT_MS))),
   ]).finally(() => clearTimeout(timer));
+}
+
+/** Hands a copy of the file to the system's share sheet. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  await openShareSheet(outgoingCopyOf(file), file.name, file.mimeType);
 }

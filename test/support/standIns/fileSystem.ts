@@ -40,6 +40,22 @@ export class File extends Entry {
     device.beforeFileWrite(this.path);
     fs.writeFileSync(this.path, content, typeof content === 'string' ? encoding : null);
   }
+  open() {
+    const { path } = this;
+    const descriptor = fs.openSync(path, 'r+');
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      writeBytes(bytes) {
+        device.beforeFileWrite(path);
+        fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }

@@ -12,6 +12,8 @@ import { receiptsCsv, type ExportedReceipt } from '../domain/receiptsCsv';
 /** Both days are included. An empty end is open. */
 export type DateRange = { from: CalendarDate | ''; to: CalendarDate | '' };
 
+export const ALL_DATES: DateRange = { from: '', to: '' };
+
 const within = ({ from, to }: DateRange): SQL | undefined =>
   and(
     eq(receipts.deleted, false),
@@ -50,12 +52,15 @@ async function listReceiptsIn(db: Db, range: DateRange, t: Translate): Promise<E
 }
 
 /** Oldest first, archived receipts included. */
+export async function csvOf(range: DateRange, t: Translate): Promise<string> {
+  return receiptsCsv(await readDb((db) => listReceiptsIn(db, range, t)));
+}
+
 export async function shareCsv(range: DateRange, t: Translate): Promise<void> {
-  const rows = await readDb((db) => listReceiptsIn(db, range, t));
   const period = range.from ? `${range.from} - ${range.to || today()}` : range.to || today();
   await shareFile({
     name: `${t('tabs.receipts')} ${period}.csv`,
     mimeType: 'text/csv',
-    content: receiptsCsv(rows),
+    content: await csvOf(range, t),
   });
 }

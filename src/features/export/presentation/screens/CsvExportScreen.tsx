@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -17,7 +17,7 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';
 import { space } from '@/src/infrastructure/theme/tokens';
 
-import { countReceiptsIn, shareCsv, type DateRange } from '../../data/exportReceipts';
+import { ALL_DATES, countReceiptsIn, shareCsv, type DateRange } from '../../data/exportReceipts';
 
 const { useExportCountQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
@@ -28,19 +28,18 @@ const { useExportCountQuery } = queries.injectEndpoints({
   }),
 });
 
-const ALL: DateRange = { from: '', to: '' };
-
 const wholeYear = (year: number): DateRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
-export function CsvExportScreen(): ReactElement {
+/** `children` stand above the CSV. */
+export function CsvExportScreen({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useLocale();
-  const [range, setRange] = useState(ALL);
+  const [range, setRange] = useState(ALL_DATES);
   const { run, busy, failure } = useAction();
   const { data: count } = useExportCountQuery(range, { skip: !useIsFocused() });
 
   const year = Number(useToday().slice(0, 4));
   const presets = [
-    { label: t('exporting.all'), ...ALL },
+    { label: t('exporting.all'), ...ALL_DATES },
     { label: String(year), ...wholeYear(year) },
     { label: String(year - 1), ...wholeYear(year - 1) },
   ];
@@ -50,6 +49,7 @@ export function CsvExportScreen(): ReactElement {
   return (
     <TabScreen title={t('tabs.export')}>
       <ScreenScroll>
+        {children}
         <Card style={styles.range}>
           <AppText role="heading" aria-level={2} variant="strong">
             {t('exporting.range')}

@@ -20,5 +20,14 @@ export const failures = {
     'Die Datei dieser Seite ist beschädigt. Stelle eine Sicherung wieder her oder hänge die Seite neu an.',
   'open-elsewhere': 'Die App ist in einem anderen Tab geöffnet. Schließe ihn und versuche es erneut.',
   'newer-data': 'Deine Belege stammen aus einer neueren Version. Aktualisiere die App, um sie zu öffnen.',
+  'backup-damaged':
+    'Diese Sicherung ist unvollständig oder beschädigt. Kopiere sie erneut oder wähle eine andere. Nichts wurde geändert.',
+  'backup-foreign': 'Diese Datei ist keine Sicherung dieser App. Nichts wurde geändert.',
+  'backup-newer':
+    'Diese Sicherung stammt aus einer neueren Version. Aktualisiere die App und versuche es erneut. Nichts wurde geändert.',
+  'backup-unsafe':
+    'Dieses Archiv enthält einen Pfad, der aus ihm hinausführt, und wurde abgelehnt. Nichts wurde geändert.',
+  'backup-too-large':
+    'Dieses Archiv enthält eine Datei über 30 MB oder mehr als 200.000 Dateien und wurde abgelehnt. Nichts wurde geändert.',
   unexpected: 'Etwas ist schiefgegangen. Bitte versuche es erneut.',
 };

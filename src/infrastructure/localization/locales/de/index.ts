@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { capture } from './capture';
 import { categories } from './categories';
 import { claims } from './claims';
@@ -17,6 +18,7 @@ export const german = {
   common,
   tabs,
   failures,
+  backup,
   categories,
   capture,
   claims,

@@ -18,5 +18,12 @@ export const failures = {
   'page-damaged': "This page's file is damaged. Restore a backup, or attach the page again.",
   'open-elsewhere': 'The app is open in another tab. Close that tab, then try again.',
   'newer-data': 'Your receipts were saved by a newer version. Update the app to open them.',
+  'backup-damaged':
+    'This backup is cut short or damaged. Copy it again, or choose another. Nothing was changed.',
+  'backup-foreign': 'This file is not a backup of this app. Nothing was changed.',
+  'backup-newer': 'This backup is from a newer version. Update the app, then try again. Nothing was changed.',
+  'backup-unsafe': 'This archive has a path that leads outside it, so it was refused. Nothing was changed.',
+  'backup-too-large':
+    'This archive holds a file over 30 MB or more than 200,000 files, so it was refused. Nothing was changed.',
   unexpected: 'Something went wrong. Please try again.',
 };

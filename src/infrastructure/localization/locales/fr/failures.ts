@@ -20,5 +20,13 @@ export const failures = {
     'Le fichier de cette page est endommagé. Restaurez une sauvegarde ou joignez de nouveau la page.',
   'open-elsewhere': 'L’app est ouverte dans un autre onglet. Fermez-le, puis réessayez.',
   'newer-data': 'Vos reçus proviennent d’une version plus récente. Mettez l’app à jour pour les ouvrir.',
+  'backup-damaged':
+    'Cette sauvegarde est incomplète ou endommagée. Copiez-la de nouveau ou choisissez-en une autre. Rien n’a été modifié.',
+  'backup-foreign': 'Ce fichier n’est pas une sauvegarde de cette application. Rien n’a été modifié.',
+  'backup-newer':
+    'Cette sauvegarde vient d’une version plus récente. Mettez l’application à jour, puis réessayez. Rien n’a été modifié.',
+  'backup-unsafe': 'Cette archive contient un chemin qui en sort et a été refusée. Rien n’a été modifié.',
+  'backup-too-large':
+    'Cette archive contient un fichier de plus de 30\u00a0Mo ou plus de 200\u00a0000 fichiers et a été refusée. Rien n’a été modifié.',
   unexpected: 'Une erreur est survenue. Veuillez réessayer.',
 };

@@ -1,0 +1,35 @@
+export const backup = {
+  title: 'Backup',
+  backUp: 'Back up everything',
+  contents: 'One ZIP file with the data, the CSV and all originals.',
+  last: 'Last backup: %{time}',
+  never: 'No backup yet.',
+  restore: 'Restore',
+  merges: 'Adds what a backup holds. Nothing newer is replaced.',
+  fileName: 'Receipts backup',
+  'backing-up': 'Backing up…',
+  restoring: 'Restoring…',
+  data: 'Going through the receipts',
+  files: '%{done} of %{total} files',
+  cancelled: 'Cancelled. Nothing was changed.',
+  made: {
+    one: 'Backup of %{count} receipt made. Keep the file somewhere other than this device.',
+    other: 'Backup of %{count} receipts made. Keep the file somewhere other than this device.',
+  },
+  leftOut: {
+    one: '%{count} file or entry is missing or damaged on this device, and is not in the backup.',
+    other: '%{count} files or entries are missing or damaged on this device, and are not in the backup.',
+  },
+  restoredReceipts: { one: '%{count} receipt restored.', other: '%{count} receipts restored.' },
+  restoredFiles: { one: '%{count} file restored.', other: '%{count} files restored.' },
+  nothingNew: 'All receipts in this backup are here already.',
+  damaged: {
+    one: '%{count} file in the backup is damaged and was left out.',
+    other: '%{count} files in the backup are damaged and were left out.',
+  },
+  deletedSince: {
+    one: '%{count} receipt was deleted after this backup and stays deleted.',
+    other: '%{count} receipts were deleted after this backup and stay deleted.',
+  },
+  undelete: 'Bring back',
+};

@@ -1,18 +1,27 @@
 import { strengthsOf, type Signs, type Weights } from '@/src/features/reading/domain/judging/model';
 
 /** One decision: its options, and which of them would have been right. */
-export type Choice = { signs: Signs; isRight: boolean }[];
+export interface Choice {
+  options: { signs: Signs; isRight: boolean }[];
+  fold: number;
+}
+
+/** What is believed of a sign before any receipt is seen. A sign that was seen twice stays near it. */
+export interface Prior {
+  weight: number;
+  strength: number;
+}
 
 interface Option {
-  indexes: number[];
-  strengths: number[];
+  indexes: Int32Array;
+  strengths: Float64Array;
   isRight: boolean;
 }
 
-const ROUNDS = 300;
-const FIRST_STEP = 0.4;
-const MOMENTUM = 0.9;
-const MEMORY = 0.99;
+const ROUNDS = 160;
+const FIRST_STEP = 0.3;
+const MOMENTUM = 0.8;
+const MEMORY = 0.95;
 const DECIMALS = 100;
 
 /** Adds the slope of the choice's negative log likelihood to `slopes`. */
@@ -34,42 +43,47 @@ function addSlopes(options: readonly Option[], weights: Float64Array, slopes: Fl
 }
 
 /**
- * The non-negative weights under which the right options are likeliest (a conditional logit, by projected Adam).
- * `caution` pulls them toward 0, so that a sign that was seen twice decides little.
+ * Returns a function that finds the non-negative weights under which the right options are likeliest (a
+ * conditional logit, by projected Adam), from all choices but those of one fold.
  */
-export function fitWeights(choices: readonly Choice[], caution: number): Weights {
+export function createFitter(choices: readonly Choice[], prior: Prior): (withoutFold?: number) => Weights {
   const names = new Map<string, number>();
   const indexOf = (name: string): number => names.get(name) ?? names.set(name, names.size).size - 1;
   const telling = choices
-    .filter((choice) => choice.some(({ isRight }) => isRight) && choice.some(({ isRight }) => !isRight))
-    .map((choice) =>
-      choice.map(({ signs, isRight }) => {
+    .filter(
+      ({ options }) => options.some(({ isRight }) => isRight) && options.some(({ isRight }) => !isRight),
+    )
+    .map((choice) => ({
+      ...choice,
+      options: choice.options.map(({ signs, isRight }): Option => {
         const held = strengthsOf(signs);
         return {
-          indexes: held.map(([name]) => indexOf(name)),
-          strengths: held.map(([, one]) => one),
+          indexes: Int32Array.from(held, ([name]) => indexOf(name)),
+          strengths: Float64Array.from(held, ([, one]) => one),
           isRight,
         };
       }),
-    );
+    }));
 
-  const weights = new Float64Array(names.size);
-  const drift = new Float64Array(names.size);
-  const spread = new Float64Array(names.size);
-  for (let round = 1; round <= ROUNDS; round++) {
-    const slopes = weights.map((weight) => caution * weight);
-    for (const options of telling) addSlopes(options, weights, slopes);
-    const step = FIRST_STEP * (1 - round / (ROUNDS + 1));
-    slopes.forEach((slope, at) => {
-      drift[at] = MOMENTUM * drift[at]! + (1 - MOMENTUM) * slope;
-      spread[at] = MEMORY * spread[at]! + (1 - MEMORY) * slope ** 2;
-      const move =
-        drift[at] / (1 - MOMENTUM ** round) / (Math.sqrt(spread[at] / (1 - MEMORY ** round)) + 1e-8);
-      weights[at] = Math.max(0, weights[at]! - step * move);
-    });
-  }
-  const rounded = [...names].map(
-    ([name, at]) => [name, Math.round(weights[at]! * DECIMALS) / DECIMALS] as const,
-  );
-  return Object.fromEntries(rounded.sort(([a], [b]) => (a < b ? -1 : 1)));
+  return (withoutFold) => {
+    const weights = new Float64Array(names.size).fill(prior.weight);
+    const drift = new Float64Array(names.size);
+    const spread = new Float64Array(names.size);
+    for (let round = 1; round <= ROUNDS; round++) {
+      const slopes = weights.map((weight) => prior.strength * (weight - prior.weight));
+      for (const { options, fold } of telling) if (fold !== withoutFold) addSlopes(options, weights, slopes);
+      const step = FIRST_STEP * (1 - round / (ROUNDS + 1));
+      slopes.forEach((slope, at) => {
+        drift[at] = MOMENTUM * drift[at]! + (1 - MOMENTUM) * slope;
+        spread[at] = MEMORY * spread[at]! + (1 - MEMORY) * slope ** 2;
+        const move =
+          drift[at] / (1 - MOMENTUM ** round) / (Math.sqrt(spread[at] / (1 - MEMORY ** round)) + 1e-8);
+        weights[at] = Math.max(0, weights[at]! - step * move);
+      });
+    }
+    const rounded = [...names].map(
+      ([name, at]) => [name, Math.round(weights[at]! * DECIMALS) / DECIMALS] as const,
+    );
+    return Object.fromEntries(rounded.sort(([a], [b]) => (a < b ? -1 : 1)));
+  };
 }

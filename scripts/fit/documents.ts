@@ -4,11 +4,14 @@ import type { FileText } from '@/src/features/reading/domain/imaging/fileText';
 import { trainingSamples } from '@/src/features/reading/domain/items/testing/samples';
 import type { Judge } from '@/src/features/reading/domain/judging/judge';
 import { pagesFromPlainText } from '@/src/features/reading/domain/plainText';
+import { generatedTotals } from '@/src/features/reading/domain/testing/generatedTotals';
 import { TODAY } from '@/src/features/reading/domain/testing/read';
 import { SAMPLES } from '@/src/features/reading/domain/testing/samples';
 
 import { readReceiptFile } from '../read/readFile';
 import type { LabelledFile, Truth } from './labels';
+
+const GENERATED_TOTALS = 240;
 
 export interface Document {
   file?: string;
@@ -24,9 +27,11 @@ export function fileDocument(engines: Engines<unknown>, { path, layout, truth }:
 
 /** The project's own made-up receipts, which hold the rare cases that few real ones show. */
 export function sampleDocuments(): Document[] {
-  return [...SAMPLES, ...trainingSamples()].map(([name, text, truth]) => ({
-    layout: name,
-    truth,
-    read: async (judge) => extractReceipt(pagesFromPlainText(text), { today: TODAY, judge }),
-  }));
+  return [...SAMPLES, ...trainingSamples(), ...generatedTotals(0, GENERATED_TOTALS)].map(
+    ([name, text, truth]) => ({
+      layout: name,
+      truth,
+      read: async (judge) => extractReceipt(pagesFromPlainText(text), { today: TODAY, judge }),
+    }),
+  );
 }

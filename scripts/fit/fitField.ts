@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { count, type Ballot, type Candidate } from '@/src/features/reading/domain/judging/ballot';
 import type { Model } from '@/src/features/reading/domain/judging/model';
 
-import { fitWeights, type Choice } from './choiceModel';
+import { createFitter, type Choice } from './choiceModel';
 
 export interface Example {
   fold: number;
@@ -20,40 +20,36 @@ export interface FittedField {
   trials: { isRight: boolean; probability: number }[];
 }
 
-export const FOLDS = 10;
-const RANK_CAUTION = 0.15;
-const TRUST_CAUTION = 0.3;
+const FOLDS = 10;
+// Chosen by cross-validation, for all fields together.
+const RANK_PRIOR = { weight: 1, strength: 1 };
+const TRUST_PRIOR = { weight: 0.5, strength: 1 };
 
 export const foldOf = (layout: string): number =>
   createHash('sha256').update(layout).digest().readUInt32BE() % FOLDS;
 
 export function fitField(examples: readonly Example[]): FittedField {
-  const outside = (choices: readonly Choice[], fold: number): Choice[] =>
-    choices.filter((_, index) => examples[index]!.fold !== fold);
-
-  const rankings = examples.map(({ ballot, isRight }) =>
-    ballot.candidates.map((candidate) => ({ signs: candidate, isRight: isRight(candidate.value) })),
-  );
-  const ranks = Array.from({ length: FOLDS }, (_, fold) => fitWeights(outside(rankings, fold), RANK_CAUTION));
+  const rankings = examples.map(({ ballot, isRight, fold }) => ({
+    fold,
+    options: ballot.candidates.map((signs) => ({ signs, isRight: isRight(signs.value) })),
+  }));
+  const fitRank = createFitter(rankings, RANK_PRIOR);
+  const ranks = Array.from({ length: FOLDS }, (_, fold) => fitRank(fold));
 
   // Trust is learnt from winners that were chosen without their own layout's labels, as on a new receipt.
-  const trustings = examples.map(({ ballot, fold, isRight }): Choice => {
+  const trustings = examples.map(({ ballot, isRight, fold }): Choice => {
     const { standings, trustSigns } = count(ballot, { rank: ranks[fold]!, trust: {} });
     const hasWon = isRight(standings[0]!.candidate.value);
-    return [
-      { signs: trustSigns, isRight: hasWon },
-      { signs: { pro: {}, contra: {} }, isRight: !hasWon },
-    ];
+    const otherwise = { signs: { pro: {}, contra: {} }, isRight: !hasWon };
+    return { fold, options: [{ signs: trustSigns, isRight: hasWon }, otherwise] };
   });
-  const withoutFold = ranks.map((rank, fold) => ({
-    rank,
-    trust: fitWeights(outside(trustings, fold), TRUST_CAUTION),
-  }));
+  const fitTrust = createFitter(trustings, TRUST_PRIOR);
+  const withoutFold = ranks.map((rank, fold) => ({ rank, trust: fitTrust(fold) }));
   return {
-    model: { rank: fitWeights(rankings, RANK_CAUTION), trust: fitWeights(trustings, TRUST_CAUTION) },
+    model: { rank: fitRank(), trust: fitTrust() },
     withoutFold,
     trials: examples.map(({ ballot, fold }, index) => ({
-      isRight: trustings[index]![0]!.isRight,
+      isRight: trustings[index]!.options[0]!.isRight,
       probability: count(ballot, withoutFold[fold]!).probability,
     })),
   };

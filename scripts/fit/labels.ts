@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
 
+import { COUNTRIES } from '@/src/features/reading/domain/countrySigns';
 import type { JudgedField } from '@/src/features/reading/domain/judging/models';
 import { squeeze } from '@/src/features/reading/domain/tokens/letters';
 import { nameKey } from '@/src/shops/nameKey';
@@ -25,14 +26,16 @@ export interface LabelledFile {
   truth: Truth;
 }
 
-/** A set is a file of JSON lines, whose paths start from its folder. */
-export function readSet(manifest: string): LabelledFile[] {
+/** A set is a file of JSON lines, whose paths start from its folder. `SET.jsonl:amount,date` keeps only those labels. */
+export function readSet(set: string): LabelledFile[] {
+  const [manifest = '', kept] = set.split(/:(?=[\w,]+$)/);
   const lines = readFileSync(manifest, 'utf8').split('\n');
   return lines
     .filter((line) => line.trim() !== '')
     .map((line) => {
       const { id, file, layout = id, truth } = labelledFile.parse(JSON.parse(line));
-      return { path: join(dirname(manifest), file), layout, truth };
+      const labels = Object.entries(truth).filter(([name]) => kept?.split(',').includes(name) ?? true);
+      return { path: join(dirname(manifest), file), layout, truth: Object.fromEntries(labels) };
     });
 }
 
@@ -51,6 +54,7 @@ const alike =
 
 const COMPARISONS: Record<JudgedField, Comparison> = {
   amount: (cents, label) => toDecimalString(Number(cents)) === label,
+  country: (code, currency) => COUNTRIES.some((one) => one.code === code && one.currency === currency),
   currency: alike(String),
   date: alike(String),
   merchant: (read, label) => isNear(nameKey(read), nameKey(label), 12),
@@ -65,9 +69,12 @@ const COMPARISONS: Record<JudgedField, Comparison> = {
   website: alike((text) => text.toLowerCase().replace(/^(?:https?:\/\/)?(?:www\.)?|\/.*/g, '')),
 };
 
+/** The labels that a field is checked by where it has none of its own. */
+const STAND_INS: Partial<Record<JudgedField, string>> = { address: 'postcode', country: 'currency' };
+
 /** Tells right values from wrong ones. Undefined where the field has no label; a null label accepts nothing. */
 export function markerFor(field: JudgedField, truth: Truth): ((value: unknown) => boolean) | undefined {
-  const name = field === 'address' && 'postcode' in truth ? 'postcode' : field;
+  const name = field in truth ? field : (STAND_INS[field] ?? field);
   if (!(name in truth)) return undefined;
   const accepted = [truth[name] ?? []].flat().map(String);
   return (value) => accepted.some((label) => COMPARISONS[field](String(value), label));

@@ -3,17 +3,18 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { createJudge, SURE, type Hearing } from '@/src/features/reading/domain/judging/judge';
+import { createJudge, SURE } from '@/src/features/reading/domain/judging/judge';
 import { MODELS, type JudgedField, type Models } from '@/src/features/reading/domain/judging/models';
 
 import { chooseEngines } from '../read/chooseEngines';
 import { located, print, runCommand } from '../read/command';
 import { errorOf, reportOf } from '../read/report';
 import { fileDocument, sampleDocuments, type Document } from './documents';
-import { fitField, foldOf, type Example, type FittedField } from './fitField';
-import { markerFor, readSet } from './labels';
+import { gatherExamples } from './examples';
+import { fitField, foldOf, type FittedField } from './fitField';
+import { readSet } from './labels';
 
-const USAGE = `Usage: npm run -s fit -- SET.jsonl...
+const USAGE = `Usage: npm run -s fit -- SET.jsonl[:LABEL,LABEL]...
 
   --only FIELD,FIELD   leaves the other fields' models as they are
   --cross-validate     writes nothing, and prints each file as read by models fitted without its layout
@@ -21,28 +22,6 @@ const USAGE = `Usage: npm run -s fit -- SET.jsonl...
   --cache FOLDER       keeps what OCR found, for the next run`;
 
 const MODEL_FOLDER = join(__dirname, '../../src/features/reading/domain/judging/models');
-
-/** The decision behind each field. A sum of several invoices has a label, but its parts have none. */
-async function hear(document: Document): Promise<Hearing[]> {
-  const hearings = new Map<JudgedField, Hearing>();
-  const judge = createJudge(MODELS, (hearing) => hearings.set(hearing.field, hearing));
-  const result = await document.read(judge).catch(() => undefined);
-  return result?.invoices.length === 1 ? [...hearings.values()] : [];
-}
-
-async function gatherExamples(
-  documents: readonly Document[],
-  fields: JudgedField[],
-): Promise<Map<JudgedField, Example[]>> {
-  const examples = new Map(fields.map((field): [JudgedField, Example[]] => [field, []]));
-  for (const document of documents) {
-    for (const { field, ballot } of await hear(document)) {
-      const isRight = markerFor(field, document.truth);
-      if (isRight) examples.get(field)?.push({ ballot, isRight, fold: foldOf(document.layout) });
-    }
-  }
-  return examples;
-}
 
 function summaryOf(field: string, { model, trials }: FittedField): string {
   const percent = (test: (trial: (typeof trials)[number]) => boolean): string =>

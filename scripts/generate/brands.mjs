@@ -8,6 +8,7 @@ const INPUTS = [
   'scripts/brands/buildRows.mjs',
   'scripts/brands/webShops.mjs',
   'src/shops/nameKey.ts',
+  'src/shops/legalForms.ts',
   'src/utils/folding.ts',
   'src/utils/wordSet.ts',
 ];

@@ -24,7 +24,6 @@ const block = z.object({
   text: z.string(),
   frame,
   confidence: z.number().optional(),
-  slope: z.number().optional(),
 });
 const pageList = z.array(z.object({ text: z.string().default(''), blocks: z.array(block).default([]) }));
 const positionedText = z.union([pageList, z.object({ pages: pageList }).transform(({ pages }) => pages)]);
@@ -49,14 +48,14 @@ function kindOf(bytes: Uint8Array, path: string): PageSource['kind'] | ((text: s
 
 const NOWHERE = { left: 0, top: 0, width: 0, height: 0 };
 
-/** Pages that come as text count as read already. They may be tilted, unlike an engine's. */
+/** Pages that come as text count as read already. */
 function alreadyRead(pages: readonly TextPage[]): FileText {
   if (pages.length > MAX_PAGES) throw new Failure('too-many-pages');
   return {
     pages: pages.map(({ blocks, source }) => ({
       state: 'seen',
       placed: {
-        blocks: blocks.map((given) => ({ slope: undefined, ...given, shown: NOWHERE })),
+        blocks: blocks.map((given) => ({ ...given, shown: NOWHERE })),
         quarterTurns: 0,
         isExact: source === 'exact',
       },

@@ -47,6 +47,14 @@ export function brandKeys(): Iterable<string> {
   return brandIndex().byKey.keys();
 }
 
+/** How many runs of three letters in a word occur in no brand's name: a misread logo is full of them. */
+export function countOddRuns(word: string): number {
+  let odd = 0;
+  for (let start = 0; start + 3 <= word.length; start++)
+    odd += Number(!list.rows.includes(word.slice(start, start + 3)));
+  return odd;
+}
+
 /** The brand that the whole text names. Many brands are also ordinary words: Netto, Total, Next. */
 export function brandNamed(text: string): Brand | undefined {
   return brandWithKey(nameKey(text));

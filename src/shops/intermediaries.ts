@@ -28,6 +28,13 @@ export const SERVICES = wordSet(`
   postnl parcellab aftership narvar sendcloud 17track parcelsapp
   shopify myshopify woocommerce prestashop shopware wix squarespace jimdo ecwid bigcommerce lightspeed`);
 
+/** Makers of tills and card terminals, carriers and networks, as receipts print them beside the shop's own name. */
+export const BYSTANDERS = wordSet(`
+  sumup zettle worldpay worldline verifone ingenico adyen stripe squareup elavon moneris barclaycard telecash
+  payone concardis hobex clover toasttab lightspeed shopify vectron orderbird gastrofix fiskaly zelty popina
+  l'addition cashpad tiller hiboutik dhl hermes dpd ups fedex royalmail colissimo chronopost
+  facebook instagram twitter tripadvisor youtube fsc`);
+
 /** Services whose name alone is too common a word. */
 export const SERVICE_DOMAINS = wordSet(`
   web.de mail.de email.de online.de mail.com me.com mac.com pm.me orange.fr free.fr sfr.fr telenet.be pt.lu

@@ -1,14 +1,8 @@
 import { fold } from '@/src/utils/folding';
 import { wordSet } from '@/src/utils/wordSet';
 
-/** Forms that are no part of a name wherever they stand: French ones often come first. */
-const LEGAL_FORMS = wordSet(
-  'gmbh mbh gesmbh ggmbh kgaa ohg gbr haftungsbeschrankt sarl sas sasu eurl eirl snc sprl bvba ltd plc llc llp',
-);
-/** Forms that can also begin a name, as in "Co-op" and "AG Jeans". */
-const TRAILING_FORMS = wordSet(
-  'ag kg ug og se eg ek ekfm ekfr ev co cie sa srl spa bv nv ab inc corp corporation limited',
-);
+import { PLAIN_FORMS, TRAILING_FORMS } from './legalForms';
+
 const JOINERS = wordSet('and und et');
 
 const WEB_AFFIXES = /^(?:https?:\/\/)?www\.|\.(?:co\.uk|com\.be|com|net|de|at|ch|fr|be|lu|nl|ie|ca|eu)\b\/?/g;
@@ -28,7 +22,7 @@ function plainWords(name: string): string[] {
 }
 
 const isLegalForm = (word: string, index: number): boolean =>
-  LEGAL_FORMS.has(word) || (index > 0 && TRAILING_FORMS.has(word));
+  PLAIN_FORMS.has(word) || (index > 0 && TRAILING_FORMS.has(word));
 
 /** The words that tell a shop from others: folded, without legal form, punctuation or a domain's ending. */
 export function nameWords(name: string): string[] {

@@ -22,8 +22,12 @@ export function parseWebAddress(text: string): WebAddress | null {
   if (!scheme || !name) return null;
 
   const host = toASCII(name.normalize('NFKC').toLowerCase());
-  const { hostname, domain, isIcann, isIp } = parse(host);
-  const isValid = hasScheme ? Boolean(hostname && (domain ?? isIp)) : Boolean(domain && isIcann && !user);
+  const { hostname, domain, isIcann, isIp, publicSuffix } = parse(host);
+  // ".example" is the ending that is reserved for sample documents.
+  const hasRealEnding = isIcann || publicSuffix === 'example';
+  const isValid = hasScheme
+    ? Boolean(hostname && (domain ?? isIp))
+    : Boolean(domain && hasRealEnding && !user);
   if (!isValid) return null;
   return { url: `${scheme.toLowerCase()}${user}${host}${port}${rest}`, host: host.replace(/\.$/, ''), rest };
 }

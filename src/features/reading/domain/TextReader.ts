@@ -16,11 +16,9 @@ export interface TextBlock {
   frame: Frame;
   /** From 0 to 1, where the engine reports one. */
   confidence?: number;
-  /** How far the baseline drops per unit to the right, where the engine knows. The frame bounds the tilted text. */
-  slope?: number;
 }
 
-/** Positioned text, where every text source joins. Frames are upright, with y growing downwards. */
+/** Positioned text, where every text source joins. Rows are level, with y growing downwards. */
 export interface TextPage {
   text: string;
   blocks: TextBlock[];
@@ -70,6 +68,8 @@ export interface Purchase {
   doubtfulDetails: (keyof SellerDetails)[];
   /** Where the merchant sold through a marketplace, its name. */
   marketplace?: string;
+  /** On a marketplace's own order page, where the merchant is the marketplace: its one seller. */
+  soldBy?: string;
   /** In the order of the page. */
   items: ReceiptItem[];
   /** It reads as a meal or fuel. */

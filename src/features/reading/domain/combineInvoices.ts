@@ -49,12 +49,13 @@ export function combineInvoices(invoices: readonly Purchase[]): Purchase {
     warrantyMonths: main.fields.warrantyMonths,
     returnDays: main.fields.returnDays ?? first.fields.returnDays,
   });
-  const { seller, doubtfulDetails, marketplace, deliveryDate, language, looksLike } = first;
+  const { seller, doubtfulDetails, marketplace, soldBy, deliveryDate, language, looksLike } = first;
   return {
     fields,
     seller,
     doubtfulDetails,
     marketplace,
+    soldBy,
     deliveryDate,
     language,
     looksLike,

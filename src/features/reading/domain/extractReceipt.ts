@@ -7,6 +7,7 @@ import { slipsOn } from './grouping/sideBySide';
 import { splitIntoInvoices, type Invoice } from './invoices';
 import { createJudge, type Judge } from './judging/judge';
 import { findLanguage } from './languages/detection';
+import { contentOf } from './layout/surroundings';
 import { readInvoice } from './readInvoice';
 import type { OCRResult, TextPage } from './TextReader';
 
@@ -31,12 +32,16 @@ export function extractReceipt(
   { today, knownMerchants = [], embeddedXml = [], judge = createJudge() }: ExtractionContext,
 ): Omit<OCRResult, 'pages' | 'unread' | 'printed'> {
   const slips = pages.map(slipsOn);
-  const purchases = purchasesAmong(splitIntoInvoices(slips.flat()));
+  const content = contentOf(slips.flat());
+  const purchases = purchasesAmong(splitIntoInvoices(content.pages, judge));
   const stated = purchases.length === 1 ? embeddedXml.map(parseEmbeddedInvoice).find(Boolean) : undefined;
   const invoices = purchases.map((invoice) => {
     const language = findLanguage(invoice.lines);
-    const country = findCountry(invoice.lines, language);
-    return readInvoice({ ...invoice, language, country, today, judge }, knownMerchants, stated);
+    const margins = content.margins.filter(
+      ({ page }) => page <= invoice.lines.at(-1)!.page && page >= invoice.lines[0]!.page,
+    );
+    const country = findCountry([...invoice.lines, ...margins], language, judge);
+    return readInvoice({ ...invoice, language, country, margins, today, judge }, knownMerchants, stated);
   });
   return {
     ...combineInvoices(invoices),

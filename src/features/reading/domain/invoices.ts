@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@/src/utils/calendar';
 
 import { findTotal, type Total } from './fields/amount';
-import { findReferences, type Reference } from './fields/orderNumber';
+import { findReferences, numberOf, type Reference } from './fields/orderNumber';
+import { createJudge, type Judge } from './judging/judge';
 import { means, says, type Cell, type Line } from './layout/lines';
 import { countRepeatedRows } from './layout/overlap';
 import { highest } from './statistics';
@@ -32,18 +33,13 @@ function isCreditNoteTitle({ phrases, start, text, line }: Cell): boolean {
   return opens && line.amounts.length === 0 && countLetters(text) - lettersIn(phrases) < SPARE_LETTERS;
 }
 
-export function numberOf(references: readonly Reference[], kind: Reference['kind']): string | undefined {
-  const ofKind = references.filter((reference) => reference.kind === kind);
-  return highest(ofKind, ({ score }) => score)?.value;
-}
-
-const statesTotal = ({ total }: Pick<Invoice, 'total'>): boolean =>
+export const statesTotal = ({ total }: Pick<Invoice, 'total'>): boolean =>
   total?.entry !== undefined && plays(total.entry, ...TOTALS);
 
-export function readPage(lines: Line[]): Invoice {
+export function readPage(lines: Line[], judge = createJudge()): Invoice {
   const entries = entriesOf(lines);
   const references = findReferences(lines);
-  const total = findTotal(entries);
+  const total = findTotal(entries, judge);
   const isRefund = statesTotal({ total }) && total!.entry!.negative;
   const isCreditNote =
     isRefund || lines.slice(0, TITLE_ROWS).some(({ cells }) => cells.some(isCreditNoteTitle));
@@ -136,7 +132,7 @@ function startsAnother(page: Invoice, before: readonly Invoice[]): boolean {
   return page.entries.length > 0;
 }
 
-function joined(pages: readonly Invoice[]): Invoice {
+function joined(pages: readonly Invoice[], judge: Judge): Invoice {
   if (pages.length === 1) return pages[0]!;
   const entries = pages.flatMap((page) => page.entries);
   return {
@@ -144,20 +140,20 @@ function joined(pages: readonly Invoice[]): Invoice {
     entries,
     references: pages.flatMap((page) => page.references),
     number: pages.find((page) => page.number)?.number,
-    total: findTotal(entries),
+    total: findTotal(entries, judge),
     isCreditNote: pages[0]!.isCreditNote,
   };
 }
 
 /** Groups pages into invoices. A page whose number and total came before is a copy, and joins that invoice. */
-export function splitIntoInvoices(pages: readonly Line[][]): Invoice[] {
+export function splitIntoInvoices(pages: readonly Line[][], judge: Judge): Invoice[] {
   const groups: Invoice[][] = [];
   const seen = new Map<string, Invoice[]>();
   let current: Invoice[] | undefined;
   pages.forEach((lines, index) => {
     const repeatedRows = countRepeatedRows(pages[index - 1] ?? [], lines);
     if (repeatedRows === lines.length) return;
-    const page = readPage(lines.slice(repeatedRows));
+    const page = readPage(lines.slice(repeatedRows), judge);
     const identity = page.number && !page.isCreditNote ? `${squeeze(page.number)} ${page.total?.value}` : '';
     const original = seen.get(identity);
     if (original) {
@@ -169,5 +165,5 @@ export function splitIntoInvoices(pages: readonly Line[][]): Invoice[] {
     current.push(page);
     if (identity) seen.set(identity, current);
   });
-  return groups.map(joined);
+  return groups.map((group) => joined(group, judge));
 }

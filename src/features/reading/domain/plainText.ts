@@ -19,7 +19,6 @@ export function pagesFromPlainText(text: string): TextPage[] {
           width: line.length * CHARACTER_WIDTH,
           height: LINE_HEIGHT,
         },
-        slope: 0,
       }))
       .filter((block) => block.text.trim() !== ''),
   }));

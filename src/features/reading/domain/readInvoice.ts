@@ -14,37 +14,40 @@ import { nonPurchase } from './terms/nonPurchase';
 import { readTerms } from './terms/readTerms';
 import type { FoundFields, FoundInvoice } from './TextReader';
 
+function amountOf({ total, isCreditNote }: Sheet): FoundFields['amount'] {
+  if (!total) return undefined;
+  const { entry: _entry, ...finding } = total;
+  return { ...finding, doubtful: finding.doubtful || isCreditNote };
+}
+
 export function readInvoice(
   sheet: Sheet,
   knownMerchants: readonly string[],
   stated?: EmbeddedInvoice,
 ): FoundInvoice {
-  const { lines, language, country, today, total, isCreditNote } = sheet;
+  const { lines, language, today } = sheet;
   const goods = readGoods(sheet);
-  const setting = { lines, language, country, parties: findParties(lines) };
+  const parties = findParties(sheet);
   const itemCells = goods.items.map(({ cell }) => cell);
-  const merchant = findMerchant({ ...setting, knownMerchants, itemCells, statedSeller: stated?.seller });
-  const date = findDate(lines, today, country);
+  const knownNames = stated?.seller ? [stated.seller] : knownMerchants;
+  const { merchant, ...sale } = findMerchant(sheet, parties, itemCells, knownNames);
+  const date = findDate(sheet);
   const { itemWarranties, deliveryDate, ...periods } = readTerms(sheet, goods, date);
   const looksLike = nonPurchase(sheet);
-  const { entry: _entry, ...amount } = total ?? {};
 
   const fields: FoundFields = {
     merchant,
     product: goods.product,
-    amount:
-      total && !looksLike
-        ? { ...(amount as typeof total), doubtful: total.doubtful || isCreditNote }
-        : undefined,
-    currency: findCurrency(lines, total?.entry, country),
+    amount: looksLike ? undefined : amountOf(sheet),
+    currency: findCurrency(sheet),
     date,
-    orderNumber: findOrderNumber(sheet.references),
+    orderNumber: findOrderNumber(sheet.references, sheet.judge),
     ...periods,
   };
   return {
     fields: withoutGaps(stated ? withEmbeddedInvoice(fields, stated, lines, today) : fields),
-    seller: withoutGaps(findSeller(setting, merchant?.value)),
-    doubtfulDetails: [],
+    ...findSeller(sheet, parties, merchant),
+    ...sale,
     items: goods.items.map(({ name, amount, serial }, index) => ({
       name,
       amount,

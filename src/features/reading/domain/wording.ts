@@ -2,6 +2,7 @@ import { fold } from '@/src/utils/folding';
 
 import { listOf, VOCABULARIES } from './languages';
 import type { Vocabulary } from './languages/Vocabulary';
+import type { TextSource } from './TextReader';
 import { countLetters, foldInPlace } from './tokens/letters';
 
 const WORD = /[A-Za-zÀ-ÖØ-öø-ÿŒœ\d]+/g;
@@ -10,6 +11,7 @@ const ACRONYMS = new Set(
 );
 /** From this length a word keeps its accents inside a longer one too: Getränkemarkt. */
 const SHORTEST_STEM = 6;
+const SHORTEST_REST = 3;
 
 const PARTICLES = new Set(VOCABULARIES.flatMap(({ particles }) => listOf(particles).map(fold)));
 
@@ -48,7 +50,10 @@ function withAccents(word: string, language: Vocabulary): string {
   const accents = accentsOf(language);
   const lower = word.toLowerCase();
   const isStem = (stem: string): boolean =>
-    stem.length >= SHORTEST_STEM && (lower.startsWith(stem) || lower.endsWith(stem));
+    stem.length >= SHORTEST_STEM &&
+    language.hasCompounds === true &&
+    lower.length - stem.length >= SHORTEST_REST &&
+    (lower.startsWith(stem) || lower.endsWith(stem));
   const stem = accents.has(lower)
     ? lower
     : lower.length > SHORTEST_STEM
@@ -74,11 +79,11 @@ function inTitleCase(word: string, index: number, text: string, language?: Vocab
   return isAbbreviation ? word : capitalised(word);
 }
 
-/** A name as a person would write it: no digits for letters, not all in capitals, with the accents we know. */
-export function polish(printed: string, language?: Vocabulary): string {
+/** A name as a person would write it: no digits for letters, not all in capitals, with the accents that OCR lost. */
+export function polish(printed: string, language?: Vocabulary, source: TextSource = 'ocr'): string {
   const repaired = printed.replace(/\s+/g, ' ').trim().replace(WORD, repairWord);
   const cased = /[a-zà-ÿ]{3}/.test(repaired)
     ? repaired
     : repaired.replace(WORD, (word, index: number) => inTitleCase(word, index, repaired, language));
-  return language ? cased.replace(WORD, (word) => withAccents(word, language)) : cased;
+  return language && source === 'ocr' ? cased.replace(WORD, (word) => withAccents(word, language)) : cased;
 }

@@ -2,56 +2,54 @@ import { distance } from 'fastest-levenshtein';
 
 import type { Cents } from '@/src/utils/money';
 
-import { decide, weigh } from '../evidence';
+import type { Candidate } from '../judging/ballot';
+import type { Judge } from '../judging/judge';
+import { legibilityOf } from '../judging/legibility';
+import type { Signs } from '../judging/model';
 import { says } from '../layout/lines';
 import { highest } from '../statistics';
 import { expectedTotal } from '../sums/arithmetic';
 import { plays, type Entry } from '../sums/entries';
-import { claimsOf, PROOF, type Claim } from '../sums/proofs';
+import { claimsOf, type Claim } from '../sums/proofs';
 import { PAYMENTS, TOTALS, type Role } from '../sums/roles';
 import { adjustments, settlements, type Step } from '../sums/steps';
 import type { Finding } from '../TextReader';
+import { currenciesNamedOn } from '../tokens/currencies';
 
-// An amount's score is that of its best label, plus its proofs, plus these circumstances.
-
-const LABEL: Partial<Record<Role, number>> = {
-  grandTotal: 5,
-  total: 4.5,
-  balance: 4,
-  gross: 2,
-  amount: 2,
-  subtotal: 1,
-};
-
-const CIRCUMSTANCE = {
-  repeated: 0.4,
-  largeType: 0.6,
-  largestTotal: 1,
-  firstTotal: 0.6,
-  largestOnPage: 0.5,
-  onlyAmount: 2,
-  endOfTheSums: 3,
-  provenTwinOfTotal: 2.5,
-  twinOfProvenAmount: -2.5,
-  adjustedFurther: -5,
-  leftAfterPayment: -5,
-  handedOver: -2,
-  blurred: -1.5,
-  negative: -1.5,
-};
-
-const THRESHOLDS = { least: 0.3, sure: 4, lead: 2 };
+/** The labels that a total can have, the most telling first. */
+const LABELS: readonly Role[] = ['grandTotal', 'total', 'balance', 'gross', 'amount', 'subtotal'];
 const MOST_REPEATS = 3;
 const LARGE_TYPE = 1.3;
-/** Below this confidence of the engine, an amount that nothing confirms is doubtful. */
-const CLEARLY_READ = 0.9;
+const PROSE_LENGTH = 60;
 
 export interface Total extends Finding<Cents> {
   entry?: Entry;
 }
 
-const labelWeight = ({ role, clarity }: Entry): number => (LABEL[role] ?? 0) * clarity;
-const isPartOfPurchase = ({ role }: Entry): boolean => role === 'item' || role === 'card' || role in LABEL;
+interface Choice extends Candidate<Cents> {
+  claim: Claim;
+  entry?: Entry;
+}
+
+/** What the page as a whole shows, against which each claim is seen. */
+interface Sums {
+  totals: Entry[];
+  lastSum?: Entry;
+  superseded: ReadonlySet<Cents>;
+  remainders: ReadonlySet<Cents>;
+  largestTotal?: Cents;
+  largestOnPage?: Cents;
+  bestProven: Claim;
+  /** The first total, if no sum bears it out. */
+  unprovenTotal?: Cents;
+  hasChange: boolean;
+  hasTwoCurrencies: boolean;
+}
+
+const labelRank = ({ role, clarity }: Entry): number =>
+  LABELS.includes(role) ? (LABELS.length - LABELS.indexOf(role)) * clarity : 0;
+const isPartOfPurchase = ({ role }: Entry): boolean =>
+  role === 'item' || role === 'card' || LABELS.includes(role);
 /** One misread, lost or added digit apart. */
 const areTwins = (a: Cents, b: Cents | undefined): boolean => distance(String(a), String(b)) === 1;
 
@@ -72,64 +70,99 @@ function supersededSums(entries: readonly Entry[], steps: readonly Step[], lastS
   return new Set(final.map(({ from }) => from.cents));
 }
 
-function isShaky({ cents, printed, proof }: Claim, bestProof: number, entries: readonly Entry[]): boolean {
-  if (proof > 0 || printed.length > 1) return false;
-  return (
-    bestProof > 0 ||
-    (printed[0]!.cell.confidence ?? 1) < CLEARLY_READ ||
-    areTwins(cents, expectedTotal(entries))
-  );
-}
-
-/** The purchase's gross total. */
-export function findTotal(entries: readonly Entry[]): Total | undefined {
-  const steps = adjustments(entries);
-  const claims = claimsOf(entries, steps);
-  const bestProven = highest(claims, ({ proof }) => proof);
-  if (!bestProven) return undefined;
-
+function sumsOf(entries: readonly Entry[], steps: readonly Step[], claims: readonly Claim[]): Sums {
   const totals = entries.filter((entry) => entry.cents > 0 && plays(entry, ...TOTALS));
   // Where no line is called the total, the last result of the sums is it, even if it is called "net".
   const lastSum = totals.length === 0 ? steps.at(-1)?.to : undefined;
-  const superseded = supersededSums(entries, steps, lastSum);
-  const remainders = new Set(settlements(entries).map(({ to }) => to.cents));
-  const largestTotal = highest(totals, ({ cents }) => cents)?.cents;
-  const largestOnPage = highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents;
-  const hasChange = entries.some(({ role, cents }) => role === 'change' && cents > 0);
-  const unprovenTotal = claims.find(
-    ({ proof, printed }) => proof === 0 && printed.includes(totals[0]!),
-  )?.cents;
+  const closing = entries.filter((entry) => plays(entry, ...TOTALS, ...PAYMENTS, 'amount'));
+  return {
+    totals,
+    lastSum,
+    superseded: supersededSums(entries, steps, lastSum),
+    remainders: new Set(settlements(entries).map(({ to }) => to.cents)),
+    largestTotal: highest(totals, ({ cents }) => cents)?.cents,
+    largestOnPage: highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents,
+    bestProven: highest(claims, ({ proofCount }) => proofCount)!,
+    unprovenTotal: claims.find(({ proofCount, printed }) => proofCount === 0 && printed.includes(totals[0]!))
+      ?.cents,
+    hasChange: entries.some(({ role, cents }) => role === 'change' && cents > 0),
+    hasTwoCurrencies: new Set(closing.flatMap(({ line }) => currenciesNamedOn(line))).size > 1,
+  };
+}
 
-  const candidates = claims.map(({ cents, printed, proof }) => {
-    const entry = highest(printed, labelWeight);
-    const ofPurchase = printed.filter(isPartOfPurchase);
-    const circumstances = weigh(CIRCUMSTANCE, {
+function choiceOf(claim: Claim, sums: Sums): Choice {
+  const { cents, printed, proofs, proofCount } = claim;
+  const { totals, bestProven } = sums;
+  const entry = highest(printed, labelRank);
+  const ofPurchase = printed.filter(isPartOfPurchase);
+  const labelled = (...roles: readonly Role[]): number =>
+    entry && roles.includes(entry.role) ? entry.clarity : 0;
+  return {
+    value: cents,
+    cell: entry?.cell,
+    claim,
+    entry,
+    pro: {
+      calledTotal: labelled(...TOTALS),
+      calledGrandTotal: labelled('grandTotal'),
+      calledAmount: labelled('amount', 'gross'),
+      subtotalWithoutTotal: totals.length === 0 ? labelled('subtotal') : 0,
+      ...proofs,
+      proven: proofCount > 0,
       repeated: Math.min(Math.max(ofPurchase.length - 1, 0), MOST_REPEATS),
       largeType: ofPurchase.some(({ cell }) => cell.size > LARGE_TYPE),
-      largestTotal: cents === largestTotal,
+      largestTotal: cents === sums.largestTotal,
       firstTotal: cents === totals[0]?.cents,
-      largestOnPage: cents === largestOnPage,
-      onlyAmount: claims.length === 1,
-      endOfTheSums: cents === lastSum?.cents,
-      provenTwinOfTotal: proof > PROOF.paidInFull && areTwins(cents, unprovenTotal),
-      twinOfProvenAmount: proof === 0 && bestProven.proof > 0 && areTwins(cents, bestProven.cents),
-      adjustedFurther: superseded.has(cents),
-      leftAfterPayment: remainders.has(cents) && cents !== totals[0]?.cents,
-      handedOver: hasChange && printed.some(({ role }) => role === 'cash'),
+      largestOnPage: cents === sums.largestOnPage,
+      endOfTheSums: cents === sums.lastSum?.cents,
+      provenTwinOfTotal: proofCount > Number(proofs.paidInFull) && areTwins(cents, sums.unprovenTotal),
+    },
+    contra: {
+      twinOfProvenAmount: proofCount === 0 && bestProven.proofCount > 0 && areTwins(cents, bestProven.cents),
+      adjustedFurther: sums.superseded.has(cents),
+      leftAfterPayment: sums.remainders.has(cents) && cents !== totals[0]?.cents,
+      handedOver: sums.hasChange && printed.some(({ role }) => role === 'cash'),
+      subtotalBesideTotal: totals.length > 0 ? labelled('subtotal') : 0,
+      carriedOver: printed.some(({ role }) => role === 'carryOver') && cents < (sums.largestTotal ?? 0),
+      inProse: (entry?.cell.text.length ?? 0) > PROSE_LENGTH,
+      converted: sums.hasTwoCurrencies && !proofs.sumOfItems && !proofs.netPlusTax,
+      oneOfARow: (entry?.line.amounts.length ?? 0) > 2 && proofCount === 0,
+      noPartOfPurchase: printed.length > 0 && ofPurchase.length === 0,
+      unprinted: printed.length === 0,
       blurred: entry !== undefined && printed.every(({ blurred }) => blurred),
       negative: entry?.negative ?? false,
-    });
-    return {
-      value: cents,
-      score: (entry ? labelWeight(entry) : 0) + proof + circumstances,
-      cell: entry?.cell,
-    };
-  });
+    },
+  };
+}
 
-  const finding = decide(candidates, THRESHOLDS);
-  if (!finding) return undefined;
-  const winner = claims.find(({ cents }) => cents === finding.value)!;
-  const doubtful =
-    finding.doubtful || winner.printed.length === 0 || isShaky(winner, bestProven.proof, entries);
-  return { ...finding, doubtful, entry: highest(winner.printed, labelWeight) };
+function trustIn({ claim, entry }: Choice, { bestProven }: Sums, entries: readonly Entry[]): Signs {
+  const { cents, printed, proofCount } = claim;
+  const isAlone = proofCount === 0 && printed.length === 1;
+  return {
+    pro: {
+      calledTotal: entry !== undefined && plays(entry, ...TOTALS),
+      proofs: Math.min(proofCount, 2),
+      printedAgain: printed.length > 1,
+    },
+    contra: {
+      ...(isAlone && legibilityOf(entry?.cell)),
+      unprinted: printed.length === 0,
+      blurred: printed.every(({ blurred }) => blurred),
+      rivalIsProven: isAlone && bestProven.proofCount > 0,
+      itemsMissItByADigit: isAlone && areTwins(cents, expectedTotal(entries)),
+    },
+  };
+}
+
+/** The purchase's gross total. */
+export function findTotal(entries: readonly Entry[], judge: Judge): Total | undefined {
+  const steps = adjustments(entries);
+  const claims = claimsOf(entries, steps);
+  if (claims.length === 0) return undefined;
+  const sums = sumsOf(entries, steps, claims);
+  const verdict = judge('amount', {
+    candidates: claims.map((claim) => choiceOf(claim, sums)),
+    trustIn: (winner) => trustIn(winner, sums, entries),
+  });
+  return verdict && { ...verdict.finding, entry: verdict.winner.entry };
 }

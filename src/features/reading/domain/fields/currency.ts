@@ -1,65 +1,52 @@
-import type { Country } from '../countries';
-import { decide, weigh } from '../evidence';
 import { says, type Line } from '../layout/lines';
-import type { Entry } from '../sums/entries';
+import type { Sheet } from '../Sheet';
 import type { Finding } from '../TextReader';
+import { currenciesNamedOn, SHARED_MARKS } from '../tokens/currencies';
 
-/** How each currency is printed, in folded text. A bare $ is the dollar of the receipt's country. */
-const MARKS: Record<string, RegExp> = {
-  EUR: /€|(?<![a-z])euro?s?(?![a-z])/,
-  GBP: /£|(?<![a-z])gbp(?![a-z])/,
-  CHF: /(?<![a-z])(?:chf|sfr)(?![a-z])|(?<![a-z-])fr\. ?\d+\.[\d-]/,
-  USD: /(?<![a-z])(?:usd(?![a-z])|us ?\$)/,
-  CAD: /(?<![a-z])(?:cad(?![a-z])|(?:ca?|cdn) ?\$)|\$ ?ca\b/,
-  AUD: /(?<![a-z])(?:aud(?![a-z])|au?\$)/,
-  INR: /₹|(?<![a-z])(?:inr(?![a-z])|rs\.? ?\d)/,
-  MYR: /(?<![a-z])(?:myr|rm)(?![a-z])/,
-};
-const OTHER_CODES =
-  /\b(?:DKK|SEK|NOK|PLN|CZK|HUF|RON|JPY|CNY|NZD|SGD|HKD|AED|ZAR|MXN|BRL|HRK|BGN|ISK|ILS|THB|KRW|DEM|ATS|FRF)\b/;
-const DOLLARS = ['USD', 'CAD', 'AUD'];
+/** OCR confuses € and £, and reads them into specks. */
+const isBareSign = (line: Line): boolean => line.source === 'ocr' && !says(line, 'currency');
 
-/** OCR confuses € and £, so the country decides between them. */
-const LOOK_ALIKE = ['EUR', 'GBP'];
-
-const WEIGHTS = { besideTotal: 3, shareOfMarks: 2.5, printedOften: 1, ofTheCountry: 2.7 };
-const THRESHOLDS = { least: 1, sure: 2, lead: 1 };
-
-function currenciesNamedOn({ text, folded }: Line): string[] {
-  return [
-    ...Object.keys(MARKS).filter((code) => MARKS[code]!.test(folded)),
-    ...(OTHER_CODES.exec(text) ?? []),
-  ];
-}
-
-export function findCurrency(
-  lines: readonly Line[],
-  total?: Entry,
-  country?: Country,
-): Finding<string> | undefined {
+export function findCurrency({ lines, total, country, judge }: Sheet): Finding<string> | undefined {
   const marked = lines.filter((line) => line.amounts.length > 0 || says(line, 'currency'));
-  const named = new Map(marked.map((line) => [line, currenciesNamedOn(line)]));
-  const local = country?.currency ?? '';
-  const dollar = [...[...named.values()].flat(), local].find((code) => DOLLARS.includes(code)) ?? 'USD';
+  const marks = marked.flatMap((line) => currenciesNamedOn(line).map((code) => ({ code, line })));
+  const shared = SHARED_MARKS.map(([mark, codes]) => ({
+    codes,
+    lines: marked.filter(({ folded }) => mark.test(folded)),
+  })).filter((one) => one.lines.length > 0);
+  const markCount = shared.reduce((count, one) => count + one.lines.length, marks.length);
+  const totalLine = total?.entry?.line;
+  const local = total && country ? [country.currency] : [];
+  const codes = new Set([...marks.map(({ code }) => code), ...local, ...shared.map((one) => one.codes[0]!)]);
 
-  const marksOn = (line: Line): string[] => {
-    const isSignFromOcr = !says(line, 'currency') && line.source === 'ocr';
-    const codes = line.text.includes('$') ? [dollar] : (named.get(line) ?? []);
-    return codes.map((code) =>
-      isSignFromOcr && LOOK_ALIKE.includes(code) && LOOK_ALIKE.includes(local) ? local : code,
-    );
-  };
-  const marks = marked.flatMap(marksOn);
-  const besideTotal = total ? marksOn(total.line) : [];
-  const candidates = [...new Set(total && local ? [...marks, local] : marks)].map((code) => {
-    const count = marks.filter((mark) => mark === code).length;
-    const score = weigh(WEIGHTS, {
-      besideTotal: besideTotal.includes(code),
-      shareOfMarks: count / Math.max(marks.length, 1),
-      printedOften: count > 1,
-      ofTheCountry: code === local,
-    });
-    return { value: code, score, cell: total?.cell };
+  const candidates = [...codes].map((code) => {
+    const own = marks.filter((mark) => mark.code === code).map(({ line }) => line);
+    const possible = shared.find((one) => one.codes.includes(code))?.lines ?? [];
+    return {
+      value: code,
+      cell: total?.entry?.cell,
+      chance: country?.chanceOf(({ currency }) => currency === code) ?? 0,
+      isNamed: own.some((line) => !isBareSign(line)),
+      markCount: own.length + possible.length,
+      own,
+      possible,
+    };
   });
-  return decide(candidates, THRESHOLDS);
+  return judge('currency', {
+    candidates: candidates.map(({ own, possible, ...choice }) => ({
+      ...choice,
+      pro: {
+        namedBesideTotal: own.some((line) => line === totalLine && !isBareSign(line)),
+        markBesideTotal: [...own, ...possible].some((line) => line === totalLine),
+        named: choice.isNamed,
+        shareOfMarks: choice.markCount / Math.max(markCount, 1),
+        printedOften: choice.markCount > 1,
+        ofTheCountry: choice.chance,
+      },
+      contra: { otherMarksOnly: choice.markCount === 0 && markCount > 1 },
+    })),
+    trustIn: ({ chance, isNamed, markCount: count }) => ({
+      pro: { named: isNamed, ofTheCountry: chance },
+      contra: { guessed: count === 0, guessedInDoubt: isNamed ? 0 : 1 - chance },
+    }),
+  })?.finding;
 }

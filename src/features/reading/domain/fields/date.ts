@@ -2,41 +2,42 @@ import { distance } from 'fastest-levenshtein';
 
 import type { CalendarDate } from '@/src/utils/calendar';
 
-import type { Country } from '../countries';
-import { decide, weigh, type Candidate } from '../evidence';
+import type { Candidate } from '../judging/ballot';
+import { legibilityOf } from '../judging/legibility';
+import type { Signs } from '../judging/model';
+import { VOCABULARIES, listOf } from '../languages';
 import type { Term } from '../languages/Vocabulary';
-import { cellAt, says, stacked, termsOf, within, type Line } from '../layout/lines';
+import { cellAt, says, stacked, termsOf, within, type Cell, type Line } from '../layout/lines';
+import { isHeaderLine } from '../layout/mailHeaders';
+import type { Sheet } from '../Sheet';
 import { grouped, highest } from '../statistics';
 import type { Finding } from '../TextReader';
 import type { PrintedDate } from '../tokens/dates';
-import { dateReader } from './dateOrder';
+import { dateReader, type Reading } from './dateOrder';
 
-const SIGHTING = {
-  printed: 2,
-  issueLabel: 4,
-  afterDocumentNumber: 2.5,
-  orderLabel: 2,
-  plainLabel: 2,
-  withTime: 2,
-  first: 0.5,
-  otherLabel: -3.5,
-  inRange: -2.5,
-  inList: -2.5,
-  printStamp: -3,
-  laterPage: -1.8,
-  inProse: -1,
-  besideAmount: -1,
-  looseSpelling: -1,
-};
-const DAY = { repeated: 1, yearsBeforeOthers: -1.5 };
-const THRESHOLDS = { least: -1.6, sure: 1.2, lead: 0.9 };
+const MOST_SIGHTINGS = 60;
 const MOST_REPEATS = 2;
 const PROSE_LENGTH = 60;
-/** Below this confidence of the engine, a date that is printed only once is doubtful. */
-const CLEARLY_READ = 0.85;
+/** The dates of one purchase, from its order to its last day for returns, lie within so many days. */
+const DAYS_OF_A_PURCHASE = 100;
+const MS_PER_DAY = 86_400_000;
 const TIME = /(?:[01]?\d|2[0-3]) ?[:h] ?[0-5]\d/;
 const OTHER_LABELS: Term[] = ['otherDate', 'until', 'warranty', 'returns'];
 const LABELS: Term[] = [...OTHER_LABELS, 'date', 'issueDate', 'orderDate', 'invoice', 'order'];
+/** From Sunday, by the first three letters in each language. */
+const WEEKDAYS = VOCABULARIES.map(({ weekdays }) => listOf(weekdays));
+
+interface Sighting extends Signs {
+  date: PrintedDate;
+  cell: Cell;
+  /** It is called the day of the order or of the invoice, or heads the mail. */
+  datesPurchase: boolean;
+  isOther: boolean;
+}
+
+interface Choice extends Candidate<CalendarDate>, Reading {
+  sighting: Sighting;
+}
 
 /** The words before a date in its cell, else in the cell before, else in the one above. */
 function labelOf(line: Line, date: PrintedDate): Set<Term> {
@@ -50,83 +51,149 @@ function labelOf(line: Line, date: PrintedDate): Set<Term> {
   return termsOf(head && !/\d/.test(head.text) ? head.phrases : []);
 }
 
-/** Browsers and mail programs head a page with the time of printing and its title. */
-function isPrintStamp({ row, cells, text }: Line, { end }: PrintedDate): boolean {
-  return row === 0 && cells.length === 2 && /^, \d\d?:\d\d/.test(text.slice(end));
-}
-
-function weighSighting(line: Line, date: PrintedDate, isFirst: boolean, firstPage: number): number {
+function sightingOf(line: Line, date: PrintedDate, firstPage: number): Sighting {
   const cell = cellAt(line, date.start);
   const label = labelOf(line, date);
   const isIssue = label.has('issueDate');
-  const isOther = !isIssue && OTHER_LABELS.some((term) => label.has(term));
+  const isOrder = !isIssue && label.has('orderDate');
+  const isOther = !isIssue && !isOrder && OTHER_LABELS.some((term) => label.has(term));
+  const isPlain = !isIssue && !isOrder && !isOther;
+  const afterNumber = isPlain && (label.has('invoice') || label.has('ticket') || label.has('order'));
+  const headsMail = isPlain && [line, line.previous, line.next].some((near) => near && isHeaderLine(near));
   const adjoins = (other: PrintedDate): boolean =>
     Math.min(Math.abs(other.start - date.end), Math.abs(date.start - other.end)) < 6;
   const startsWithDate = (other?: Line): boolean => other?.dates[0]?.start === 0;
-  return weigh(SIGHTING, {
-    printed: true,
-    issueLabel: isIssue,
-    afterDocumentNumber:
-      !isOther && !isIssue && !label.has('orderDate') && (label.has('invoice') || label.has('ticket')),
-    orderLabel: !isIssue && label.has('orderDate'),
-    plainLabel: label.has('date') && !isOther && !isIssue && !label.has('orderDate'),
-    withTime: TIME.test(line.folded.slice(0, date.start)) || TIME.test(line.folded.slice(date.end)),
-    first: isFirst,
-    otherLabel: isOther,
-    inRange: within(line.dates, cell.start, cell.end).some(adjoins),
-    inList: date.start === 0 && [line.previous, line.next, line.next?.next].filter(startsWithDate).length > 1,
-    printStamp: isPrintStamp(line, date),
-    laterPage: line.page > firstPage,
-    inProse: cell.text.length > PROSE_LENGTH,
-    besideAmount: line.amounts.length > 0,
-    looseSpelling: date.loose,
+  return {
+    date,
+    cell,
+    isOther,
+    datesPurchase: isIssue || isOrder || afterNumber || headsMail || (isPlain && label.has('date')),
+    pro: {
+      issueLabel: isIssue,
+      orderLabel: isOrder,
+      afterInvoiceNumber: afterNumber && !label.has('order'),
+      plainLabel: isPlain && label.has('date'),
+      headsMail,
+      withTime: TIME.test(line.folded.slice(0, date.start)) || TIME.test(line.folded.slice(date.end)),
+      monthInWords: date.separator === '',
+    },
+    contra: {
+      otherLabel: isOther,
+      inRange: within(line.dates, cell.start, cell.end).some(adjoins),
+      inList:
+        date.start === 0 && [line.previous, line.next, line.next?.next].filter(startsWithDate).length > 1,
+      laterPage: line.page > firstPage,
+      inProse: cell.text.length > PROSE_LENGTH,
+      besideAmount: line.amounts.length > 0,
+      looseSpelling: date.loose,
+      faint: legibilityOf(cell).faint!,
+    },
+  };
+}
+
+/** 1 if the weekday printed before a date is that of `day`, -1 if it is another, else 0. */
+function weekdayFit({ cell, date }: Sighting, day: CalendarDate): number {
+  const word = /([a-z]{3})[a-z]*\W{0,3}$/.exec(cell.line.folded.slice(0, date.start))?.[1];
+  const named = WEEKDAYS.map((names) => names.indexOf(word ?? '')).filter((index) => index >= 0);
+  return named.length === 0 ? 0 : named.includes(new Date(day).getUTCDay()) ? 1 : -1;
+}
+
+function choicesOf(readings: readonly (Reading & { sighting: Sighting })[], lastDay: CalendarDate): Choice[] {
+  const timed = readings.map((reading) => ({ ...reading, time: Date.parse(reading.day) / MS_PER_DAY }));
+  const possible = timed.filter(({ day }) => day <= lastDay);
+  const byDay = grouped(
+    possible.filter(({ sighting }) => !sighting.isOther),
+    ({ day }) => day,
+  );
+  const latest = highest(
+    [...byDay.values()].flat().filter(({ sighting }) => !sighting.date.loose),
+    ({ time }) => time,
+  );
+  return possible.map(({ day, usual, sighting, time }) => {
+    const fit = weekdayFit(sighting, day);
+    const isNear = (other: (typeof timed)[number]): boolean =>
+      other.usual === 1 && other.sighting !== sighting && Math.abs(other.time - time) < DAYS_OF_A_PURCHASE;
+    return {
+      value: day,
+      day,
+      usual,
+      sighting,
+      cell: sighting.cell,
+      pro: {
+        ...sighting.pro,
+        first: sighting === possible[0]!.sighting,
+        repeated: Math.min(Math.max((byDay.get(day)?.length ?? 0) - 1, 0), MOST_REPEATS),
+        nearOtherDate: timed.some(isNear),
+        weekdayFits: fit > 0,
+      },
+      contra: {
+        ...sighting.contra,
+        unusualOrder: 1 - usual,
+        weekdayClashes: fit < 0,
+        yearsBeforeOthers: latest !== undefined && latest.time - time > 2 * 365,
+      },
+    };
   });
 }
 
-/** The day of the purchase. Days after `today` are rejected. */
-export function findDate(
-  lines: readonly Line[],
-  today: CalendarDate,
-  country?: Country,
-): Finding<CalendarDate> | undefined {
-  const sightings = lines.flatMap((line) => line.dates.map((date) => ({ line, date })));
+function trustIn({ day, usual, sighting, pro, contra }: Choice, choices: readonly Choice[]): Signs {
+  const isAlone = !pro.repeated;
+  const isTwin = (other: Choice): boolean =>
+    other.sighting !== sighting && Boolean(other.pro.withTime) && distance(other.day, day) === 1;
+  return {
+    pro: { calledSo: sighting.datesPurchase || Boolean(pro.withTime), printedAgain: !isAlone },
+    contra: {
+      ...(isAlone && legibilityOf(sighting.cell)),
+      orderGuessed: pro.weekdayFits || pro.nearOtherDate ? 0 : 1 - usual,
+      twinOneDigitOff: isAlone && choices.some(isTwin),
+      otherLabel: sighting.isOther,
+      looseSpelling: isAlone && sighting.date.loose,
+      weekdayClashes: contra.weekdayClashes!,
+    },
+  };
+}
+
+/** The day of the purchase. Days after today, or after the page was printed, are rejected. */
+export function findDate({
+  lines,
+  margins,
+  today,
+  country,
+  judge,
+}: Sheet): Finding<CalendarDate> | undefined {
+  const printed = lines
+    .flatMap((line) => line.dates.map((date) => ({ line, date })))
+    .slice(0, MOST_SIGHTINGS);
   const read = dateReader(
-    sightings.map(({ date }) => date),
+    printed.map(({ date }) => date),
     country,
   );
-  const stamp = sightings.find(({ line, date }) => isPrintStamp(line, date));
-  const printedOn = stamp && read(stamp.date).likely.sort().at(-1);
-  const lastDay = printedOn && printedOn < today ? printedOn : today;
-  const guesses = new Set<CalendarDate>();
-
-  const readings = sightings.flatMap(({ line, date }, index): Candidate<CalendarDate>[] => {
-    const score = weighSighting(line, date, index === 0, sightings[0]!.line.page);
-    const { likely, unlikely } = read(date);
-    const days = likely.filter((day) => day <= lastDay);
-    // A purchase that would lie in the future was perhaps printed in the other order.
-    const swapped =
-      days.length === 0 && score >= SIGHTING.printed ? unlikely.filter((day) => day <= lastDay) : [];
-    swapped.forEach((day) => guesses.add(day));
-    return [...days, ...swapped].map((value) => ({ value, score, cell: cellAt(line, date.start) }));
-  });
-
-  const yearOf = ({ value }: Candidate<CalendarDate>): number => Number(value.slice(0, 4));
-  const strong = readings.filter(({ score }) => score > SIGHTING.printed + SIGHTING.first);
-  const latest = highest(strong, yearOf);
-  const byDay = grouped(readings, ({ value }) => value);
-  const candidates = [...byDay.values()].map((same) => {
-    const best = highest(same, ({ score }) => score)!;
-    const repeated = Math.min(Math.max(same.filter(({ score }) => score > 0).length - 1, 0), MOST_REPEATS);
-    const yearsBeforeOthers = latest !== undefined && yearOf(latest) - yearOf(best) > 1;
-    return { ...best, score: best.score + weigh(DAY, { repeated, yearsBeforeOthers }) };
-  });
-
-  const finding = decide(candidates, THRESHOLDS);
-  if (!finding) return undefined;
-  const [printed, again] = byDay.get(finding.value)!;
-  const hasTwin = strong.some(
-    ({ value, cell }) => distance(value, finding.value) === 1 && TIME.test(cell!.line.folded),
+  // The browser spells its stamp in its own order, which need not be the shop's.
+  const stamps = margins.flatMap(({ dates }) =>
+    dates.flatMap(({ readings }) => [readings.dayFirst, readings.monthFirst]),
   );
-  const isShaky = !again && (hasTwin || (printed!.cell!.confidence ?? 1) < CLEARLY_READ);
-  return { ...finding, doubtful: finding.doubtful || isShaky || guesses.has(finding.value) };
+  const lastDay =
+    stamps
+      .filter((day) => day && day <= today)
+      .sort()
+      .at(-1) ?? today;
+
+  const readings = printed.flatMap(({ line, date }) => {
+    const sighting = sightingOf(line, date, printed[0]!.line.page);
+    return read(date).map((reading) => ({ ...reading, sighting }));
+  });
+  const choices = choicesOf(readings, lastDay);
+  // The day of the order and that of its invoice are both right.
+  const purchaseDays = choices.filter(({ sighting, usual }) => sighting.datesPurchase && usual > 0.5);
+  const isOrderDay = (day: CalendarDate): boolean =>
+    purchaseDays.some(
+      (one) => one.day === day && !one.pro.issueLabel && !one.pro.afterInvoiceNumber && !one.pro.plainLabel,
+    );
+  const isPurchaseDay = (day: CalendarDate): boolean => purchaseDays.some((one) => one.day === day);
+  return judge('date', {
+    candidates: choices,
+    agree: (one, other) =>
+      one === other || (isOrderDay(one) && isPurchaseDay(other)) || (isOrderDay(other) && isPurchaseDay(one)),
+    trustIn: (winner) => trustIn(winner, choices),
+  })?.finding;
 }

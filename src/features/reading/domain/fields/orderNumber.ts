@@ -1,23 +1,17 @@
-import { decide, weigh, type Candidate } from '../evidence';
-import { cellAt, extentOf, overlapOf, says, saysIn, type Cell, type Line } from '../layout/lines';
+import type { Candidate } from '../judging/ballot';
+import type { Judge } from '../judging/judge';
+import { legibilityOf } from '../judging/legibility';
+import { scoreOf } from '../judging/model';
+import { MODELS } from '../judging/models';
+import { cellAt, extentOf, means, overlapOf, says, saysIn, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 import type { Finding } from '../TextReader';
 import { countLetters, type Span } from '../tokens/letters';
 import type { Phrase } from '../tokens/phrases';
 
-const KINDS = { order: 6, invoice: 5, ticket: 4, transaction: 1.6 };
-type Kind = keyof typeof KINDS;
+const KINDS = ['order', 'invoice', 'ticket', 'transaction'] as const;
+type Kind = (typeof KINDS)[number];
 
-const WEIGHTS = {
-  calledNumber: 1,
-  underItsLabel: -0.5,
-  onCardSlip: -2,
-  short: -1.2,
-  midSentence: -1,
-};
-/** A number after a bare "#" or "No.". */
-const UNNAMED = 2.2;
-const THRESHOLDS = { least: 2, sure: 3, lead: 0 };
 const CARD_SLIP_ROWS = 7;
 const LONGEST_NUMBER = 32;
 /** In characters: how far before a label a word can still change its meaning. */
@@ -77,7 +71,7 @@ function numberUnder(line: Line, label: Span): PrintedNumber | undefined {
 /** Where a label ends, taking in a following "No." unless that starts the number. */
 function endOfLabel(line: Line, label: Phrase): number {
   const next = line.phrases[line.phrases.indexOf(label) + 1];
-  if (!next?.terms.includes('number') || /^[A-Z]+-?\d/.test(line.text.slice(next.start, next.start + 3)))
+  if (!next?.terms.includes('number') || /^[A-Z]+-?\d/.test(line.text.slice(next.start, next.start + 4)))
     return label.end;
   return /^[\s.:-]*(?:\(\d+\) )?$/.test(line.text.slice(label.end, next.start)) ? next.end : label.end;
 }
@@ -94,9 +88,7 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
         (near) => near?.cells.filter(({ phrases }) => phrases.length === 1) ?? [],
       )
     : [];
-  const kind = (Object.keys(KINDS) as Kind[]).find(
-    (term) => label.terms.includes(term) || titled.some((title) => says(title, term)),
-  );
+  const kind = KINDS.find((term) => label.terms.includes(term) || titled.some((title) => says(title, term)));
   const qualifiers = [Math.max(cell.start, label.start - QUALIFIER_REACH), label.start] as const;
   if (!kind || saysIn(line, ...qualifiers, 'otherNumber', 'register', 'phone')) return undefined;
 
@@ -111,21 +103,29 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
     (isHead && !says(line, 'price', 'quantity') ? numberUnder(line, { start: label.start, end }) : undefined);
   if (!found) return undefined;
 
-  const signs = {
-    calledNumber,
-    underItsLabel: !beside,
-    onCardSlip,
-    short: found.value.length < 3 ? (calledNumber ? 1 : 2) : 0,
-    midSentence: countLetters(line.text.slice(cell.start, label.start)) > QUALIFIER_REACH,
+  return {
+    ...found,
+    kind,
+    pro: {
+      ofOrder: kind === 'order',
+      ofInvoice: kind === 'invoice',
+      ofTicket: kind === 'ticket',
+      calledNumber,
+    },
+    contra: {
+      underItsLabel: !beside,
+      onCardSlip,
+      short: found.value.length < 3,
+      midSentence: countLetters(line.text.slice(cell.start, label.start)) > QUALIFIER_REACH,
+    },
   };
-  return { ...found, kind, score: KINDS[kind] + weigh(WEIGHTS, signs) };
 }
 
 function unnamedIn(cell: Cell): Reference[] {
   const mark = /(?:^|\s)# ?\d{4}|^n[or°]\W{0,3}\d{3}/i.exec(cell.text);
   if (!mark || says(cell, 'service', 'register', 'otherNumber', 'tax', 'street', 'card', 'phone')) return [];
   const found = numberAt(cell.line, cell.start + mark.index + mark[0].search(/\d/));
-  return found ? [{ ...found, score: UNNAMED }] : [];
+  return found ? [{ ...found, pro: {}, contra: { unnamed: true } }] : [];
 }
 
 /** Every number that a label calls that of an order, an invoice, a ticket or a transaction. */
@@ -134,9 +134,7 @@ export function findReferences(lines: readonly Line[]): Reference[] {
   return lines.flatMap((line, index) => {
     if (says(line, 'cardSlip')) cardSlipEnd = index + CARD_SLIP_ROWS;
     const onCardSlip = index < cardSlipEnd;
-    const labels = line.phrases.filter(({ terms }) =>
-      terms.some((term) => term in KINDS || term === 'number'),
-    );
+    const labels = line.phrases.filter((phrase) => means(phrase, ...KINDS, 'number'));
     return [
       ...labels.flatMap((label) => referenceAfter(line, label, onCardSlip) ?? []),
       ...line.cells.flatMap(unnamedIn),
@@ -144,7 +142,26 @@ export function findReferences(lines: readonly Line[]): Reference[] {
   });
 }
 
+/** The likeliest number of one kind. */
+export function numberOf(references: readonly Reference[], kind: Kind): string | undefined {
+  const ofKind = references.filter((reference) => reference.kind === kind);
+  return highest(ofKind, (reference) => scoreOf(reference, MODELS.orderNumber.rank))?.value;
+}
+
 /** The order's number, else the invoice's or the ticket's. */
-export function findOrderNumber(references: readonly Reference[]): Finding<string> | undefined {
-  return decide(references, THRESHOLDS);
+export function findOrderNumber(references: readonly Reference[], judge: Judge): Finding<string> | undefined {
+  const hasOrder = references.some(
+    ({ kind, value, pro }) => kind === 'order' && pro.calledNumber && value.length > 3,
+  );
+  return judge('orderNumber', {
+    candidates: references.filter(({ kind }) => !hasOrder || kind !== 'invoice'),
+    trustIn: ({ value, cell, contra }) => ({
+      pro: { printedAgain: references.some((other) => other.value === value && other.cell !== cell) },
+      contra: {
+        ...legibilityOf(cell),
+        onCardSlip: contra.onCardSlip ?? false,
+        lookalikes: cell?.line.source === 'ocr' && /[OIl]\d|\d[OIl]/.test(value),
+      },
+    }),
+  })?.finding;
 }

@@ -1,33 +1,24 @@
 import { isSupportedCountry, isValidPhoneNumber } from 'libphonenumber-js/min';
 
-import type { Country } from '../countries';
-import { weigh, type Candidate } from '../evidence';
+import { legibilityOf } from '../judging/legibility';
 import type { Term } from '../languages/Vocabulary';
-import { cellAt, says, stacked, within, type Line } from '../layout/lines';
+import { cellAt, says, stacked, within, type Cell, type Line } from '../layout/lines';
 import type { Parties } from '../parties/parties';
-import { highest } from '../statistics';
+import type { Sheet } from '../Sheet';
+import type { Finding } from '../TextReader';
 import { matchesIn } from '../tokens/letters';
 import type { Phrase } from '../tokens/phrases';
 
-const WEIGHTS = {
-  labelled: 3,
-  valid: 1.5,
-  withSellersAddress: 2.5,
-  inHead: 1.5,
-  besideLink: 1,
-  international: 1,
-  grouped: 1,
-  inProse: -0.8,
-};
-const LEAST = 2.5;
 const HEAD_ROWS = 10;
 const MOST_NUMBERS = 12;
+/** A bare run of digits that is longer is a barcode's. */
+const LONGEST_BARE = 11;
 const LABEL_REACH = 22;
 const NUMBER =
   /(?<![\d/*#-]|\d[., ]|\d\d:|te(?=1\D))\(?\+?\(?\d(?:[ ./()-]{0,3}\d){6,14}(?![\d/*]|[a-z]{2}\d|[,:]\d)/g;
-const DIALLABLE = /^\(?[+0]|^(?:1[ -])?\(?\d{3}\)?[ .-]{1,2}\d{3}[ .-]\d{4}$|^1 ?800 /;
+const DIALLABLE = /^\(?[+0]|^(?:1[ -])?\(?\d{3}[ .)-]{1,3}\d{3}[ .-]{1,3}\d{4}$|^1 ?800 /;
 /** "T:" and a misread "Tel.". */
-const SHORT_LABEL = /(?:(?:^|\s)t ?[:.]|[it]e[l1][.:]*) *$/;
+const SHORT_LABEL = /(?:(?:^|\s)t ?[:.]|[it]e[l1][.:#]*) *$/;
 const OTHER_LABELS: Term[] = [
   'fax',
   'register',
@@ -64,38 +55,69 @@ function numbersOn(line: Line): { number: string; start: number; labelled: boole
     const isOther =
       says(label, ...OTHER_LABELS) ||
       line.amounts.length + line.dates.length > 0 ||
-      /\b[A-Z]{1,3} ?$/.test(line.text.slice(0, start));
-    return labelled || (!isOther && DIALLABLE.test(number))
+      (/\b[A-Z]{1,3} ?$/.test(line.text.slice(0, start)) && !/[)-]/.test(number));
+    return labelled ||
+      (!isOther &&
+        (DIALLABLE.test(number) ||
+          (number === line.text && number.length <= LONGEST_BARE && line.row < HEAD_ROWS)))
       ? [{ number: number.replace(/^\((?!.*\))/, ''), start, labelled }]
       : [];
   });
 }
 
+function isUnderBuyersCaption(cell: Cell): boolean {
+  const caption = stacked(cell, 'previous');
+  return caption !== undefined && says(caption, 'buyer') && !/\d/.test(caption.text);
+}
+
+/** The number if it can be dialled. A bar after it is often read as a digit of its own. */
+function validPart(number: string, region: string | undefined): string | undefined {
+  const regions = region ? [region] : ['US', 'GB'];
+  return [number, number.replace(/ \d$/, '')].find((part) =>
+    regions.some((code) => isSupportedCountry(code) && isValidPhoneNumber(part, code)),
+  );
+}
+
+const digitsOf = (number: string): string => number.replace(/\D/g, '').slice(-8);
+
 export function findPhone(
-  lines: readonly Line[],
-  { sellers, buyerCells, links }: Parties,
-  country?: Country,
-): string | undefined {
-  const region = country && isSupportedCountry(country.code) ? country.code : undefined;
+  { lines, country, judge }: Sheet,
+  { sellers, buyerCells, links, inLetter }: Parties,
+): Finding<string> | undefined {
   const candidates = lines
     .flatMap((line, row) =>
       numbersOn(line).map((found) => ({ ...found, row, cell: cellAt(line, found.start) })),
     )
-    .filter(({ cell }) => !buyerCells.has(cell))
+    .filter(({ cell }) => !buyerCells.has(cell) && !says(cell.line, 'buyer') && !isUnderBuyersCaption(cell))
     .slice(0, MOST_NUMBERS)
-    .map(({ number, labelled, row, cell }): Candidate<string> => ({
-      value: number,
-      score: weigh(WEIGHTS, {
+    .flatMap(({ number, labelled, row, cell }) => {
+      const value = validPart(number, country?.code);
+      if (!value) return [];
+      const pro = {
         labelled,
-        valid: isValidPhoneNumber(number, region),
         withSellersAddress: sellers[0]?.cells.some(({ line }) => line === cell.line) ?? false,
         inHead: row < HEAD_ROWS,
         besideLink: links.some((link) => link.cell.line === cell.line),
-        international: number.includes('+'),
-        grouped: /\d[ ./)-]+\d/.test(number),
-        inProse: cell.text.replace(/\S*[.@]\S+/g, '').length > number.length + 25,
-      }),
-    }));
-  const best = highest(candidates, ({ score }) => score);
-  return best && best.score >= LEAST ? best.value : undefined;
+        international: value.includes('+'),
+        grouped: /\d[ ./)-]+\d/.test(value),
+      };
+      const contra = {
+        inProse: cell.text.replace(/\S*[.@]\S+/g, '').length > value.length + 25,
+        laterPage: cell.line.page > lines[0]!.page,
+        lowerDown: Math.min(row / (4 * HEAD_ROWS), 1),
+      };
+      return [{ value, cell, pro, contra }];
+    });
+  return judge('phone', {
+    candidates,
+    agree: (one, other) => digitsOf(one) === digitsOf(other),
+    trustIn: ({ cell, pro }) => ({
+      pro: { labelled: pro.labelled, withSellersAddress: pro.withSellersAddress, inHead: pro.inHead },
+      contra: {
+        ...legibilityOf(cell),
+        bareInLetter: inLetter && !pro.labelled && !pro.withSellersAddress,
+        bareDigits: !pro.labelled && !pro.grouped,
+      },
+    }),
+  })?.finding;
 }

@@ -3,15 +3,8 @@ import type { CalendarDate } from '@/src/utils/calendar';
 import type { Cents } from '@/src/utils/money';
 import { withoutGaps } from '@/src/utils/withoutGaps';
 
-import {
-  closesWithTotal,
-  daysOf,
-  numberOf,
-  pageNumberOf,
-  readPage,
-  saysItContinues,
-  type Invoice,
-} from '../invoices';
+import { numberOf } from '../fields/orderNumber';
+import { closesWithTotal, daysOf, pageNumberOf, readPage, saysItContinues, type Invoice } from '../invoices';
 import { linesOf, says } from '../layout/lines';
 import { sum } from '../statistics';
 import { plays, signed } from '../sums/entries';

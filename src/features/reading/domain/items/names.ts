@@ -137,7 +137,7 @@ function formulaShareOf({ line, phrases, start }: Cell, printed: string, words: 
   for (const phrase of own) {
     const letters = countLetters(line.text.slice(phrase.start, phrase.end));
     const isWhole = letters >= LONG_PHRASE || (isEdge(phrase.start, 'start') && isEdge(phrase.end, 'end'));
-    if (isWhole && phrase.number === undefined && !means(phrase, 'trade')) known += letters;
+    if (isWhole && !means(phrase, 'trade')) known += letters;
   }
   return known && Math.min(1, known / Math.max(words.filter((word) => !isParticle(word)).join('').length, 1));
 }

@@ -126,8 +126,9 @@ export function readGoods(sheet: Sheet): Goods {
   });
   if (!verdict) return { items: [] };
 
-  const { finding, winner, ranked } = verdict;
-  const spelt = (name: string): string => polish(name, sheet.language);
+  const { finding, winner, standings } = verdict;
+  const ranked = standings.map(({ candidate }) => candidate);
+  const spelt = (name: string): string => polish(name, sheet.language, sheet.lines[0]!.source);
   const chosen = itemsBeside(winner, ranked, rows);
   const items = chosen.map((item, index) => ({
     name: spelt(item.value),

@@ -9,8 +9,8 @@ export interface Candidate<Value> extends Signs {
 /** The candidates for one field. */
 export interface Ballot<Choice extends Candidate<unknown>> {
   candidates: readonly Choice[];
-  /** Whether two values would be the same answer to the user. By default, whether they are equal. */
-  agree?(one: Choice['value'], other: Choice['value']): boolean;
+  /** Whether the winner would be right if the other were. By default, whether they are equal. */
+  agree?(winner: Choice['value'], other: Choice['value']): boolean;
   /** What makes a winner more or less trustworthy without favouring a rival, such as faint print. */
   trustIn?(winner: Choice): Signs;
 }

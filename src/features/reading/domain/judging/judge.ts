@@ -1,13 +1,13 @@
 import { placeOf } from '../layout/lines';
 import type { Finding } from '../TextReader';
-import { count, type Ballot, type Candidate, type Outcome } from './ballot';
+import { count, type Ballot, type Candidate, type Outcome, type Standing } from './ballot';
 import { MODELS, type JudgedField, type Models } from './models';
 
 export interface Verdict<Choice extends Candidate<unknown>> {
   finding: Finding<Choice['value']>;
   winner: Choice;
   /** All candidates, the best first. */
-  ranked: Choice[];
+  standings: Standing<Choice>[];
 }
 
 /** Chooses a field's value, or none where no candidate is likely at all. */
@@ -23,7 +23,7 @@ export interface Hearing {
 }
 
 /** A value that is less likely than this to be right is marked "check this". */
-export const SURE = 0.8;
+export const SURE = 0.88;
 /** One that is less likely than this is not worth showing. */
 const WORTH_SHOWING = 0.08;
 const MOST_RUNNERS_UP = 3;
@@ -42,6 +42,6 @@ export function createJudge(models: Models = MODELS, listener?: (hearing: Hearin
       runnersUp: [...new Set(outcome.rivals.map(({ value }) => value))].slice(0, MOST_RUNNERS_UP),
       place: winner.cell && placeOf(winner.cell),
     };
-    return { finding, winner, ranked: outcome.standings.map(({ candidate }) => candidate) };
+    return { finding, winner, standings: outcome.standings };
   };
 }

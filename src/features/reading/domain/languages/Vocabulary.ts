@@ -52,15 +52,21 @@ export type Term =
   | 'page'
   // Warranty and returns
   | 'warranty'
-  | 'statutory'
-  | 'offer' // a warranty that could be bought, as against one that was
   | 'returns'
-  | 'otherPeriod'
   | 'days'
   | 'weeks'
   | 'months'
   | 'years'
+  // What stands around an order in a mail program or a browser
+  | 'mailbox'
+  | 'forwarded'
+  | 'subject'
+  | 'toMe'
+  | 'sentTo' // is followed by the buyer's mail address
+  | 'button'
   // Who is who
+  | 'team' // signs a mail together with the shop's name
+  | 'advert'
   | 'buyer'
   | 'addressee' // these two are captions only where they stand alone
   | 'sender'
@@ -86,13 +92,17 @@ export type Term =
  */
 export interface Vocabulary {
   code: Language;
+  /** The country with the most speakers comes first. */
   spokenIn: string[];
   /** Where a receipt in this language is taken to be from if it gives no other sign. */
   homeCountry?: string;
-  terms: Record<Term, string>;
+  /** Its words are joined into longer ones, which keep their accents. */
+  hasCompounds?: boolean;
+  terms: Record<Exclude<Term, 'legalForm'>, string>;
   /** Twelve lists of names and abbreviations. */
   months: string[];
-  numbers: Record<string, number>;
+  /** From Sunday, the first three letters of each. */
+  weekdays: string;
   /** Endings that make a word the name of a street. */
   streetEndings: string;
   /** Short words that mark running text and stay in lower case inside a name. */

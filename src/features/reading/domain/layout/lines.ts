@@ -72,6 +72,13 @@ export function termsOf(phrases: readonly Phrase[]): Set<Term> {
   return new Set(phrases.flatMap(({ terms }) => terms));
 }
 
+function amountsOn(figures: string, phrases: Phrase[]): PrintedAmount[] {
+  const isSum = says({ phrases }, 'grandTotal', 'balance');
+  return findAmounts(figures, isSum).filter(
+    ({ blurred }) => !blurred || !says({ phrases }, ...LABELS_OF_NUMBERS),
+  );
+}
+
 function toLine(row: readonly Box[], page: number, index: number, source: TextSource): Line {
   const boxes = row.slice(0, MOST_CELLS);
   const text = boxes.map((box) => box.text).join('\t');
@@ -92,9 +99,7 @@ function toLine(row: readonly Box[], page: number, index: number, source: TextSo
     folded,
     cells: [],
     phrases,
-    amounts: findAmounts(undated).filter(
-      ({ blurred }) => !blurred || !says({ phrases }, ...LABELS_OF_NUMBERS),
-    ),
+    amounts: amountsOn(undated, phrases),
     dates,
   };
   let start = 0;

@@ -1,13 +1,11 @@
 import type { Frame, TextBlock } from '../TextReader';
 import { matchesIn } from '../tokens/letters';
 
-/** Text on one baseline with no wide gap inside. `x` and `y` are its centre. */
+/** Text on one baseline with no wide gap inside. `y` is its middle. */
 export interface Piece {
   text: string;
   frame: Frame;
-  x: number;
   y: number;
-  slope?: number;
   confidence?: number;
 }
 
@@ -29,23 +27,21 @@ function isDrawable({ left, top, width, height }: Frame): boolean {
   return [left, top, width, height].every((measure) => Math.abs(measure) < 1e9) && width > 0 && height > 1e-9;
 }
 
-function cut({ text, frame, slope: reported, confidence }: TextBlock): Piece[] {
-  const slope = Math.abs(reported ?? NaN) < 1 ? reported : undefined;
+function cut({ text, frame, confidence }: TextBlock): Piece[] {
   const lines = tidy(text).split('\n');
-  const drop = Math.min(Math.abs(slope ?? 0) * frame.width, frame.height * 0.9);
-  const lineHeight = (frame.height - drop) / lines.length;
+  const height = frame.height / lines.length;
   const characterWidth = frame.width / lines.reduce((longest, line) => Math.max(longest, line.length), 1);
 
   return lines.flatMap((line, index) =>
     matchesIn(line, RUN).map((run) => {
       const width = run[0].length * characterWidth;
-      const left = frame.left + run.index * characterWidth;
-      const x = left + width / 2;
-      const y =
-        frame.top + drop / 2 + (index + 0.5) * lineHeight + (slope ?? 0) * (x - frame.left - frame.width / 2);
-      const height = lineHeight + (drop && (drop * width) / frame.width);
-      const bounds = { left, top: y - height / 2, width, height };
-      return { text: run[0].slice(0, LONGEST_PIECE), frame: bounds, x, y, slope, confidence };
+      const [left, top] = [frame.left + run.index * characterWidth, frame.top + index * height];
+      return {
+        text: run[0].slice(0, LONGEST_PIECE),
+        frame: { left, top, width, height },
+        y: top + height / 2,
+        confidence,
+      };
     }),
   );
 }
@@ -55,7 +51,7 @@ export function piecesOf(blocks: readonly TextBlock[]): Piece[] {
   return blocks
     .filter((block) => isDrawable(block.frame))
     .flatMap(cut)
-    .sort((a, b) => a.y - b.y || a.x - b.x);
+    .sort((a, b) => a.y - b.y || a.frame.left - b.frame.left);
 }
 
 export function enclosing(a: Frame, b: Frame): Frame {

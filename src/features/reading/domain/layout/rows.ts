@@ -1,9 +1,8 @@
 import { highest, quantile } from '../statistics';
 import type { Frame, TextBlock, TextSource } from '../TextReader';
 import { enclosing, piecesOf, type Piece } from './pieces';
-import { findSlopes } from './slopes';
 
-/** Words that stand together on a row. Measures are those of the straightened page, in line heights. */
+/** Words that stand together on a row. Measures are in the page's usual line height. */
 export interface Box {
   text: string;
   left: number;
@@ -23,34 +22,20 @@ const WORD_GAP = 0.12;
 const COLUMN_GAP = 0.95;
 const LETTER_SPACING = 2.5;
 
-function straighten(pieces: readonly Piece[]): Box[] {
-  const slopeAt = findSlopes(pieces);
-  const middle = quantile(
-    pieces.map(({ x }) => x),
+function measure(pieces: readonly Piece[]): Box[] {
+  const unit = quantile(
+    pieces.map(({ frame }) => frame.height),
     0.5,
   );
-  const turn = quantile(
-    pieces.map(({ y }) => slopeAt(y)),
-    0.5,
-  );
-  const heights = pieces.map(({ frame, slope, y }) =>
-    Math.max(frame.height - Math.abs(slope ?? slopeAt(y)) * frame.width, frame.height / 5),
-  );
-  const unit = quantile(heights, 0.5);
-
-  return pieces.map(({ text, frame, x, y, confidence }, index) => {
-    const slope = slopeAt(y - (slopeAt(y) * (x - middle)) / 2);
-    const left = (frame.left + turn * y) / unit;
-    return {
-      text,
-      left,
-      right: left + frame.width / unit,
-      y: (y - slope * (x - middle)) / unit,
-      size: heights[index]! / unit,
-      confidence,
-      frame,
-    };
-  });
+  return pieces.map(({ text, frame, y, confidence }) => ({
+    text,
+    left: frame.left / unit,
+    right: (frame.left + frame.width) / unit,
+    y: y / unit,
+    size: frame.height / unit,
+    confidence,
+    frame,
+  }));
 }
 
 const fromLeft = (boxes: readonly Box[]): Box[] => [...boxes].sort((a, b) => a.left - b.left);
@@ -111,6 +96,6 @@ function joinWords(row: readonly Box[], source: TextSource): Box[] {
 
 /** A page's rows from top to bottom, each with its cells from left to right. */
 export function rebuildRows(blocks: readonly TextBlock[], source: TextSource): Box[][] {
-  const boxes = straighten(piecesOf(blocks)).sort((a, b) => a.y - b.y);
+  const boxes = measure(piecesOf(blocks));
   return boxes.length > 0 ? splitIntoRows(boxes).map((row) => joinWords(row, source)) : [];
 }

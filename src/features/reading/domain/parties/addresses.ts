@@ -1,6 +1,6 @@
 import { fold } from '@/src/utils/folding';
 
-import { POSTCODES } from '../countries';
+import { POSTCODES } from '../countrySigns';
 import { listOf, VOCABULARIES } from '../languages';
 import type { Term } from '../languages/Vocabulary';
 import { says, saysIn, stacked, within, type Cell, type Line } from '../layout/lines';
@@ -61,19 +61,26 @@ export function looksLikeStreet(text: string, cell: Cell): boolean {
 const hasHouseNumber = (text: string): boolean =>
   (NUMBER_FIRST.test(text) || NUMBER_LAST.test(text)) && countLetters(text) > 3;
 
-function localityIn({ line, text, start, end }: Cell): Locality | undefined {
+function localityIn(cell: Cell): Locality | undefined {
+  const { line, text, start, end } = cell;
   const folded = line.folded.slice(start, end);
   for (const pattern of Object.values(POSTCODES)) {
     const match = pattern.exec(folded);
     const span = match && { start: match.index, end: match.index + match[0].length };
     if (span && /[A-Z]/.test(text.slice(span.start + 1, span.end)))
-      return { ...span, certain: /[ ,]/.test(folded) };
+      return { ...span, certain: /[ ,]/.test(folded) && !saysIn(line, start, start + span.start, ...LABELS) };
   }
   for (const { 0: code, 1: digits, index } of matchesIn(folded, POSTCODE_FIRST).reverse()) {
     const town = TOWN.exec(text.slice(index + code.length))?.[0];
     const isLabelled = saysIn(line, start + Math.max(index - 9, 0), start + index, ...LABELS);
     if (!town || isLabelled || within(line.dates, start + index - 14, start + index + 1).length > 0) continue;
-    const certain = digits!.length === 5 && !/\d/.test(town) && (index === 0 || line.row < HEAD_ROWS);
+    const inHead = line.row < HEAD_ROWS;
+    // Four digits before a word may be a year or a house number, unless the two are all that a head's line holds.
+    const isWholeLine = inHead && index === 0 && !/^(?:19|20)/.test(digits!) && !/ .* /.test(text);
+    const certain =
+      !/\d/.test(town) &&
+      !looksLikeStreet(text, cell) &&
+      (digits!.length === 5 ? index === 0 || inHead : isWholeLine);
     return { start: index, end: index + code.length + town.length, certain };
   }
   const last = saysIn(line, start, end, ...LABELS) ? null : POSTCODE_LAST.exec(folded);
@@ -104,6 +111,13 @@ function tidy(parts: readonly string[]): string[] {
     .filter(Boolean);
 }
 
+/** "Im Weidenbruch   136, 51061 Köln": a wide gap can part a street from its number. */
+function streetLeftOf(cell: Cell): Cell | undefined {
+  const left = cell.line.cells[cell.line.cells.indexOf(cell) - 1];
+  const isStreet = left && /^\d{1,4} ?[a-z]?,\s?\d{4}/.test(cell.text) && /^\D+$/.test(left.text);
+  return isStreet ? left : undefined;
+}
+
 function onOneLine(cell: Cell, locality: Locality): Address | undefined {
   const printed = cell.text.slice(0, locality.end);
   const startsWithCode = /^\d/.test(printed.slice(locality.start));
@@ -120,16 +134,17 @@ function onOneLine(cell: Cell, locality: Locality): Address | undefined {
     .split(SEPARATOR)
     .map((part) => part.trim());
   const street = leading.findLastIndex((part) => looksLikeStreet(part, cell) || hasHouseNumber(part));
-  if (street < 0) return undefined;
+  const apart = streetLeftOf(cell);
+  if (street < 0 && !apart) return undefined;
   // "18, rue des Carmes"
   const first = /^\d{1,4}$/.test(parts[street - 1] ?? '') ? street - 1 : street;
   const [above, below] = [column(cell, 'previous'), column(cell, 'next')];
   return {
-    parts: tidy(parts.slice(first)),
-    cells: [cell],
+    parts: tidy(apart ? [`${apart.text} ${parts[0]}`, ...parts.slice(1)] : parts.slice(first)),
+    cells: apart ? [apart, cell] : [cell],
     above,
     below,
-    lead: parts.slice(0, first).join(', '),
+    lead: parts.slice(0, Math.max(first, 0)).join(', '),
   };
 }
 

@@ -1,4 +1,7 @@
-import { getDomain, parse } from 'tldts';
+import { getDomain, getDomainWithoutSuffix } from 'tldts';
+
+import { shopSiteAt } from '@/src/shops/shopSite';
+import { parseWebAddress } from '@/src/shops/webAddress';
 
 import { says, type Cell, type Line } from '../layout/lines';
 import { matchesIn, squeeze } from '../tokens/letters';
@@ -11,18 +14,21 @@ export interface Link {
   host: string;
   /** The host's own part: "mediamarkt" of www.mediamarkt.de. */
   label: string;
+  /** The label squeezed. Empty for a service that many use, such as a mail host. */
   key: string;
+  /** The shop's name as far as the host tells it. */
+  shop?: string;
   cell: Cell;
 }
 
-const ENDINGS = 'com|net|org|eu|de|at|ch|fr|be|lu|nl|ie|ca|uk|us|au|my|io|co|biz|info|shop|store|example';
+const ENDINGS =
+  'com|net|org|eu|de|at|ch|fr|be|lu|nl|ie|ca|uk|us|au|nz|in|pk|sg|my|io|co|biz|info|shop|store|example';
 const HOST = String.raw`(?:[a-z\d][a-z\d-]{0,40}\.){1,4}`;
 const LINK = new RegExp(
   String.raw`(?<![\w.@äöü-])(?:([\wäöü.+-]{1,64}) ?@ ?(${HOST}[a-z]{2,12})|(?:https?:\/\/|(?=www\.))(${HOST}[a-z]{2,12})|(${HOST}(?:${ENDINGS})))(?![\w@-]|:\w)`,
   'gi',
 );
-const MAIL_SERVICES =
-  /^(?:g(?:oogle)?mail|gmx|web|t-online|outlook|hotmail|yahoo|icloud|aol|orange|wanadoo|laposte|sfr|bluewin)$/;
+const MOST_LINES = 80;
 const SHORTEST_PART = 4;
 const SURVEY = /survey|feedback|listens|sondage|umfrage|views|^tell/;
 
@@ -31,39 +37,47 @@ const closeGaps = (text: string): string =>
   text
     .replace(/\bw ?w{1,2} ?[.,] ?([\w-]+)(?: ([\w-]+))?? ?[.,] ?(?=[a-z]{2})/gi, 'www.$1$2.')
     .replace(/\.con\b/, '.com')
+    .replace(/(@[\w-]+) ?\. ?(?=[a-z]{2,3}$)/, '$1.')
+    .replace(/\bww\.(?=\w)/, 'www.')
     .replace(/@ (?=\w+\.)/, '@');
 
+function linksIn(cell: Cell, siteAt: typeof shopSiteAt): Link[] {
+  const { line } = cell;
+  return matchesIn(closeGaps(cell.text), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
+    const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
+    const label = (parseWebAddress(host) && getDomainWithoutSuffix(host)) ?? '';
+    // "PAIN.DE MIE" is an abbreviation.
+    if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];
+    if (
+      says({ phrases: findPhrases(label) }, 'provider') ||
+      SURVEY.test(label) ||
+      /powered|version/.test(line.folded)
+    )
+      return [];
+    const site = siteAt(host);
+    const text = user ? `${user.toLowerCase()}@${host}` : host;
+    return [
+      {
+        kind: user ? 'mail' : 'web',
+        text,
+        host,
+        label,
+        key: site ? squeeze(label) : '',
+        shop: site?.name || undefined,
+        cell,
+      },
+    ];
+  });
+}
+
 export function findLinks(lines: readonly Line[]): Link[] {
+  const sites = new Map<string, ReturnType<typeof shopSiteAt>>();
+  const siteAt: typeof shopSiteAt = (host) =>
+    (sites.has(host) ? sites : sites.set(host, shopSiteAt(host))).get(host)!;
   return lines
     .filter(({ folded }) => /[a-z\d] ?\. ?[a-z]{2}/.test(folded))
-    .flatMap((line) =>
-      line.cells.flatMap((cell) =>
-        matchesIn(closeGaps(cell.text), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
-          const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
-          const { domainWithoutSuffix, isIcann } = parse(host);
-          const label = isIcann || user || host.endsWith('.example') ? (domainWithoutSuffix ?? '') : '';
-          // "PAIN.DE MIE" is an abbreviation.
-          if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];
-          if (
-            says({ phrases: findPhrases(label) }, 'provider') ||
-            SURVEY.test(label) ||
-            /powered|version/.test(line.folded)
-          )
-            return [];
-          const key = user && MAIL_SERVICES.test(label) ? '' : squeeze(label);
-          return [
-            {
-              kind: user ? 'mail' : 'web',
-              text: user ? `${user.toLowerCase()}@${host}` : host,
-              host,
-              label,
-              key,
-              cell,
-            },
-          ];
-        }),
-      ),
-    );
+    .slice(0, MOST_LINES)
+    .flatMap(({ cells }) => cells.flatMap((cell) => linksIn(cell, siteAt)));
 }
 
 /** Whether a squeezed name and a domain belong together: "zweiradstadler" and "stadler". */

@@ -1,25 +1,36 @@
-import { brandNamed, brandWithKey } from '@/src/shops/brands';
-import type { Country } from '../countries';
-import type { Term } from '../languages/Vocabulary';
-import { means, says, saysIn, within, type Cell, type Line } from '../layout/lines';
-import { countLetters, foldInPlace, matchesIn, squeeze } from '../tokens/letters';
-import { lettersIn, type Phrase } from '../tokens/phrases';
-import { withoutParticles } from '../wording';
-import { looksLikeStreet } from './addresses';
-import { isLegalForm, LONGEST_NAME, nameFrom, withNextLine, type PrintedName } from './names';
+import { brandWithKey } from '@/src/shops/brands';
+import { chainWithHallmark } from '@/src/shops/hallmarks';
+
+import type { Country } from '../countrySigns';
+import { cellAt, means, says, saysIn, type Cell, type Line } from '../layout/lines';
+import { isHeaderLine, type Mailbox } from '../layout/mailHeaders';
+import { foldInPlace, matchesIn } from '../tokens/letters';
+import type { Phrase } from '../tokens/phrases';
+import { captionOf } from './captions';
+import type { Link } from './links';
+import { mayNameShop } from './nameFilters';
+import { isLegalForm, LONGEST_NAME, nameFrom, withNextLine, type PrintedName, type Source } from './names';
 import type { Parties } from './parties';
 import { isChain } from './recognition';
 
 const HEAD_ROWS = 9;
-const MOST_NAMES = 30;
-/** A text with more than this share of the vocabulary's words is a formula of receipts, not a name. */
-const FORMULA_SHARE = 0.6;
+const MOST_NAMES = 40;
+const MOST_DOMAINS = 4;
+const LONGEST_MENTIONING = 90;
 const WORD_AND_NEXT = /[A-ZÀ-Þ][A-Za-zÀ-ÿ']{2,}(?=( [A-Z][A-Za-z']+)?)/g;
 const CAPITALISED_WORDS = /(?:(?:[A-ZÀ-Þ\d(][^\s:;|·•=]*|&|and|und|et) )*[A-ZÀ-Þ\d(&][^\s:;|·•=]* ?$|$/;
 
-/** With a figure or a colon these make a line a detail of the receipt. Alone they occur in names: T-Mobile. */
-const DETAIL_WORDS: Term[] = ['phone', 'fax', 'register', 'weekday', 'bank', 'page', 'service', 'number'];
-const NAME_WORDS: Term[] = ['trade', 'firm', 'legalForm', 'country', 'street', 'addressee', 'sender'];
+const COPYRIGHT = /(?:©|\(c\)|copyright)[\s©]*(?:\d{4}(?: ?[-–] ?\d{4})?,? *)?/;
+/** What a shop adds to its name as a sender. */
+const SENDERS_ROLE = ['team', 'service', 'order', 'title', 'invoice'] as const;
+
+const plainName = (text: string, cell: Cell, source: Source): PrintedName => ({
+  text,
+  cell,
+  phrases: [],
+  source,
+  hasLegalForm: false,
+});
 
 const hasPrice = ({ amounts }: Line): boolean => amounts.some(({ blurred }) => !blurred);
 
@@ -30,96 +41,126 @@ function isBesidePrice({ line, end }: Cell): boolean {
 }
 
 function namesInHead(lines: readonly Line[]): PrintedName[] {
-  const names: PrintedName[] = [];
-  for (let row = 0; row < HEAD_ROWS; row++) {
-    const line = lines[row];
-    if (!line || (row > 1 && hasPrice(line))) break;
-    const cells = line.cells.filter((cell) => !isBesidePrice(cell));
-    for (const name of cells.flatMap((cell) => nameFrom(cell, cell.start, 'head'))) {
-      const joined = withNextLine(name);
-      names.push(joined ?? name);
-      if (joined) row++;
-    }
-  }
-  return names;
+  const head = lines
+    .slice(0, 2 * HEAD_ROWS)
+    .filter((line) => !isHeaderLine(line))
+    .slice(0, HEAD_ROWS);
+  const end = head.findIndex(
+    (line, row) =>
+      (row > 1 && hasPrice(line)) || (says(line, 'description') && says(line, 'price', 'quantity')),
+  );
+  return head
+    .slice(0, end < 0 ? undefined : end)
+    .flatMap(({ cells }) => cells.filter((cell) => !isBesidePrice(cell)))
+    .flatMap((cell) => nameFrom(cell, cell.start, 'head'))
+    .flatMap(withNextLine);
 }
 
 /** After "Welcome to" or "Sold by". */
 function nameIntroducedBy(phrase: Phrase, cell: Cell): PrintedName[] {
-  if (!means(phrase, 'welcome') && !(means(phrase, 'seller') && phrase.start === cell.start)) return [];
-  if (cell.end - phrase.end > 2) return nameFrom(cell, phrase.end, 'introduced');
+  const isCaption =
+    means(phrase, 'seller', 'sender') && phrase.start === cell.start && captionOf(cell) === 'seller';
+  const isSoldBy = isCaption || (means(phrase, 'seller') && phrase.start === cell.start);
+  if (!means(phrase, 'welcome') && !isSoldBy) return [];
+  const source = isSoldBy ? 'soldBy' : 'introduced';
+  if (cell.end - phrase.end > 2) return nameFrom(cell, phrase.end, source);
   const { line } = cell;
   const next = line.cells[line.cells.indexOf(cell) + 1] ?? line.next?.cells[0];
-  return next ? nameFrom(next, next.start, 'introduced') : [];
+  return next ? nameFrom(next, next.start, source) : [];
+}
+
+function capitalisedBefore(phrase: Phrase, cell: Cell): string {
+  const before = cell.line.text.slice(Math.max(cell.start, phrase.start - LONGEST_NAME), phrase.start);
+  return CAPITALISED_WORDS.exec(before)![0];
 }
 
 /** The capitalised words before "GmbH" or "Ltd". */
 function firmEndingIn(phrase: Phrase, cell: Cell): PrintedName[] {
   if (!isLegalForm(cell.line, phrase) && !means(phrase, 'firm')) return [];
-  const before = cell.line.text.slice(Math.max(cell.start, phrase.start - LONGEST_NAME), phrase.start);
-  return nameFrom(cell, phrase.start - CAPITALISED_WORDS.exec(before)![0].length, 'legal');
+  return nameFrom(cell, phrase.start - capitalisedBefore(phrase, cell).length, 'legal');
+}
+
+/** "Ihr Klangladen-Team", "The Juniper team" and "L'équipe Valcourt". */
+function signedWith(phrase: Phrase, cell: Cell): PrintedName[] {
+  if (!means(phrase, 'team')) return [];
+  if (phrase.start === cell.start)
+    return nameFrom(
+      cell,
+      phrase.end + (/^ (?:de|du|von) /.exec(cell.line.folded.slice(phrase.end))?.[0].length ?? 0),
+      'signature',
+    );
+  const name = capitalisedBefore(phrase, cell).replace(/^(?:ihr|dein|euer|das|the|your) |[- ]+$/gi, '');
+  return name.length > 2 ? [plainName(name, cell, 'signature')] : [];
+}
+
+function copyrightHolder(cell: Cell): PrintedName[] {
+  const notice = COPYRIGHT.exec(cell.text.toLowerCase());
+  return notice ? nameFrom(cell, cell.start + notice.index + notice[0].length, 'signature') : [];
+}
+
+function namesOfSender({ cell, start, end }: Mailbox): PrintedName[] {
+  const role = cell.phrases.find(
+    (phrase) => phrase.start > start && phrase.start < end && means(phrase, ...SENDERS_ROLE),
+  );
+  return nameFrom({ ...cell, end: role?.start ?? end }, start, 'sender').map((name) => ({ ...name, cell }));
 }
 
 /** A chain that is mentioned anywhere, for when the logo could not be read. */
 function chainsIn(cell: Cell, country?: Country): PrintedName[] {
-  if (cell.text.length > LONGEST_NAME) return [];
+  if (cell.text.length > LONGEST_MENTIONING) return [];
   const namesChain = (text: string): boolean =>
     isChain(brandWithKey(foldInPlace(text).replace(/\W/g, '')), country);
-  const words = matchesIn(cell.text, WORD_AND_NEXT);
-  return words.flatMap(({ 0: word, 1: next, index }): PrintedName[] => {
+  return matchesIn(cell.text, WORD_AND_NEXT).flatMap(({ 0: word, 1: next, index }) => {
     const isCommon = word.length < 4 || cell.phrases.some(({ start }) => start === cell.start + index);
     const text = [next && word + next, !isCommon && word].find((name) => name && namesChain(name));
-    return text ? [{ text, cell, phrases: [], source: 'mention', hasLegalForm: false }] : [];
+    return text ? [plainName(text, cell, 'mention')] : [];
   });
 }
 
-function isBuyers({ text, cell }: PrintedName, { buyerCells, buyerNames }: Parties): boolean {
-  const key = squeeze(text);
-  return buyerCells.has(cell) || (key.length > 4 && buyerNames.some((buyer) => buyer.startsWith(key)));
+/** "Fred Meyer" beside fredmeyer.com: the page's own words give the domain its spaces and capitals. */
+function spellingOf({ key }: Link, lines: readonly Line[]): PrintedName[] {
+  const words = new RegExp(String.raw`(?<![\w.@/-])${key.split('').join("[ '&:-]{0,3}")}(?![\w@]|\.\w)`);
+  const line = key.length > 2 ? lines.find(({ folded }) => words.test(folded)) : undefined;
+  const match = line && words.exec(line.folded);
+  if (!match) return [];
+  return [
+    plainName(
+      line.text.slice(match.index, match.index + match[0].length),
+      cellAt(line, match.index),
+      'spelledDomain',
+    ),
+  ];
 }
 
-function isDetail(name: PrintedName): boolean {
-  const { text, cell, source, hasLegalForm } = name;
-  if (says(name, 'cardSlip', 'buyer', 'welcome', 'creditNote')) return true;
-  if (/@|www|http|\d:\d\d|:\s*\S/i.test(text) || cell.text === `${text}:`) return true;
-  // The bank and the till's maker are firms too.
-  if (says(name, 'bank', 'register', 'provider') && source !== 'head' && cell.line.row > 2) return true;
-  if (hasLegalForm) return false;
-  const hasFigure = /\d{3}|:|\d$/.test(cell.text);
-  const isDated = within(cell.line.dates, cell.start, cell.end).length > 0;
-  return isDated || (hasFigure && says(name, ...DETAIL_WORDS, 'otherNumber') && !says(name, 'trade'));
-}
-
-function isFormula(name: PrintedName): boolean {
-  const { text, cell, phrases } = name;
-  const formal = phrases.filter((phrase) => means(phrase, 'firm', 'legalForm', 'country'));
-  if (squeeze(withoutParticles(text)).length - lettersIn(formal) < 2) return !brandNamed(text);
-  // Netto and Total are shops too, where they head the page.
-  const isBrandLogo = cell.line.row < 2 && !says(name, 'ticket', 'invoice', 'title') && brandNamed(text);
-  const common = phrases.filter((phrase) => !means(phrase, ...NAME_WORDS) && !phrase.number);
-  return !name.hasLegalForm && !isBrandLogo && lettersIn(common) > FORMULA_SHARE * countLetters(text);
-}
-
-function isAddress({ text, cell, hasLegalForm }: PrintedName, { sellers }: Parties): boolean {
-  const isStreet = looksLikeStreet(text, cell) && (cell.line.row > 0 || /\d/.test(text));
-  return (
-    !hasLegalForm &&
-    (isStreet || sellers.some(({ address }) => !address.lead && address.cells.includes(cell)))
-  );
+function hallmarkIn(lines: readonly Line[]): PrintedName[] {
+  const chain = chainWithHallmark(lines.map(({ folded }) => folded).join('\n'));
+  const line = chain && lines.find(({ folded }) => chainWithHallmark(folded));
+  return line ? [plainName(chain, line.cells[0]!, 'hallmark')] : [];
 }
 
 export function findPrintedNames(lines: readonly Line[], parties: Parties, country?: Country): PrintedName[] {
   const cells = lines.flatMap((line) => line.cells.filter((cell) => !isBesidePrice(cell)));
   const blockHeads = parties.sellers.flatMap(({ nameCell }) => nameCell ?? []);
-  return [
+  const shopLinks = parties.links
+    .filter(({ key, shop }, index, all) => shop && all.findIndex((link) => link.key === key) === index)
+    .slice(0, MOST_DOMAINS);
+  const byPhrase = [nameIntroducedBy, firmEndingIn, signedWith].flatMap((find) =>
+    cells.flatMap((cell) =>
+      cell.line === parties.sender?.cell.line ? [] : cell.phrases.flatMap((phrase) => find(phrase, cell)),
+    ),
+  );
+  const printed = [
+    ...(parties.sender ? namesOfSender(parties.sender) : []),
     ...namesInHead(lines),
     ...blockHeads.flatMap((cell) => nameFrom(cell, cell.start, 'address')),
-    ...cells.flatMap((cell) => cell.phrases.flatMap((phrase) => nameIntroducedBy(phrase, cell))),
-    ...cells.flatMap((cell) => cell.phrases.flatMap((phrase) => firmEndingIn(phrase, cell))),
+    ...shopLinks.flatMap((link) => spellingOf(link, lines)),
+    ...byPhrase,
+    ...cells.flatMap(copyrightHolder),
     ...cells.flatMap((cell) => chainsIn(cell, country)),
-  ]
-    .filter(
-      (name) => !isDetail(name) && !isFormula(name) && !isAddress(name, parties) && !isBuyers(name, parties),
-    )
-    .slice(0, MOST_NAMES);
+  ];
+  return [
+    ...printed.filter((name) => mayNameShop(name, parties)).slice(0, MOST_NAMES),
+    ...shopLinks.map(({ shop, cell }) => plainName(shop!, cell, 'domain')),
+    ...hallmarkIn(lines),
+  ];
 }

@@ -1,6 +1,7 @@
-import { brandNamed } from '@/src/shops/brands';
-import { means, says, saysIn, within, type Cell, type Line } from '../layout/lines';
-import { countLetters } from '../tokens/letters';
+import { PLAIN_FORMS, TRAILING_FORMS } from '@/src/shops/legalForms';
+
+import { means, says, saysIn, stacked, within, type Cell, type Line } from '../layout/lines';
+import { countLetters, squeeze } from '../tokens/letters';
 import { lettersIn, type Phrase } from '../tokens/phrases';
 
 /** Text that could be the shop's name, and why it was picked up. */
@@ -8,16 +9,31 @@ export interface PrintedName {
   text: string;
   cell: Cell;
   phrases: Phrase[];
-  source: 'head' | 'legal' | 'introduced' | 'address' | 'mention';
+  source: Source;
   hasLegalForm: boolean;
+  /** It is put together from two lines. */
+  isJoined?: boolean;
 }
 
+export type Source =
+  | 'head'
+  | 'legal' // before a legal form
+  | 'introduced' // after "Welcome to" or "Thanks for shopping at"
+  | 'soldBy'
+  | 'address'
+  | 'sender'
+  | 'signature' // "Your … team", or a copyright line
+  | 'spelledDomain' // words that run together into a domain's name
+  | 'domain'
+  | 'hallmark'
+  | 'mention';
+
 export const LONGEST_NAME = 60;
-const LOGO_SIZE = 1.3;
+const LONGEST_JOINED = 34;
 
 const CLAUSE_END = new RegExp(
   [
-    /[;!|·•©<#]|, (?!Inc|LLC|Ltd)/,
+    /[;!|·•©<#@]|, (?!Inc|LLC|Ltd)/,
     /\.\s(?=[A-Z][a-z]+ [a-z])/, // a new sentence
     /\s[-–/]\s(?=.*\d|.{22})/, // a dash, but not that of "Markt - Apotheke"
     /\s\(?\d{4,}|\s\([A-Z]*\d/, // a postcode or a register number
@@ -29,6 +45,9 @@ const ORNAMENT_OR_YEAR = /^[^A-Za-zÀ-ÿ\d]*(?:(?:19|20)\d\d )?/;
 const LETTER_SPACED = /^(?:[A-ZÀ-Þ&] ){3,}[A-ZÀ-Þ]$/;
 const SHORT_LEGAL_FORM = /^(?:[A-Z. ]+|e\.? ?[A-Z]|Co|Ltd|Inc|Pty|plc)$/;
 
+/** Phrases forgive misread letters, which would make a firm of "Wisconsin Ave NW". */
+const isSpelledRight = (letters: string): boolean => PLAIN_FORMS.has(letters) || TRAILING_FORMS.has(letters);
+
 /** A few letters are a legal form only as a word of their own, in capitals or in their usual spelling. */
 export function isLegalForm({ text }: Line, phrase: Phrase): boolean {
   if (!means(phrase, 'legalForm')) return false;
@@ -38,12 +57,12 @@ export function isLegalForm({ text }: Line, phrase: Phrase): boolean {
   return (
     countLetters(printed) > 3 ||
     /^(?:mbH|oHG)$/.test(printed) ||
-    (standsAlone && SHORT_LEGAL_FORM.test(printed))
+    (standsAlone && SHORT_LEGAL_FORM.test(printed) && isSpelledRight(squeeze(printed)))
   );
 }
 
 /** The name that starts at `from` in a cell, up to its legal form or the end of the clause. None or one. */
-export function nameFrom(cell: Cell, from: number, source: PrintedName['source']): PrintedName[] {
+export function nameFrom(cell: Cell, from: number, source: Source): PrintedName[] {
   const { line } = cell;
   if (from === cell.start && LETTER_SPACED.test(cell.text)) {
     const text = cell.text.replace(/ /g, '');
@@ -65,25 +84,28 @@ export function nameFrom(cell: Cell, from: number, source: PrintedName['source']
   return [{ text, cell, phrases, source, hasLegalForm }];
 }
 
-/** A name that is set over two lines, or whose legal form is. */
-export function withNextLine(name: PrintedName): PrintedName | undefined {
+/** A name with what the next line may add to it: its legal form, or the rest of it. */
+export function withNextLine(name: PrintedName): PrintedName[] {
   const { cell } = name;
-  const [below, beside] = cell.line.next?.cells ?? [];
-  if (!below || beside || cell.line.cells.length > 1 || name.hasLegalForm || /\d/.test(below.text))
-    return undefined;
+  const below = stacked(cell, 'next');
+  if (!below || below.line !== cell.line.next || name.hasLegalForm || /[\d:@]/.test(below.text))
+    return [name];
 
   const formal = below.phrases.filter((phrase) => means(phrase, 'legalForm', 'firm'));
   const isOnlyForm = formal.length > 0 && countLetters(below.text) - lettersIn(formal) < 2;
-  if (isOnlyForm && !says(below, 'firm')) return { ...name, hasLegalForm: true };
+  if (isOnlyForm && !says(below, 'firm')) return [{ ...name, hasLegalForm: true }];
 
-  const text = `${cell.text} ${below.text}`;
-  const isLogo =
-    Math.min(cell.size, below.size) > LOGO_SIZE && text.split(' ').length === 2 && !brandNamed(cell.text);
-  const isTrade =
-    below.phrases.length === 1 &&
-    says(below, 'trade') &&
-    countLetters(below.text) === lettersIn(below.phrases);
-  const endsInTrade = isTrade && !cell.text.includes(' ') && !brandNamed(cell.text);
-  const runsOn = isOnlyForm || isLogo || endsInTrade || cell.text.endsWith('&') || below.text.startsWith('&');
-  return runsOn ? { ...name, text, hasLegalForm: isOnlyForm } : undefined;
+  const joined = {
+    ...name,
+    text: `${cell.text} ${below.text}`,
+    phrases: [...cell.phrases, ...below.phrases],
+    hasLegalForm: isOnlyForm,
+  };
+  if (isOnlyForm || cell.text.endsWith('&') || below.text.startsWith('&')) return [joined];
+  const mayRunOn =
+    name.text === cell.text &&
+    joined.text.length <= LONGEST_JOINED &&
+    joined.text.split(' ').length <= 4 &&
+    countLetters(below.text) > 2;
+  return mayRunOn ? [name, { ...joined, isJoined: true }] : [name];
 }

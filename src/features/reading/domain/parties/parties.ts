@@ -1,62 +1,33 @@
-import type { Country } from '../countries';
-import { weigh } from '../evidence';
-import type { Term, Vocabulary } from '../languages/Vocabulary';
-import { says, stacked, within, type Cell, type Line } from '../layout/lines';
+import { legibilityOf } from '../judging/legibility';
+import type { Signs } from '../judging/model';
+import { says, type Cell, type Line } from '../layout/lines';
+import { recipientOn, senderOn, type Mailbox } from '../layout/mailHeaders';
+import type { Sheet } from '../Sheet';
 import { quantile } from '../statistics';
-import { countLetters, squeeze } from '../tokens/letters';
-import { findAddresses, type Address } from './addresses';
+import type { Finding } from '../TextReader';
+import { squeeze } from '../tokens/letters';
+import { findAddressBlocks, type Party } from './addressBlocks';
+import { captionedAsBuyer, captionOf, greets } from './captions';
 import { findLinks, sharesName, type Link } from './links';
-
-/** An address with the name and contact lines around it. */
-export interface Party {
-  address: Address;
-  /** Squeezed. */
-  name: string;
-  nameCell?: Cell;
-  cells: Cell[];
-  /** Above 0, more like the seller than the buyer. */
-  score: number;
-}
 
 export interface Parties {
   /** Those that may be the seller, the likeliest first. */
   sellers: Party[];
+  address?: Finding<string>;
+  /** Where the page is a mail, whom it is from. */
+  sender?: Mailbox;
   buyerCells: ReadonlySet<Cell>;
   /** Squeezed. */
   buyerNames: string[];
   /** Without the buyer's own. */
   links: Link[];
+  /** It is wide and addressed to someone, unlike a till slip. */
+  inLetter: boolean;
 }
 
-/** What the fields about the seller are read from. */
-export interface Setting {
-  lines: readonly Line[];
-  parties: Parties;
-  language?: Vocabulary;
-  country?: Country;
-}
-
-const WEIGHTS = {
-  sellerCaption: 5,
-  nameInWebAddress: 3,
-  nameInMailAddress: 2.5,
-  registerDetails: 2,
-  website: 1.5,
-  phone: 0.7,
-  legalForm: 1,
-  senderLine: 1.5,
-  first: 1.2,
-  headsSlip: 2.5,
-  buyerCaption: -9,
-  salutation: -3.5,
-};
 /** In characters. Till slips and phone screens are narrower. */
 const LETTER_WIDTH = 62;
-const CAPTION_LENGTH = 32;
-const NAME_ROWS = 3;
-const MOST_ADDRESSES = 12;
-const MOST_LINKS = 60;
-const CONTACT = /@|www|^\W*(?:[A-Z]:)?[\d\s()+./-]{8,}$/;
+const MAIL_HEAD_ROWS = 14;
 
 function isLetter(lines: readonly Line[]): boolean {
   const cells = lines.filter(({ page }) => page === lines[0]!.page).flatMap((line) => line.cells);
@@ -79,123 +50,90 @@ function isLetter(lines: readonly Line[]): boolean {
   );
 }
 
-function opensWith(cell: Cell, term: Term): boolean {
-  const [first] = cell.phrases;
-  return first !== undefined && first.terms.includes(term) && first.start - cell.start < 14;
+function trustIn({ pro, contra, cell, address }: Party): Signs {
+  return {
+    pro: {
+      headsSlip: pro.headsSlip!,
+      namedElsewhere: Boolean(pro.nameInWebAddress || pro.nameInMailAddress || pro.namedAtTheTop),
+      withContact: Boolean(pro.phone || pro.website || pro.registerDetails),
+    },
+    contra: {
+      ...legibilityOf(cell),
+      bareBlockInLetter: contra.bareBlockInLetter!,
+      noStreet: address.parts.length < 2,
+    },
+  };
 }
 
-function captionOf(cell: Cell): 'buyer' | 'seller' | undefined {
-  const isOneWord = /^[^\s:]{1,4} ?(?::|$)/.test(cell.text);
-  if (isOneWord && opensWith(cell, 'addressee')) return 'buyer';
-  if (isOneWord && opensWith(cell, 'sender')) return 'seller';
-  const isShaped = cell.text.includes(':') || (cell.text.length < CAPTION_LENGTH && !/\d/.test(cell.text));
-  return isShaped && !says(cell, 'number')
-    ? (['buyer', 'seller'] as const).find((term) => opensWith(cell, term))
-    : undefined;
-}
+const isSentTo = (line: Line): boolean =>
+  says(line, 'sentTo') ||
+  (line.previous !== undefined && says(line.previous, 'sentTo') && !line.previous.text.includes('@'));
 
-const greets = (cell: Cell): boolean => opensWith(cell, 'salutation') && /[,!]$/.test(cell.text);
-
-function upTo(cells: readonly Cell[], isEnd: (cell: Cell) => boolean): Cell[] {
-  const end = cells.findIndex(isEnd);
-  return cells.slice(0, end < 0 ? undefined : end);
-}
-
-function toParty(
-  address: Address,
-  all: readonly Address[],
-  links: readonly Link[],
-  inLetter: boolean,
-): Party {
-  const isForeign = (cell: Cell): boolean =>
-    all.some((other) => other !== address && other.cells.includes(cell));
-  const isOtherText = (cell: Cell): boolean =>
-    isForeign(cell) ||
-    (!captionOf(cell) &&
-      (says(cell, 'invoice', 'title', 'date') || within(cell.line.amounts, cell.start, cell.end).length > 0));
-  const above = upTo(address.above, isOtherText).slice(0, address.lead ? 1 : undefined);
-  const caption = [...address.cells, ...above].map(captionOf).find(Boolean);
-  const heading = address.lead
-    ? []
-    : upTo(above, (cell) => captionOf(cell) !== undefined).slice(0, NAME_ROWS);
-  const isContact = (cell: Cell): boolean =>
-    says(cell, 'phone', 'fax', 'register', 'country') ||
-    CONTACT.test(cell.text) ||
-    (captionOf(cell) === 'buyer' && /\d/.test(cell.text)) ||
-    links.some((link) => link.cell === cell);
-  const below = upTo(address.below, (cell) => !isContact(cell) || isForeign(cell));
-  const cells = [...heading, ...address.cells, ...below];
-
-  const names = heading.filter(({ text }) => countLetters(text) > 1);
-  const nameCell = address.lead
-    ? address.cells[0]
-    : (names.find((cell) => says(cell, 'legalForm', 'firm')) ?? names[0]);
-  const keys = [address.lead, ...names.map(({ text }) => text)].map(squeeze);
-  const isNamedIn = (kind: Link['kind']): boolean =>
-    links.some((link) => link.kind === kind && keys.some((key) => sharesName(link, key)));
-  const score = weigh(WEIGHTS, {
-    sellerCaption: caption === 'seller',
-    nameInWebAddress: isNamedIn('web'),
-    nameInMailAddress: isNamedIn('mail'),
-    registerDetails: cells.some(({ line }) => says(line, 'register')),
-    website: links.some((link) => link.kind === 'web' && cells.some(({ line }) => line === link.cell.line)),
-    phone: cells.some(({ line }) => says(line, 'phone')),
-    legalForm: nameCell !== undefined && says(nameCell, 'legalForm'),
-    senderLine: inLetter && address.lead !== '',
-    first: address === all[0],
-    headsSlip: address === all[0] && !inLetter,
-    buyerCaption: caption === 'buyer' || below.some((cell) => captionOf(cell) === 'buyer'),
-    salutation:
-      inLetter && heading.some((cell) => opensWith(cell, 'salutation') || cell.text.startsWith('M. ')),
-  });
-  return { address, name: squeeze(address.lead || (nameCell?.text ?? '')), nameCell, cells, score };
-}
-
-/** The buyer's captions and greetings, and the two cells under a caption that stands alone. */
-function captionedAsBuyer(cell: Cell): Cell[] {
-  if (greets(cell)) return [cell];
-  if (captionOf(cell) !== 'buyer') return [];
-  const name = cell.end - cell.phrases[0]!.end < 3 ? stacked(cell, 'next') : undefined;
-  const firm = name && stacked(name, 'next');
-  return [cell, ...(name ? [name] : []), ...(firm && says(firm, 'legalForm') ? [firm] : [])];
+/** A printed mail names the mailbox's owner at its top, in the shape of a sender. */
+function correspondents(lines: readonly Line[]): { sender?: Mailbox; recipients: Mailbox[] } {
+  const head = lines.slice(0, MAIL_HEAD_ROWS);
+  const recipients = head.flatMap((line) => recipientOn(line) ?? []);
+  const senders = head.flatMap((line) => senderOn(line) ?? []);
+  return { sender: senders.at(-1), recipients: [...recipients, ...senders.slice(0, -1)] };
 }
 
 /** Tells the seller's blocks from the buyer's. */
-export function findParties(lines: readonly Line[]): Parties {
+export function findParties({ lines, margins, judge }: Sheet): Parties {
   const cells = lines.flatMap((line) => line.cells);
   const inLetter = isLetter(lines);
-  const links = findLinks(lines).slice(0, MOST_LINKS);
-  const addresses = findAddresses(lines).slice(0, MOST_ADDRESSES);
-  const parties = addresses
-    .map((address) => toParty(address, addresses, links, inLetter))
-    .sort((a, b) => b.score - a.score);
-  const captioned = cells.flatMap(captionedAsBuyer);
-  const captionedNames = captioned.map(({ text }) => squeeze(text));
+  const { sender, recipients } = correspondents(lines);
+  const links = findLinks([...lines, ...margins]);
+  const parties = findAddressBlocks(lines, links, inLetter);
+  const captioned = [...cells.flatMap(captionedAsBuyer), ...recipients.map(({ cell }) => cell)];
+  const recipientNames = recipients.map(({ cell, start, end }) => squeeze(cell.line.text.slice(start, end)));
+  const captionedNames = [...captioned.map(({ text }) => squeeze(text)), ...recipientNames].filter(Boolean);
 
-  const isBuyer = (party: Party): boolean => {
-    const best = parties[0]!;
-    if (party.score < 0 || (party.score < WEIGHTS.sellerCaption && captionedNames.includes(party.name)))
-      return true;
-    if (!inLetter) return false;
-    // A letter is addressed to someone, so a bare block is the buyer's even without a caption.
-    if (party === best)
-      return parties.length === 1 && cells.some(greets) && party.score <= WEIGHTS.first + WEIGHTS.legalForm;
+  const open = parties.filter(({ caption, name }) =>
+    caption ? caption === 'seller' : !captionedNames.includes(name),
+  );
+  // A letter is addressed to someone, so a bare block is the buyer's even without a caption.
+  const isGreeted = ({ pro }: Party): boolean =>
+    inLetter &&
+    parties.length === 1 &&
+    cells.some(greets) &&
+    !(
+      pro.nameInWebAddress ||
+      pro.nameInMailAddress ||
+      pro.registerDetails ||
+      pro.website ||
+      pro.phone ||
+      pro.senderLine ||
+      pro.sellerCaption
+    );
+  const verdict = judge('address', {
+    candidates: open.filter((party) => !isGreeted(party)),
+    agree: (one, other) => squeeze(one).slice(-12) === squeeze(other).slice(-12),
+    trustIn,
+  });
+  const isSeller = (party: Party): boolean => {
+    const best = verdict!.winner;
     const isSameFirm =
       party.name.slice(0, 6) === best.name.slice(0, 6) || party.address.parts[0] === best.address.parts[0];
-    return party.score < WEIGHTS.sellerCaption && party.address.lead === '' && !isSameFirm;
+    return !inLetter || isSameFirm || party.caption === 'seller' || party.address.lead !== '';
   };
-  const buyers = parties.filter(isBuyer);
+  const sellers = verdict?.standings.map(({ candidate }) => candidate).filter(isSeller) ?? [];
+  const buyers = parties.filter((party) => !sellers.includes(party));
   const buyerCells = new Set([...buyers.flatMap((party) => party.cells), ...captioned]);
-  const buyerNames = buyers.map(({ name }) => name).filter((name) => name.length > 4);
+  const buyerNames = [...buyers.map(({ name }) => name), ...recipientNames].filter((name) => name.length > 4);
   const isBuyers = (link: Link): boolean =>
     buyerCells.has(link.cell) ||
+    (link.kind === 'mail' && isSentTo(link.cell.line)) ||
+    recipients.some(({ address }) => address === link.text) ||
     (captionOf(link.cell.line.cells[0]!) === 'buyer' && link.cell.line.cells.length === 2) ||
     (link.kind === 'mail' &&
       buyerNames.some((name) => squeeze(link.text).includes(name) || sharesName(link, name)));
   return {
-    sellers: parties.filter((party) => !isBuyer(party)),
+    sellers,
+    address: verdict?.finding,
+    sender,
     buyerCells,
     buyerNames,
     links: links.filter((link) => !isBuyers(link)),
+    inLetter,
   };
 }

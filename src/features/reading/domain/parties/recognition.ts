@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { brandAtHost, brandKeys, brandStarting, brandWithKey, type Brand } from '@/src/shops/brands';
 import { nameKey } from '@/src/shops/nameKey';
-import type { Country } from '../countries';
+import type { Country } from '../countrySigns';
 import { says } from '../layout/lines';
 import { grouped } from '../statistics';
 import type { Link } from './links';
@@ -16,18 +16,12 @@ const SHORTEST_BRANCH = 5;
 const UNMISTAKABLE = 10;
 /** Chains of these kinds print their name before the branch's. */
 const CHAINS =
-  /supermarket|fuel|doityourself|electronics|chemist|department|fast_food|cafe|sports|furniture|variety/;
+  /supermarket|fuel|doityourself|electronics|chemist|department|fast_food|cafe|sports|furniture|variety|convenience|pharmacy|wholesale|web/;
 
 /** Whether two keys differ by no more than OCR would make them. */
-function isNearly(a: string, b: string): boolean {
+export function isNearly(a: string, b: string): boolean {
   const allowed = Math.min(Math.floor(Math.max(a.length, b.length) / SHORTEST_FORGIVEN), 2);
   return Math.abs(a.length - b.length) <= allowed && distance(a, b) <= allowed;
-}
-
-/** Returns a lookup from a name's key to the saved merchant that it names. */
-export function savedMerchants(names: readonly string[]): (key: string) => string | undefined {
-  const byKey = new Map(names.map((name) => [nameKey(name), name]));
-  return (key) => byKey.get(key) ?? [...byKey].find(([saved]) => isNearly(saved, key))?.[1];
 }
 
 export function tradesIn({ countries }: Brand, country?: Country): boolean {

@@ -52,7 +52,7 @@ export function totalsFromSplitPayment(entries: readonly Entry[]): Set<Cents> {
 
 /** The gross amount of a row of a tax table, which prints any two of net, tax and gross. */
 function grossOfRow(row: readonly Entry[]): Cents | undefined {
-  if (row.length < 2 || row.length > 5) return undefined;
+  if (row.length < 2 || row.length > 6) return undefined;
   const values = row.map(({ cents }) => cents).sort((a, b) => b - a);
   const pairs = values.flatMap((larger, index) =>
     values.slice(index + 1).map((tax) => [larger, tax] as const),

@@ -1,8 +1,18 @@
-import { cellAt, extentOf, overlapOf, says, saysIn, within, type Cell, type Line } from '../layout/lines';
+import {
+  cellAt,
+  extentOf,
+  means,
+  overlapOf,
+  says,
+  saysIn,
+  within,
+  type Cell,
+  type Line,
+} from '../layout/lines';
 import { highest, sum } from '../statistics';
 import type { PrintedAmount } from '../tokens/amounts';
 import { countLetters, type Span } from '../tokens/letters';
-import { lettersIn, termsOfMisreadLabel } from '../tokens/phrases';
+import { lettersIn, termsOfMisreadLabel, type Phrase } from '../tokens/phrases';
 import { withoutParticles } from '../wording';
 import { roleOf, TOTALS, type Role } from './roles';
 
@@ -26,6 +36,12 @@ const STRAY_LETTERS = 2;
 const SHORTEST_ITEM = 6;
 const LONGEST_MISREAD = 28;
 
+/** "Total 20% supplies" sums up one tax rate. In "Total incl. 20% VAT" the rate belongs to the tax. */
+function isForOneRate(line: Line, phrases: readonly Phrase[]): boolean {
+  const word = phrases.find((phrase) => means(phrase, 'total', 'grandTotal', 'amount'));
+  return word !== undefined && /^[ :(@]*(?:[a-d] )?\d\d?(?:[.,]\d+)? ?%/.test(line.folded.slice(word.end));
+}
+
 function labelIn(line: Line, { start, end }: Span): Label {
   const text = line.text.slice(start, end);
   const phrases = within(line.phrases, start, end);
@@ -36,6 +52,7 @@ function labelIn(line: Line, { start, end }: Span): Label {
     const misread = terms.length > 0 ? roleOf([terms]) : 'item';
     return misread === 'item' ? UNLABELLED : { role: misread, clarity: CLARITY.misread };
   }
+  if (TOTALS.includes(role) && isForOneRate(line, phrases)) return { role: 'subtotal', clarity: 1 };
   const known = sum(phrases.map((phrase) => countLetters(line.text.slice(phrase.start, phrase.end))));
   const share = (known + STRAY_LETTERS) / Math.max(countLetters(withoutParticles(text)), 1);
   return { role, clarity: Math.min(Math.max(share, CLARITY.least), 1) };
@@ -77,6 +94,18 @@ function columnHead(line: Line, amount: PrintedAmount): Label {
   return TOTALS.includes(label.role) && !isOnlyRow ? UNLABELLED : weakened(label, CLARITY.onOtherLine);
 }
 
+/** A row of sums under a row of heads ends with the total, however the cells between were cut. */
+function lastHead({ previous, amounts }: Line, amount: PrintedAmount): Label {
+  const head = previous?.phrases.findLast((phrase) => !means(phrase, 'currency'));
+  if (!head || !means(head, 'grandTotal') || says(previous!, 'description', 'quantity', 'price'))
+    return UNLABELLED;
+  const closesBoth =
+    amounts.length > 2 &&
+    amount === amounts.at(-1) &&
+    !previous?.amounts.some(({ start }) => start > head.start);
+  return closesBoth ? { role: 'grandTotal', clarity: CLARITY.onOtherLine } : UNLABELLED;
+}
+
 /** For an amount on a line of its own, whose label has slipped up or down. */
 function neighbouringLabel(line: Line): Label {
   for (const other of [line.previous, line.next]) {
@@ -113,6 +142,8 @@ function labelOf(line: Line, amount: PrintedAmount, index: number, lead: Label):
     return weakened(labelIn(line, after), CLARITY.besideOtherAmounts);
 
   const head = isItemRow || (isOnlyAmount && cells.length === 1) ? UNLABELLED : columnHead(line, amount);
+  const closing = isItemRow ? UNLABELLED : lastHead(line, amount);
+  if (closing !== UNLABELLED) return closing;
   if (head.role !== 'item') return head;
   return isOnlyAmount ? neighbouringLabel(line) : sharedLabel(lead, line, amount);
 }

@@ -1,26 +1,20 @@
 import type { Cents } from '@/src/utils/money';
 
-import { weigh } from '../evidence';
 import { grouped } from '../statistics';
 import { sumsOfItems, totalsFromChange, totalsFromSplitPayment, totalsFromTax } from './arithmetic';
 import type { Entry } from './entries';
 import type { Step } from './steps';
 
 /** Each of these arrives at an amount without its label. */
-export const PROOF = {
-  paidInFull: 2,
-  paidInParts: 1.5,
-  handedLessChange: 3,
-  netPlusTax: 2.5,
-  sumOfItems: 2.5,
-  adjustedSubtotal: 2.5,
-};
+type Proof =
+  'paidInFull' | 'paidInParts' | 'handedLessChange' | 'netPlusTax' | 'sumOfItems' | 'adjustedSubtotal';
 
 /** An amount that could be the total. One that only follows from the sums is printed nowhere. */
 export interface Claim {
   cents: Cents;
   printed: Entry[];
-  proof: number;
+  proofs: Record<Proof, boolean>;
+  proofCount: number;
 }
 
 export function claimsOf(entries: readonly Entry[], adjustments: readonly Step[]): Claim[] {
@@ -38,14 +32,14 @@ export function claimsOf(entries: readonly Entry[], adjustments: readonly Step[]
     .filter((cents) => cents > 0)
     .map((cents) => {
       const printed = printedAs.get(cents) ?? [];
-      const proof = weigh(PROOF, {
+      const proofs = {
         paidInFull: printed.some(paysExactly),
         paidInParts: inParts.has(cents),
         handedLessChange: afterChange.has(cents),
         netPlusTax: withTax.has(cents),
         sumOfItems: ofItems.has(cents),
         adjustedSubtotal: adjusted.has(cents),
-      });
-      return { cents, printed, proof };
+      };
+      return { cents, printed, proofs, proofCount: Object.values(proofs).filter(Boolean).length };
     });
 }

@@ -1,7 +1,7 @@
 import type { Cents } from '@/src/utils/money';
 
 import { plays, signed, type Entry } from './entries';
-import { ADJUSTMENTS, PAYMENTS, TOTALS } from './roles';
+import { ADJUSTMENTS, PAYMENTS, TOTALS, type Role } from './roles';
 
 /** Two sums, where some of the lines between them turn the first into the second. */
 export interface Step {
@@ -10,18 +10,19 @@ export interface Step {
 }
 
 interface Rules {
-  startsAt: (entry: Entry) => boolean;
+  startsAt: (entry: Entry, next?: Entry) => boolean;
   endsAfter?: (entry: Entry) => boolean;
   /** What a line may add to the sum. */
   changes: (entry: Entry, from: Entry) => Cents[];
 }
 
 const MOST_LINES = 8;
+const SUMS: readonly Role[] = [...TOTALS, 'subtotal', 'net', 'amount'];
 
 function stepsBy({ startsAt, endsAfter, changes }: Rules, entries: readonly Entry[]): Step[] {
   const column = entries.filter(({ endsLine, cents }) => endsLine && cents > 0);
   return column.flatMap((from, index) => {
-    if (!startsAt(from)) return [];
+    if (!startsAt(from, column[index + 1])) return [];
     const steps: Step[] = [];
     const reachable = new Set([from.cents]);
     for (const to of column.slice(index + 1, index + 1 + MOST_LINES)) {
@@ -40,7 +41,8 @@ function stepsBy({ startsAt, endsAfter, changes }: Rules, entries: readonly Entr
 }
 
 const ADJUSTING: Rules = {
-  startsAt: ({ role }) => [...TOTALS, 'subtotal', 'net', 'amount'].includes(role),
+  // A sum whose label is unknown still stands right above its tax.
+  startsAt: ({ role }, next) => SUMS.includes(role) || (role === 'item' && next?.role === 'tax'),
   endsAfter: (entry) => plays(entry, 'cash', 'card'),
   changes: (entry, from) => {
     if (entry.role === 'tip' && from.role !== 'subtotal') return [];

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/src/utils/calendar';
 
-import { dateReader } from '../fields/dateOrder';
+import { dateReader, likelyDays } from '../fields/dateOrder';
 import type { Goods } from '../items/readGoods';
 import type { Sheet } from '../Sheet';
 import { grouped } from '../statistics';
@@ -38,7 +38,7 @@ function calendarOf({ lines, country }: Sheet, purchase?: Finding<CalendarDate>)
         lines.flatMap(({ dates }) => dates),
         country,
       );
-      return read(date).likely;
+      return likelyDays(read(date));
     },
   };
 }

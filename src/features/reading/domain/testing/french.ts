@@ -26,7 +26,7 @@ Vos gains du jour          1.20
 Nouveau solde             49.32`,
     {
       merchant: 'E.Leclerc',
-      product: 'Poêle Inox 28CM',
+      product: 'Poele Inox 28CM',
       amount: '32.20',
       currency: 'EUR',
       date: '2026-01-14',
@@ -49,7 +49,7 @@ REMISE IMMEDIATE          -2,75€
 5 ARTICLE(S) TOTAL A PAYER 16,77€
 CARTE BANCAIRE EMV  EUR   16,77€
 0412 003 000221 21/02/2026 12:05:44`,
-    { product: 'Saumon Fumé 4TR', amount: '16.77', date: '2026-02-21' },
+    { product: 'Saumon Fume 4TR', amount: '16.77', date: '2026-02-21' },
   ],
   [
     'a DIY shop with the legal guarantee notice',
@@ -105,12 +105,12 @@ CB                 50,50
 Logiciel Zelty www.zelty.fr`,
     {
       merchant: 'Le Petit Zinc',
-      product: 'Entrecôte frites',
+      product: 'Entrecote frites',
       amount: '69.50',
       date: '2026-05-16',
       orderNumber: '20418',
       website: undefined,
-      address: '18, rue des Carmes, 45000 Orléans',
+      address: '18, rue des Carmes, 45000 Orleans',
     },
   ],
   [
@@ -151,7 +151,7 @@ Especes                     40,00
 Rendu                        7,92`,
     {
       merchant: 'Pharmacie de la Gare',
-      product: 'Thermomètre Frontal',
+      product: 'Thermometre Frontal',
       amount: '32.08',
       orderNumber: '445120',
       date: '2026-02-09',
@@ -233,7 +233,7 @@ T0TAL             11,966
 CB EMV            11,96E
 Nombre d'articles 3
 16:40:02 7/03/2026`,
-    { product: 'Rôti de Porc', amount: '11.96', currency: 'EUR', date: '2026-03-07' },
+    { product: 'Roti de Porc', amount: '11.96', currency: 'EUR', date: '2026-03-07' },
   ],
   [
     'a shop that is named only in its thanks',

@@ -40,7 +40,7 @@ Einkaufen auf www.lidl.de`,
     'a bakery whose slogan comes first',
     `
 Frisch aus dem Ofen seit 1921
-Backerei Holzapfel
+Bäckerei Holzapfel
 Inh. Maria Holzapfel
 Marktplatz 3, 86150 Augsburg
 Tel 0821/000123
@@ -206,7 +206,7 @@ Zahlung erfolgt`,
   [
     'a total whose label is lost',
     `
-Getrankemarkt Sieber
+Getränkemarkt Sieber
 Am Anger 5
 07743 Jena
 Pils 20x0,5        15,99

@@ -137,7 +137,7 @@ TVA%  TVA  HT   TTC
 5,5   0,10 1,85 1,95
 20    0,45 2,25 2,70
 12/05/26 19:02 1234 5 678`,
-    { merchant: 'Monoprix', amount: '4.65', product: 'Bière Blonde' },
+    { merchant: 'Monoprix', amount: '4.65', product: 'Biere Blonde' },
   ],
   [
     'a slip with no total line',

@@ -12,7 +12,7 @@ export interface PrintedAmount extends Span {
   blurred?: boolean;
 }
 
-const CLEAR_MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥₹]|euros?|eur|chf|gbp|usd|cad|aud`;
+const CLEAR_MARK = String.raw`(?:us|ca|c|au|a|nz)?\$|[€£¥₹]|euros?|eur|chf|gbp|usd|cad|aud|inr|jpy|sek|nok|dkk|czk|huf|rs\.?`;
 const MARK = String.raw`${CLEAR_MARK}|s?fr\.?|rm`;
 const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3}){1,2}|\d{1,7}`;
 const UNIT = String.raw` ?(?:%|(?:kg|ml|cl|cm|mm|oz|lbs?|ltr|liter|litres?|uhr|[ap]m|gal|kwh)(?![a-z]))|[lgmh](?![a-z]|$)`;
@@ -29,10 +29,12 @@ const CONTEXT = 8;
 const BLURRED =
   /(?<=\t|[a-z:] )(?:(\d{1,4})[.,](\d\d)[1-9]\d?|(\d{1,4})[:;']([6-9]\d)|([1-9]\d{0,2}) (\d\d)(?= ?€|$))(?: ?[€e]| [a-d])?$/;
 
+const WITHOUT_CENTS = /(?<=^\D+[\t :])([1-9]\d{1,3})[.,]?$/;
+
 const toCents = (whole: string, fraction: string): Cents => Number(whole.replace(/\D/g, '') + fraction);
 
-/** The sums of money in a folded line. A whole number counts only beside a currency. */
-export function findAmounts(folded: string): PrintedAmount[] {
+/** The sums of money in a folded line. A whole number counts only beside a currency, or where the line `isSum`. */
+export function findAmounts(folded: string, isSum = false): PrintedAmount[] {
   const amounts: PrintedAmount[] = [];
   for (const match of matchesIn(folded, AMOUNT)) {
     const { 0: printed, 1: beforePoint, 2: fraction, 3: bareFraction, 4: bareWhole, index: start } = match;
@@ -54,9 +56,10 @@ export function findAmounts(folded: string): PrintedAmount[] {
       withoutQuantity: whole.includes(' ') ? toCents(whole.slice(whole.indexOf(' ')), hundredths) : undefined,
     });
   }
-  const blurred = amounts.length === 0 ? BLURRED.exec(folded) : null;
+  const blurred =
+    amounts.length === 0 ? (BLURRED.exec(folded) ?? (isSum ? WITHOUT_CENTS.exec(folded) : null)) : null;
   if (!blurred) return amounts;
-  const [whole = '', fraction = ''] = blurred.slice(1).filter(Boolean);
+  const [whole = '', fraction = '00'] = blurred.slice(1).filter(Boolean);
   return [
     {
       start: blurred.index,

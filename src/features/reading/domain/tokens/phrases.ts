@@ -1,3 +1,6 @@
+import { BYSTANDERS } from '@/src/shops/intermediaries';
+import { PLAIN_FORMS, TRAILING_FORMS } from '@/src/shops/legalForms';
+
 import { listOf, VOCABULARIES } from '../languages';
 import type { Term, Vocabulary } from '../languages/Vocabulary';
 import { sum } from '../statistics';
@@ -6,8 +9,6 @@ import { skeletonOf, type Skeleton, type Span } from './letters';
 interface Meaning {
   terms: Term[];
   languages: Vocabulary[];
-  /** The value of a number word. */
-  number?: number;
 }
 
 export interface Phrase extends Span, Meaning {}
@@ -27,9 +28,9 @@ const root: Node = { next: new Map() };
 /** The phrases that decide a field, by their letters and with any one letter left out. */
 const nearPhrases = new Map<string, Meaning>();
 // prettier-ignore
-const DECISIVE = new Set<Term | number>([
+const DECISIVE = new Set<Term>([
   'grandTotal', 'total', 'subtotal', 'balance', 'change', 'cash', 'card', 'amount',
-  'order', 'invoice', 'issueDate', 'warranty', 'returns', 'statutory',
+  'order', 'invoice', 'issueDate', 'warranty', 'returns',
 ]);
 
 const withOneLeftOut = (word: string): string[] =>
@@ -40,7 +41,7 @@ function spellingsOf(phrase: string): Set<string> {
   return new Set([...new Set(spellings)].map((spelling) => skeletonOf(spelling).letters));
 }
 
-function learn(phrase: string, language: Vocabulary, sense: Term | number): void {
+function learn(phrase: string, language: Vocabulary | undefined, sense: Term): void {
   for (const letters of spellingsOf(phrase)) {
     let node = root;
     for (const letter of letters) {
@@ -48,9 +49,8 @@ function learn(phrase: string, language: Vocabulary, sense: Term | number): void
       node = node.next.get(letter)!;
     }
     const meaning = (node.meaning ??= { terms: [], languages: [] });
-    if (!meaning.languages.includes(language)) meaning.languages.push(language);
-    if (typeof sense === 'number') meaning.number = sense;
-    else meaning.terms.push(sense);
+    if (language && !meaning.languages.includes(language)) meaning.languages.push(language);
+    meaning.terms.push(sense);
 
     if (letters.length >= SHORTEST_MISREAD && DECISIVE.has(sense)) {
       for (const near of [letters, ...withOneLeftOut(letters)]) {
@@ -61,11 +61,12 @@ function learn(phrase: string, language: Vocabulary, sense: Term | number): void
 }
 
 function learnVocabularies(): void {
+  for (const name of BYSTANDERS) learn(name, undefined, 'provider');
+  for (const form of [...PLAIN_FORMS, ...TRAILING_FORMS]) learn(form, undefined, 'legalForm');
   for (const language of VOCABULARIES) {
     for (const [term, list] of Object.entries(language.terms)) {
       for (const phrase of listOf(list)) learn(phrase, language, term as Term);
     }
-    for (const [word, number] of Object.entries(language.numbers)) learn(word, language, number);
   }
 }
 
@@ -138,8 +139,8 @@ export function findPhrases(text: string, folded?: string): Phrase[] {
     }
     const match = phraseAt(skeleton, from, from === lastEnd) ?? (startsWord && misreadWordAt(skeleton, from));
     if (!match || (!startsWord && match.to - from === 1)) continue;
-    const { terms, languages, number } = match.meaning;
-    phrases.push({ start: positions[from]!, end: positions[match.to - 1]! + 1, terms, languages, number });
+    const { terms, languages } = match.meaning;
+    phrases.push({ start: positions[from]!, end: positions[match.to - 1]! + 1, terms, languages });
     lastEnd = match.to;
     from = match.to - 1;
   }

@@ -1,6 +1,7 @@
 import type { Model } from '../model';
 import address from './address.json';
 import amount from './amount.json';
+import country from './country.json';
 import currency from './currency.json';
 import date from './date.json';
 import email from './email.json';
@@ -10,7 +11,19 @@ import phone from './phone.json';
 import product from './product.json';
 import website from './website.json';
 
-const FITTED = { address, amount, currency, date, email, merchant, orderNumber, phone, product, website };
+const FITTED = {
+  address,
+  amount,
+  country,
+  currency,
+  date,
+  email,
+  merchant,
+  orderNumber,
+  phone,
+  product,
+  website,
+};
 
 export type JudgedField = keyof typeof FITTED;
 export type Models = Record<JudgedField, Model>;

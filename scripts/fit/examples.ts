@@ -1,0 +1,29 @@
+import { createJudge, type Hearing } from '@/src/features/reading/domain/judging/judge';
+import { MODELS, type JudgedField } from '@/src/features/reading/domain/judging/models';
+
+import type { Document } from './documents';
+import { foldOf, type Example } from './fitField';
+import { markerFor } from './labels';
+
+/** The last decision on each field is the one that counts. A sum of invoices has a label, but its parts have none. */
+async function hear(document: Document): Promise<Hearing[]> {
+  const hearings = new Map<JudgedField, Hearing>();
+  const judge = createJudge(MODELS, (hearing) => hearings.set(hearing.field, hearing));
+  const result = await document.read(judge).catch(() => undefined);
+  return result?.invoices.length === 1 ? [...hearings.values()] : [];
+}
+
+/** Each labelled decision that the reader makes on the documents. */
+export async function gatherExamples(
+  documents: readonly Document[],
+  fields: readonly JudgedField[],
+): Promise<Map<JudgedField, Example[]>> {
+  const examples = new Map(fields.map((field): [JudgedField, Example[]] => [field, []]));
+  for (const document of documents) {
+    for (const { field, ballot } of await hear(document)) {
+      const isRight = markerFor(field, document.truth);
+      if (isRight) examples.get(field)?.push({ ballot, isRight, fold: foldOf(document.layout) });
+    }
+  }
+  return examples;
+}

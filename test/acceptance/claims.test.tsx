@@ -102,6 +102,13 @@ test('a deadline that has passed is shown, and left out of the mail', async () =
   expect((await composed()).body).not.toMatch(/until|2022/);
 });
 
+test("a receipt's only item brings its serial number and its own warranty", async () => {
+  await openDetail({ product: 'My camera', items: [ITEMS[1]] });
+  await press('Make a claim');
+  await choose('Warranty, Until 10 Mar 2029');
+  expect((await composed()).body).toContain('Product: My camera\nSerial number: SN-77');
+});
+
 test("a marketplace order's claim and summary name the seller, with the seller's details", async () => {
   await openDetail({
     merchantId: await seedMerchant('eBay', { email: 'help@ebay.de', phone: '030 5550100' }),

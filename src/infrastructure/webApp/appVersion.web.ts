@@ -14,7 +14,12 @@ export async function startNewestVersion(): Promise<void> {
   if (!workers?.controller) return;
   await claimStorage();
   const waiting = (await workers.getRegistration())?.waiting;
-  if (waiting) await new Promise<never>(() => waiting.postMessage('take over'));
+  if (!waiting) return;
+  await new Promise<void>((resolve) => {
+    // A still newer version has just taken its place, and waits for the next start.
+    waiting.addEventListener('statechange', () => waiting.state === 'redundant' && resolve());
+    waiting.postMessage('take over');
+  });
 }
 
 /** Has the browser store the whole app, or fetch its next version. */

@@ -32,7 +32,8 @@ export function goodsOf({ product, items, amount }: Receipt, item: Claim['item']
 
 /** Those that the receipt has for such a claim, whether or not they still run. The last to end comes first. */
 export function deadlinesFor(receipt: Receipt, { kind, item }: Omit<Claim, 'language'>): ClaimDeadline[] {
-  const ownMonths = item === null ? null : receipt.items[item]?.warrantyMonths;
+  const [first, ...others] = goodsOf(receipt, item);
+  const ownMonths = others.length === 0 ? first?.warrantyMonths : null;
   const ends = deadlinesOf({ ...receipt, mfrWarrantyMonths: ownMonths ?? receipt.mfrWarrantyMonths });
   const names = kind === 'return' ? (['returnEnd'] as const) : (['statutoryEnd', 'manufacturerEnd'] as const);
   return names

@@ -14,6 +14,15 @@ test('a PDF may have a line before its header', () => {
 });
 
 test.each([
+  'From: shop@velo.example\r\nSubject: Order\r\n\r\n%PDF-1.7 is attached',
+  'From shop@velo.example Tue Mar 12 09:00:00 2024\nReceived: by mail\n\tid 1\nFrom: shop@velo.example\n\nHello',
+  '\ufeffFrom: shop@velo.example\nDate: 12 Mar 2024\n\nHello',
+])('a mail is told by its headers, whatever its name: %j', (mail) => {
+  expect(fileKindOf(Buffer.from(mail), 'order.pdf')).toBe('mail');
+});
+
+test.each([
+  ['Note: milk\n\nFrom: the shop\nDate: today', 'order.eml', 'unsupported'],
   ['', 'empty.pdf', 'pdf-cannot-open'],
   ['Dear customer', 'Invoice.PDF', 'pdf-cannot-open'],
   ['', 'empty.jpg', 'unsupported'],

@@ -1,4 +1,5 @@
 import { writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
+import { Failure } from '@/src/utils/failure';
 import { fixtureBytes } from '@/test/support/fixtures';
 import { engine, pdfShowing } from '@/test/support/standIns/reading';
 
@@ -65,5 +66,51 @@ describe('page images', () => {
     });
     for (const page of [0, 1, 2]) await pdfPageImageUri(localPath, page, 2200);
     expect(discarded).toEqual(['page-0']);
+  });
+});
+
+describe('pages that stay unread', () => {
+  const threePages = async () => ({
+    kind: 'pdf' as const,
+    pageCount: 3,
+    localPath: await writeAttachmentFile(
+      pdfShowing('Velo Kranich\nSumme 80,00 €', 'Seite 2', 'Seite 3'),
+      'application/pdf',
+    ),
+  });
+  const onSecondPage = (happen) => jest.fn().mockResolvedValueOnce(undefined).mockImplementationOnce(happen);
+
+  test.each([
+    [new Error('Bad page'), 'page'],
+    [new Failure('reader-unavailable'), 'engine'],
+  ])('%s is named, marks the amount and is all that is read again', async (fault, cause) => {
+    const pdf = await threePages();
+    engine.beforePage = onSecondPage(() => Promise.reject(fault));
+    const first = await textReader.read([pdf]);
+    expect(first.unread).toEqual([{ page: 1, cause }]);
+    expect(first.invoices[0].fields.amount).toMatchObject({ value: 8000, doubtful: true });
+
+    engine.beforePage = jest.fn();
+    const second = await textReader.read([pdf]);
+    expect([second.unread, second.pages[1].text]).toEqual([[], 'Seite 2']);
+    expect(engine.beforePage).toHaveBeenCalledTimes(1);
+  });
+
+  test('a reading that is stopped gives the pages read so far', async () => {
+    const stopping = new AbortController();
+    engine.beforePage = onSecondPage(async () => stopping.abort());
+    const { unread, fields } = await textReader.read([await threePages(), await stored('slip.jpg')], {
+      stop: stopping.signal,
+    });
+    expect(unread).toEqual([2, 3].map((page) => ({ page, cause: 'stopped' })));
+    expect(fields.amount).toMatchObject({ value: 8000, doubtful: true });
+  });
+
+  test('a reading that was cancelled goes on where it was', async () => {
+    const [pdf, cancelling, onProgress] = [await threePages(), new AbortController(), jest.fn()];
+    engine.beforePage = onSecondPage(async () => cancelling.abort());
+    await expect(textReader.read([pdf], { signal: cancelling.signal })).rejects.toThrow('cancelled');
+    await textReader.read([pdf], { onProgress });
+    expect(onProgress.mock.calls).toEqual([[3, 3]]);
   });
 });

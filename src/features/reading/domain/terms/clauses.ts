@@ -61,18 +61,18 @@ function standsAlone(phrase: readonly Token[], neighbour: readonly Token[]): boo
   );
 }
 
+function startsPhrase(token: Token, before?: Token, after?: Token): boolean {
+  if (!is(token, 'pause', 'open', 'but', 'except')) return is(before, 'close');
+  if (is(token, 'except')) return after !== undefined && !is(after, 'stop', 'pause', 'close');
+  // "Returns, refunds and exchanges" is one topic.
+  return !(is(before, ...RETURN_TOPICS) && is(after, ...RETURN_TOPICS));
+}
+
 function phrasesOf(tokens: readonly Token[]): Token[][] {
   const phrases: Token[][] = [[]];
   tokens.forEach((token, at) => {
-    // "Returns, refunds and exchanges" is one topic.
-    const isList =
-      familyOf(tokens[at + 1] ?? token) === 'returns' &&
-      tokens[at - 1] &&
-      familyOf(tokens[at - 1]!) === 'returns';
-    const excepts =
-      is(token, 'except') && at + 1 < tokens.length && !is(tokens[at + 1], 'stop', 'pause', 'close');
-    const cuts = excepts || is(token, 'pause', 'open', 'but') || is(tokens[at - 1], 'close');
-    if (cuts && !isList && phrases.at(-1)!.some((other) => !is(other, 'pause', 'open'))) phrases.push([]);
+    const starts = startsPhrase(token, tokens[at - 1], tokens[at + 1]);
+    if (starts && phrases.at(-1)!.some((other) => !is(other, 'pause', 'open'))) phrases.push([]);
     phrases.at(-1)!.push(token);
   });
   return phrases;

@@ -2,9 +2,10 @@ import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 
 import { stacked, type Cell, type Line } from '../layout/lines';
 import { patternOf } from './lexicon';
+import { datesIn } from './partialDates';
 import { laterDayOf, type Calendar } from './periods';
 import { TOPICS } from './sentences';
-import { datesIn, has, is, tokensOf } from './tokens';
+import { has, is, tokensOf } from './tokens';
 
 const CUE = patternOf([
   'liefer',

@@ -29,28 +29,31 @@ const LONGEST_ENDING = 3;
 const SHORTEST_MISREAD = 7;
 /** No real word is this long, so spaces were lost in it. */
 const RUN_TOGETHER = 18;
+const LONGEST_CHAIN = 40;
 const FORGIVEN: Sense[] = ['warranty', 'returns', 'exchange', 'refund', 'statutory', 'months', 'not'];
 
 const root: Node = { next: new Map() };
-const forgiven = new Map<string, Meaning>();
-
-const spellingOf = (text: string): string => foldInPlace(text).replace(/[^a-z]/g, '');
+/** The words that may be misread, by their first letter. */
+const forgiven = new Map<string, { known: string; meaning: Meaning }[]>();
 
 function meaningsOf(phrase: string): Meaning[] {
   const variants = new Set([phrase, phrase.replace(/[äöü]/g, '$&e'), phrase.replace(/ß/g, 'b')]);
-  return [...variants].map((variant) => {
+  // Short phrases are told apart by their spelling, which may lack its space.
+  if (phrase.length <= STEM) variants.add(phrase.replace(/[ ']/g, '')).add(phrase.replace(' ', '-'));
+  const meanings = [...variants].map((variant) => {
     const { letters } = skeletonOf(variant);
     let node = root;
     for (const letter of letters) {
       if (!node.next.has(letter)) node.next.set(letter, { next: new Map() });
       node = node.next.get(letter)!;
     }
-    const key = letters.length < STEM ? spellingOf(variant) : '';
+    const key = letters.length < STEM ? foldInPlace(variant).replace(/\.$/, '') : '';
     const meaning = (node.meanings ??= new Map<string, Meaning>()).get(key) ?? { senses: [] };
     node.meanings.set(key, meaning);
     meaning.isAbbreviation ||= phrase.endsWith('.');
     return meaning;
   });
+  return [...new Set(meanings)];
 }
 
 function learn(): void {
@@ -60,7 +63,8 @@ function learn(): void {
         const meanings = meaningsOf(phrase);
         for (const meaning of meanings) meaning.senses.push(sense);
         if (phrase.length >= SHORTEST_MISREAD && !phrase.includes(' ') && FORGIVEN.includes(sense)) {
-          forgiven.set(skeletonOf(phrase).letters, meanings[0]!);
+          const known = skeletonOf(phrase).letters;
+          forgiven.set(known[0]!, [...(forgiven.get(known[0]!) ?? []), { known, meaning: meanings[0]! }]);
         }
       }
     }
@@ -78,17 +82,14 @@ interface Match {
 /** Reads a text's letters as words of the lexicon. */
 class Scan {
   private readonly skeleton: Skeleton;
-  private readonly found = new Map<number, Match | undefined>();
+  private readonly found: (Match | null | undefined)[];
 
   constructor(
     text: string,
     private readonly folded: string,
   ) {
     this.skeleton = skeletonOf(text, folded);
-  }
-
-  private spanOf(from: number, to: number): Span {
-    return { start: this.skeleton.positions[from]!, end: this.skeleton.positions[to - 1]! + 1 };
+    this.found = new Array<undefined>(this.skeleton.letters.length + 1).fill(undefined);
   }
 
   private wordEnd(from: number): number {
@@ -96,71 +97,96 @@ class Scan {
   }
 
   /** A match may run over spaces, but not into the first letters of another word or over punctuation. */
-  private meaningOf({ meanings }: Node, from: number, to: number): Meaning | undefined {
-    const { start, end } = this.spanOf(from, to);
-    const printed = this.folded.slice(start, end);
-    if (printed.length > to - from) {
-      const stealsLetters = !this.skeleton.breaks[to] && /\W\w{1,3}$/.test(printed);
-      if (stealsLetters || /[,;:!?()]|\w{4}\. |\s\w$/.test(printed)) return undefined;
-      if (to - from < STEM && /\s/.test(printed) && !/^(?:up to|a vie|as is|b ware)$/.test(printed))
-        return undefined;
+  private meaningOf(meanings: Map<string, Meaning>, from: number, to: number): Meaning | undefined {
+    const { positions, breaks } = this.skeleton;
+    const printed = this.folded.slice(positions[from], positions[to - 1]! + 1);
+    if (to - from < STEM) {
+      const isWord = to - from > 3 && breaks[from] && breaks[to] && printed.length === to - from;
+      return meanings.get(printed) ?? (isWord ? meanings.values().next().value : undefined);
     }
-    if (to - from >= STEM) return meanings!.get('');
-    const isWord = to - from > 3 && this.skeleton.breaks[from] && this.skeleton.breaks[to];
-    return meanings!.get(spellingOf(printed)) ?? (isWord ? [...meanings!.values()][0] : undefined);
+    if (printed.length > to - from) {
+      const stealsLetters = !breaks[to] && /\W\w{1,3}$/.test(printed);
+      if (stealsLetters || /[,;:!?()]|\w{4}\. |\s[^a]$/.test(printed)) return undefined;
+    }
+    return meanings.get('');
   }
 
-  /** The longest phrase here that is a stem, ends a word or is followed by another such. */
+  /** Whether a match ends a word, or the word goes on with known ones. */
+  private isWhole(from: number, to: number, depth: number): boolean {
+    const { breaks } = this.skeleton;
+    if (breaks[to]) return true;
+    const next = to - from > 1 && depth < LONGEST_CHAIN ? this.matchAt(to, depth + 1) : undefined;
+    return next !== undefined && next.to - to > 1 && (next.to - from >= STEM || !breaks[next.to]);
+  }
+
+  /** The longest phrase here that is whole or a stem. */
   private matchAt(from: number, depth = 0): Match | undefined {
-    if (this.found.has(from) || depth > 40) return this.found.get(from);
-    const { letters, breaks } = this.skeleton;
-    const matches: Match[] = [];
+    const known = this.found[from];
+    if (known !== undefined) return known ?? undefined;
+    const { letters } = this.skeleton;
+    const ends: [number, Map<string, Meaning>][] = [];
     let node = root.next.get(letters[from]!);
     for (let to = from + 1; node; node = node.next.get(letters[to++]!)) {
-      const meaning = node.meanings && this.meaningOf(node, from, to);
-      if (meaning) matches.unshift({ to, meaning });
+      if (node.meanings) ends.push([to, node.meanings]);
     }
-    const isWhole = ({ to }: Match): boolean => {
-      if (breaks[to]) return true;
-      const next = to - from > 1 ? this.matchAt(to, depth + 1) : undefined;
-      return next !== undefined && next.to - to > 1 && (next.to - from >= STEM || !breaks[next.to]);
-    };
-    const [whole, stem] = [matches.find(isWhole), matches.find(({ to }) => to - from >= STEM)];
-    // "JahreNachkauf" does not begin with "Jahren".
-    const match = whole && whole.to + 1 >= (stem?.to ?? 0) ? whole : (stem ?? whole);
-    this.found.set(from, match);
+    let match: Match | undefined;
+    for (let end = ends.pop(); end; end = ends.pop()) {
+      const to = end[0];
+      // A whole word goes before a stem that is one letter longer: "JahreNachkauf" does not begin with "Jahren".
+      if (match && to + 1 < match.to) break;
+      const meaning = this.meaningOf(end[1], from, to);
+      if (meaning && this.isWhole(from, to, depth)) {
+        match = { to, meaning };
+        break;
+      }
+      if (meaning && to - from >= STEM) match ??= { to, meaning };
+    }
+    this.found[from] = match ?? null;
     return match;
   }
 
   /** A telling word with one letter wrong, or two in a long one. */
-  private misreadAt(from: number): Match | undefined {
-    const to = this.wordEnd(from);
+  private misreadAt(from: number, to: number): Match | undefined {
     if (to - from < SHORTEST_MISREAD || to - from >= RUN_TOGETHER) return undefined;
     const letters = this.skeleton.letters.slice(from, to);
-    for (const [known, meaning] of forgiven) {
-      const isNear = known[0] === letters[0] && Math.abs(known.length - letters.length) < 2;
-      if (isNear && distance(known, letters) <= (known.length > 9 ? 2 : 1)) return { to, meaning };
-    }
-    return undefined;
+    const near = forgiven
+      .get(letters[0]!)
+      ?.find(
+        ({ known }) =>
+          Math.abs(known.length - letters.length) < 2 &&
+          distance(known, letters) <= (known.length > 9 ? 2 : 1),
+      );
+    return near && { to, meaning: near.meaning };
   }
 
   words(): Word[] {
-    const { letters, breaks } = this.skeleton;
+    const { letters, breaks, positions } = this.skeleton;
     const words: Word[] = [];
-    let [lastEnd, wordStart, wordEnd] = [0, 0, 0];
+    let lastEnd = 0;
+    let wordEnd = 0;
+    let isRunTogether = false;
     for (let from = 0; from < letters.length; from++) {
-      if (from >= wordEnd) [wordStart, wordEnd] = [from, this.wordEnd(from)];
-      const isRunTogether = wordEnd - wordStart >= RUN_TOGETHER;
+      if (from >= wordEnd) {
+        wordEnd = this.wordEnd(from);
+        isRunTogether = wordEnd - from >= RUN_TOGETHER;
+      }
       const isStart = breaks[from] || from === lastEnd;
       if (!isStart && !isRunTogether && wordEnd - from < STEM) continue;
-      const match = this.matchAt(from) ?? (breaks[from] ? this.misreadAt(from) : undefined);
+      const match = this.matchAt(from) ?? (breaks[from] ? this.misreadAt(from, wordEnd) : undefined);
       if (!match || (!isStart && match.to - from < (isRunTogether ? 3 : STEM))) continue;
       const rest = breaks[match.to] ? 0 : this.wordEnd(match.to) - match.to;
       const isEnding =
         rest <= LONGEST_ENDING &&
         !(rest > 1 && this.matchAt(match.to)?.to === match.to + rest && isRunTogether);
       lastEnd = match.to + (isEnding ? rest : 0);
-      words.push({ ...match.meaning, ...this.spanOf(from, lastEnd) });
+      const { senses, number, isAbbreviation } = match.meaning;
+      words.push({
+        start: positions[from]!,
+        end: positions[lastEnd - 1]! + 1,
+        senses,
+        number,
+        isAbbreviation,
+      });
       from = lastEnd - 1;
     }
     return words;

@@ -39,8 +39,13 @@ export function laterDayOf(
   return [...days, ...nextYear].find((day) => day > purchase);
 }
 
-function saysUntil(statement: Statement | undefined): boolean {
-  return statement !== undefined && (has(statement.tokens, 'until') || saysUntil(statement.parent));
+/** In a table it is the heading that says so, a few rows up. */
+function saysUntil(statement: Statement | undefined, reach = 6): boolean {
+  return (
+    statement !== undefined &&
+    reach > 0 &&
+    (has(statement.tokens, 'until') || saysUntil(statement.parent, reach - 1))
+  );
 }
 
 /** How many days a statement's period lasts. */

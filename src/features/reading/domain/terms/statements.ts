@@ -78,6 +78,7 @@ function inContext({ tokens, isPriced }: Sentence): Token[] {
     has(tokens, 'returns', 'exchange', 'refund') && has(tokens, 'plain') && !has(tokens, 'all', 'this');
   let lastPeriod = 0;
   return tokens.flatMap((token, at) => {
+    if (!is(token, 'length', 'date', 'protection', 'unwanted', 'final')) return token;
     const since = tokens.slice(lastPeriod, at);
     if (token.length || token.date) lastPeriod = at;
     // Of "bought from 1 May, returnable until 1 July" only the second date ends anything.

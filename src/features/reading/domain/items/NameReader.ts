@@ -44,12 +44,11 @@ export class NameReader {
           const wrap = this.wrapOf(start, above);
           if (wrap?.rest !== name || wrap.reason === 'aligned') continue;
           const { isName, substance } = this.lookOf(start);
-          if (
-            start.use
-              ? wrap.reason === 'sure' || wrap.reason === 'full'
-              : isName || (substance > 0 && wrap.reason === 'sure')
-          )
-            return wrap.reason;
+          const isSure = wrap.reason === 'sure';
+          const carriesOn = start.use
+            ? isSure || wrap.reason === 'full'
+            : isName || (substance > 0 && isSure);
+          if (carriesOn) return wrap.reason;
         }
       }
       return undefined;
@@ -57,43 +56,53 @@ export class NameReader {
   }
 
   /** The name as far as each line at which it could end, the likeliest first. `item` is the row of its price. */
-  readingsFrom(name: Wording, row: ItemRow, item: ItemRow, { pro, contra }: Signs): Reading[] {
+  readingsFrom(name: Wording, row: ItemRow, item: ItemRow, place: Signs): Reading[] {
     const runOn = this.runOnOf(name, row);
     if (runOn === 'sure') return [];
     const look = this.lookOf(name);
-    Object.assign(pro, { counted: name.isCounted || name.isLabelled, fuel: look.isFuel });
-    Object.assign(contra, look.contra, { afterFullLine: runOn === 'full', afterLongLine: runOn === 'long' });
+    const pro = { ...place.pro, counted: name.isCounted || name.isLabelled, fuel: look.isFuel };
+    const contra = {
+      ...place.contra,
+      ...look.contra,
+      afterFullLine: runOn === 'full',
+      afterLongLine: runOn === 'long',
+    };
 
     const readings: Reading[] = [];
-    const parts = [name];
-    const joins = { sure: 0, full: 0, long: 0, maker: 0, aligned: 0 };
+    const wraps: Wrap[] = [];
+    const count = (...reasons: Wrap['reason'][]): number =>
+      wraps.filter(({ reason }) => reasons.includes(reason)).length;
     for (let wrap = this.wrapOf(name, row); ; wrap = this.wrapOf(wrap.rest, wrap.row)) {
       const reachesOtherItem = wrap?.row.kind === 'goods' && wrap.row !== item;
       if (reachesOtherItem && wrap!.reason === 'sure' && row.index > item.index) return readings;
-      if (parts.length === MOST_LINES || look.substance === 0 || reachesOtherItem) wrap = undefined;
+      if (wraps.length + 1 === MOST_LINES || look.substance === 0 || reachesOtherItem) wrap = undefined;
       if (wrap?.reason !== 'sure') {
         const ending = {
-          joinsLong: joins.long,
-          joinsUnderPrice: row === item && row.line.source === 'ocr' && joins.long + joins.full,
-          joinsMany: Math.max(parts.length - 2, 0),
-          joinsAligned: joins.aligned,
-          joinsOther: parts.some((part) => part !== name && !this.lookOf(part).isName),
+          joinsUnderPrice: row === item && row.line.source === 'ocr' && count('long', 'full'),
+          joinsOther: wraps.some((one) => !this.fitsName(one)),
           cutsFull: wrap?.reason === 'full',
-          cutsLong: wrap?.reason === 'long',
-          onlyMaker: wrap?.reason === 'maker' && parts.length === 1,
-          ...(joins.maker > 0 && { lessSubstance: 0, short: false }),
+          onlyMaker: wrap?.reason === 'maker' && wraps.length === 0,
+          // A maker's name is short, but the whole is not.
+          ...(count('maker') > 0 && { lessSubstance: 0, short: false }),
         };
-        readings[joins.aligned > 0 ? 'push' : 'unshift']({
-          parts: [...parts],
+        const reading = {
+          parts: [name, ...wraps.map(({ rest }) => rest)],
           row,
           pro,
           contra: { ...contra, ...ending },
-        });
+        };
+        if (count('aligned') > 0) readings.push(reading);
+        else readings.unshift(reading);
       }
-      if (!wrap || (joins.aligned + joins.maker > 0 && wrap.reason !== 'sure' && wrap.reason !== 'full'))
-        return readings;
-      parts.push(wrap.rest);
-      joins[wrap.reason]++;
+      const isCompelling = wrap?.reason === 'sure' || wrap?.reason === 'full';
+      if (!wrap || (count('aligned', 'maker') > 0 && !isCompelling)) return readings;
+      wraps.push(wrap);
     }
+  }
+
+  /** A full line may well run on with figures, such as "3.7V 2000mAh". */
+  private fitsName({ reason, rest }: Wrap): boolean {
+    const { isName, substance } = this.lookOf(rest);
+    return reason === 'sure' || isName || (reason === 'full' && substance === 0 && /\d.* /.test(rest.text));
   }
 }

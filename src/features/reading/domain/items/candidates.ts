@@ -2,12 +2,12 @@ import type { Cents } from '@/src/utils/money';
 
 import type { Candidate } from '../judging/ballot';
 import type { Signs } from '../judging/model';
-import { quantile } from '../statistics';
 import type { ItemRow } from './itemRows';
 import { goodsIn, listingsOf, type Listing } from './listings';
 import { NameReader, type Reading } from './NameReader';
 import { sumsToReach } from './proof';
-import { plainNameOf, readingsOf, sideOfNames } from './readings';
+import { readingsOf } from './readings';
+import { plainNameOf, sideOfNames } from './surroundings';
 import { tableOf, type Table } from './tables';
 import { unpricedRows } from './unpriced';
 import { joined } from './wrapping';
@@ -21,8 +21,6 @@ export interface ItemCandidate extends Candidate<string> {
   table: Table;
 }
 
-/** In line heights. */
-const RAGGED_EDGE = 3;
 /** An item that so many others outprice is not the product. */
 const CONTENDERS = 3;
 
@@ -65,10 +63,6 @@ function candidatesIn(
   const dearest = [...items].sort(([, a], [, b]) => b! - a!).slice(0, CONTENDERS);
   const doubtful = priced.filter((row) => !items.has(row)).sort((a, b) => b.price!.cents - a.price!.cents);
   const contenders = new Set([...dearest.map(([row]) => row), ...doubtful.slice(0, CONTENDERS)]);
-  const edge = quantile(
-    priced.map(({ price }) => price!.cell.right),
-    0.5,
-  );
   const largestSum = Math.max(...sums);
   const pro = {
     proven: proof !== undefined,
@@ -79,7 +73,7 @@ function candidatesIn(
   return priced.flatMap((row) => {
     // A cheap item whose name is beyond doubt needs no ballot.
     if (!rivals.has(row) && !contenders.has(row)) return [];
-    const { cell, cents, labelClarity } = row.price!;
+    const { cents, labelClarity } = row.price!;
     const amount = items.get(row) ?? cents;
     const dearer = dearest.filter(([, other]) => other! > amount).length;
     const contra = {
@@ -94,12 +88,9 @@ function candidatesIn(
       leftOutOfProof: proof !== undefined && !items.has(row),
       charge: row.kind === 'charge',
       labelledOtherwise: labelClarity,
-      outOfColumn: Math.abs(cell.right - edge) > RAGGED_EDGE,
     };
-    return candidatesFor(row, rivals.get(row) ?? readingsOf(row, reader, columns, side), table, {
-      pro,
-      contra,
-    });
+    const readings = rivals.get(row) ?? readingsOf(row, reader, columns, side);
+    return candidatesFor(row, readings, table, { pro, contra });
   });
 }
 
@@ -118,7 +109,6 @@ function unpricedCandidates(reader: NameReader): ItemCandidate[] {
   const table: Table = { items: new Map(items.map((row) => [row, null])), fit: 0 };
   return [...readings].flatMap(([row, some]) => {
     const contra = {
-      noPrice: true,
       onlyIntroduced: row.kind === 'text',
       laterItem: row.index > (items[0]?.index ?? Infinity),
     };

@@ -1,28 +1,13 @@
 import type { Cents } from '@/src/utils/money';
 
+import type { Term } from '../languages/Vocabulary';
 import { says, type Cell, type Line } from '../layout/lines';
 import type { Sheet } from '../Sheet';
 import { grouped } from '../statistics';
-import { isUnitPrice } from '../sums/arithmetic';
-import { type Entry } from '../sums/entries';
-import { PAYMENTS, TOTALS, type Role } from '../sums/roles';
+import type { Entry } from '../sums/entries';
 import { columnsOn, type Columns } from './columns';
-import { wordingsOn, type Wording } from './names';
-
-export type RowKind =
-  | 'text'
-  | 'head' // of a table, or a heading such as "Your items"
-  | 'advert' // the heading of recommendations
-  | 'goods'
-  | 'unpriced' // stands for an item that has no price
-  | 'unitPrice'
-  | 'charge'
-  | 'reduction'
-  | 'aside' // has an amount that adds nothing to the sum
-  | 'tax'
-  | 'subtotal'
-  | 'carryOver'
-  | 'total'; // or a payment
+import { ALL_FORMULA, wordingsOn, type Wording } from './names';
+import { clarityOf, FAINT_LABEL, kindOf, type RowKind } from './rowKinds';
 
 export interface Price {
   cents: Cents;
@@ -48,73 +33,18 @@ export interface ItemRow {
   columns?: Columns;
 }
 
-/** "USB Port Hub" is no postage: a label that is fainter than this does not count. */
-const FAINT_LABEL = 0.45;
-/** Also that of a label with a letter misread. */
-const PLAIN_LABEL = 0.6;
-const BORROWED_LABEL = 0.8;
-const ALL_FORMULA = 0.9;
 const LONGEST_HEADING = 70;
-
-const isPerUnit = (entry: Entry): boolean =>
-  isUnitPrice(entry) ||
-  /(?:@|\d ?[x×*à]|\d\/)\s?[$€£]?\s?$/.test(
-    entry.line.folded.slice(Math.max(entry.start - 8, 0), entry.start).replace(/[x×]\t/, ''),
-  );
-
-/** "Free delivery over $75" and "Sofas ab 499 €" name no price that was paid. */
-const isInOffer = ({ line, start }: Entry): boolean =>
-  /\b(?:over|from|up to|under|ab|bis zu|dès|partir de|jusqu'à) [$€£]?$/i.test(
-    line.text.slice(Math.max(start - 12, 0), start),
-  );
-
-/** How clearly the row's own words give the amount its role. A name takes no label from a line nearby. */
-function clarityOf({ role, clarity }: Entry, { wordings, names, line }: ItemRow): number {
-  if (role === 'item') return 0;
-  if (wordings.length === 0)
-    return clarity < BORROWED_LABEL && !TOTALS.includes(role) ? Math.min(clarity, FAINT_LABEL) : clarity;
-  if (wordings.every(({ use, formula }) => !use && formula >= ALL_FORMULA)) return 1;
-  const isMisread = clarity === PLAIN_LABEL;
-  if (names.length > 0 && !isMisread && wordings.every(({ formula }) => formula === 0)) return 0;
-  // "Filet de bar" is no payment in cash, and "casque à réduction de bruit" no discount.
-  const isInProse =
-    ['discount', 'aside', 'fee'].includes(role) &&
-    clarity < BORROWED_LABEL &&
-    (names[0]?.words.length ?? 0) > 3;
-  const isInsideName =
-    (isInProse || PAYMENTS.includes(role)) &&
-    clarity < 1 &&
-    (line.phrases[0]?.start ?? 0) > wordings[0]!.cell.start + 2;
-  return isInsideName ? FAINT_LABEL : clarity;
-}
-
-function kindOf(entry: Entry, clarity: number, { line, wordings, names }: ItemRow): RowKind {
-  const { role, negative, cents } = entry;
-  const isPlainly = (...roles: Role[]): boolean => clarity > PLAIN_LABEL && roles.includes(role);
-  const isFaintly = (...roles: Role[]): boolean => clarity > FAINT_LABEL && roles.includes(role);
-  const opensLine = (line.phrases[0]?.start ?? Infinity) <= (wordings[0]?.cell.start ?? 0) + 1;
-  const use = wordings[0]?.use;
-  if (isPlainly('carryOver')) return 'carryOver';
-  if (isFaintly('subtotal') || isPlainly('net') || (wordings.length === 1 && use === 'listHeading'))
-    return 'subtotal';
-  if (isPlainly(...TOTALS, ...PAYMENTS, 'change', 'amount', 'gross') || isFaintly('grandTotal'))
-    return 'total';
-  if (role === 'total' && opensLine && line.amounts.length === 1 && (names[0]?.words.length ?? 0) < 3)
-    return 'total';
-  if (isPlainly('tax')) return 'tax';
-  if (isFaintly('aside') || isInOffer(entry)) return 'aside';
-  if (negative || isFaintly('discount')) return 'reduction';
-  if (
-    cents === 0 ||
-    use === 'formerPrice' ||
-    (use === 'priceLabel' && line.amounts.length > 1 && names.length > 0)
-  )
-    return 'aside';
-  if (isPlainly('fee', 'tip', 'rounding') || isFaintly('shipping') || names[0]?.isCharge) {
-    return says(line, 'including') || use === 'note' ? 'aside' : 'charge';
-  }
-  return isPerUnit(entry) ? 'unitPrice' : 'goods';
-}
+/** Words that may stand beside a price but are never the thing bought. */
+const NO_GOODS: Term[] = [
+  'price',
+  'quantity',
+  'currency',
+  'description',
+  'itemDetail',
+  'number',
+  'including',
+  'date',
+];
 
 function readPrice(row: ItemRow, entries: readonly Entry[]): void {
   const isPlain = (entry: Entry): boolean =>
@@ -129,7 +59,10 @@ function readPrice(row: ItemRow, entries: readonly Entry[]): void {
   const labelClarity = clarityOf(entry, row);
   row.kind = kindOf(entry, labelClarity, row);
   // A car park sells nothing but its fee, and a post office postage.
-  if (row.kind === 'charge') row.names = row.wordings.filter(({ use }) => !use);
+  if (row.kind === 'charge')
+    row.names = row.wordings.filter(({ use, cell }) => !use && !says(cell, 'tax', 'tip', 'rounding'));
+  else if (entry.role === 'item' && row.names.length === 0)
+    row.names = row.wordings.filter(({ use, cell }) => !use && !says(cell, ...NO_GOODS));
   const count = row.names.some(({ isCounted }) => isCounted) && /^\W*(\d+)/.exec(row.line.text);
   row.price = {
     cents: entry.cents,

@@ -24,7 +24,7 @@ export interface Look {
 const PROPER_WORD = /(?<![A-Za-zÀ-ÿ\d])(?:[A-Za-zÀ-ÿŒœ]{3,4}(?![A-Za-zÀ-ÿ\d]|-\d{3})|[A-Za-zÀ-ÿŒœ]{5,})/g;
 const CAPTION = /^[^:\s\d]+(?: [^:\s]+){0,2} ?:(?!\d)/;
 const HOUSE_NUMBER = /^\d{2,5},? \D+$|^\D+ \d{1,3}[a-z]?$/;
-const POSTCODE = /(?:^|\W )\d{5} [A-ZÀ-Þ][a-zß-ÿ]+$|, [A-Z]{2},? \d{5}/;
+const POSTCODE = /(?:^|\W )\d{5} [A-ZÀ-Þ][a-zß-ÿ]+$|, [A-Z]{2},? \d{5}|, [A-Z][a-z]+ \d{5}$/;
 const FEW_LETTERS = 4;
 const FEW_WORDS = 4;
 const MUCH_FORMULA = 0.25;
@@ -32,11 +32,11 @@ const COURTESIES: Term[] = ['legalForm', 'salutation', 'courtesy', 'buyer', 'tit
 /** "Table 12" is no part of an order, but a "Table Lamp" is. */
 const LABELS: Term[] = ['phone', 'fax', 'register', 'service', 'invoice', 'ticket', 'order'];
 
-function isOfLetterhead({ cell, printed, formula }: Wording): boolean {
+function isOfLetterhead({ cell, printed, formula, words }: Wording): boolean {
   const { amounts, page, row } = cell.line;
   if (amounts.length > 0) return formula > MUCH_FORMULA && says(cell, ...COURTESIES);
   // A receipt opens with the shop's name.
-  if (page === 0 && row === 0) return true;
+  if (page === 0 && row === 0 && words.length <= FEW_WORDS) return true;
   const labelsSomething = cell.phrases.some(
     (phrase) =>
       means(phrase, ...LABELS) &&
@@ -61,7 +61,11 @@ export function lookOf(wording: Wording): Look {
     sum(hints.map(({ senses, length }) => (senses.includes(hint) ? length : 0)));
   const letters = (text.match(PROPER_WORD) ?? []).join('').length;
   const length = words.filter((word) => word.length > 1).length;
-  const isCode = letters === 0 || (!text.includes(' ') && /\d.*\d/.test(text));
+  // Among the figures of a row, three capitals are a unit or a tax code.
+  const isCode =
+    letters === 0 ||
+    (cell.line.cells.length > 2 && /^[A-Z]{3}$/.test(text)) ||
+    (!text.includes(' ') && /\d.*\d/.test(text));
   const contra = {
     variant: wordsOf('variant') >= length || (length <= FEW_WORDS && text.includes(' / ')),
     department: wordsOf('department') >= length && cell.line.amounts.length === 0,

@@ -1,10 +1,11 @@
 import { means, within, type Cell, type Line } from '../layout/lines';
-import { countLetters } from '../tokens/letters';
+import { countLetters, type Span } from '../tokens/letters';
 import { isParticle } from '../wording';
+import { hasCount, startOfName, withoutTail, wordedPartOf } from './trimming';
 import { openingOf, wordsIn } from './words';
 import type { Opening } from './words/ItemWords';
 
-/** The words of a cell that stand before any price in it. */
+/** The words of a cell that stand clear of any price in it. */
 export interface Wording {
   cell: Cell;
   printed: string;
@@ -23,56 +24,15 @@ export interface Wording {
   isCounted: boolean;
 }
 
-const anyOf = (...patterns: RegExp[]): string => `(?:${patterns.map(({ source }) => source).join('|')})`;
-
-const COUNT =
-  /\d{1,3} ?(?:[xX×*@]|of:|[Ss]t[kc]\.?|[Ss]t(?!\.)|pcs?|ex\. de ?:|Exemplare? von:)(?: |(?=[A-Z][A-Za-z]{2}))/;
-const BEFORE_NAME = new RegExp(
-  `^${anyOf(
-    /[^A-Za-zÀ-ÿŒ\d[]/, // bullets and stars
-    /\[[\w-]+\]|\d{5,}(?![\d-])|\d{3,}(?:[.-]\d{2,}){1,3} |(?=\w*\d{4})[\dA-Z]{9,} /, // article numbers
-    COUNT,
-    /\d{1,4}\.? (?![a-z]{1,2} |%)|\d[.,]\d{3} (?=[A-Z][A-Za-z]{2})|\d(?=[A-Z][A-Za-z]{3})/, // a bare quantity or position
-    /[A-CxX] (?=\w{3})/, // a tax code
-  )}+`,
-);
-const AFTER_NAME = new RegExp(
-  `${anyOf(
-    /[\s*#€£$:,=(–|-]/,
-    /\s(?:\d{9,} [A-Z]|\d{6,}[A-Z]{0,2}|\(\d+\)?)|\[\w+ ?[:#] ?[\w-]+\]|\((?:#|SKU|Art|R[ée]f)[^()]*\)/, // article numbers
-    /\s(?:[x×] ?\d{1,2}|\d{1,2} ?[x×@]|[aà@]|\(?(?:Qty|Menge|Qté)[.: ]*\d+\)?)/, // quantities
-    /\s\(?(?:S\/N|SN:|IMEI|Serial:)[ :]*[\w-]{5,}\)?/, // serial numbers
-    /\s(?:\d+[.,]\d+ ?%|EUR|CHF|<\w>)/, // tax rates and codes
-  )}+$`,
-);
-const COUNTED = new RegExp(`^\\W*${COUNT.source}| [x×] ?\\d{1,2}$`);
-/** What stands between a name and a price in the same cell. */
-const BEFORE_PRICE =
-  /(?:(?:^|\s)(?:for|für|pour|je|at))?(?:(?:^|\s)(?:[A-Z]{1,3} ?\$|S|Fr\.?|Rs\.?|USD|GBP|CAD)|\s?[$€£])?\s?$/;
 /** "0,792 kg" or "26.06 litre Pump 2". */
 const MEASURE = /^[\d.,]+ ?[a-z]{1,6}\b(?:.{0,4}$| ?[x×@*])/i;
 const PIECES = /^[\d.,]+ ?(?:st[kc]?|stück|pcs?|eur|chf)\.?$/i;
 const LINK = /https?:|www\.|\w@\w+\.\w/;
 /** A phrase of this many letters is no accident inside a longer word. */
 const LONG_PHRASE = 8;
-const LONGEST_WORDING = 200;
-/** Fewer letters than this after a figure make it a price, and more make it a size within the name. */
-const LETTERS_AFTER_SIZE = 5;
-
-/** Most names end with a word or a small number, and the search for a tail is slow. */
-const withoutTail = (text: string): string =>
-  /[a-zà-ÿ]{2}(?: \d{1,3})?$/.test(text) && !/(?:Qty|Menge|Qté)\D{0,3}\d+$/.test(text)
-    ? text
-    : text.replace(AFTER_NAME, '');
-
-function endOfWording({ line, start, end }: Cell): number {
-  const price = within(line.amounts, start, end).find(
-    (amount) =>
-      countLetters(line.text.slice(amount.end, end)) < LETTERS_AFTER_SIZE ||
-      /[$€£]/.test(line.text.slice(amount.start - 1, amount.end + 2)),
-  );
-  return Math.min(price?.start ?? end, start + LONGEST_WORDING);
-}
+/** A wording with so much formula in it is no name. */
+export const ALL_FORMULA = 0.9;
+const WORDS_OF_MEASURE = 4;
 
 function purposeAmong(senses: readonly Opening[], isWhole: boolean, isLabel: boolean): Wording['use'] {
   return senses.find((sense): sense is Exclude<Opening, 'nameLabel' | 'charge'> => {
@@ -84,11 +44,10 @@ function purposeAmong(senses: readonly Opening[], isWhole: boolean, isLabel: boo
 
 function wordingIn(cell: Cell): Wording | undefined {
   if (!/[A-Za-zÀ-ÿ]{2}/.test(cell.text) || PIECES.test(cell.text)) return undefined;
-  const end = endOfWording(cell);
-  const upToPrice = cell.line.text.slice(cell.start, end);
-  const printed = end < cell.end ? upToPrice.replace(BEFORE_PRICE, '') : upToPrice;
-  let start = BEFORE_NAME.exec(printed)?.[0].length ?? 0;
-  const folded = cell.line.folded.slice(cell.start, cell.start + printed.length);
+  const part = wordedPartOf(cell);
+  const printed = cell.line.text.slice(part.start, part.end);
+  const folded = cell.line.folded.slice(part.start, part.end);
+  let start = startOfName(printed);
   const allWords = wordsIn(folded.slice(start));
   const { senses = [], length = 0 } = openingOf(allWords) ?? {};
 
@@ -106,19 +65,21 @@ function wordingIn(cell: Cell): Wording | undefined {
   if (!words.some((word) => word.length > 1)) return undefined;
 
   const isLabel = length > 0 && /^\.? ?[:#]|^[\s.-]*\S*\d\S*$|^[\s.-]*\d[\d .-]{3}|^ \S{1,3}$/.test(rest);
-  let use = label ? undefined : purposeAmong(senses, length === allWords.length, isLabel);
+  // "Item #5512" has no other words than the heading "Item".
+  const isWhole = length === allWords.length && !(senses.includes('listHeading') && /\d{3}/.test(rest));
+  let use = label ? undefined : purposeAmong(senses, isWhole, isLabel);
   if (LINK.test(text)) use = 'link';
-  else if (MEASURE.test(text)) use = 'measure';
+  else if (words.length < WORDS_OF_MEASURE && MEASURE.test(text)) use = 'measure';
   return {
     cell,
     printed,
     text,
     words,
     use,
-    formula: formulaShareOf(cell, printed, words),
+    formula: formulaShareOf(cell, { start: part.start + start, end: part.end }, words),
     isCharge: senses.includes('charge'),
-    isLabelled: label !== null,
-    isCounted: COUNTED.test(printed),
+    isLabelled: label !== null || part.isQuoted === true,
+    isCounted: hasCount(printed),
   };
 }
 
@@ -127,9 +88,9 @@ export function wordingsOn({ cells }: Line): Wording[] {
 }
 
 /** The share of a wording's letters that are whole words of any receipt. "CB2M" says nothing of a card. */
-function formulaShareOf({ line, phrases, start }: Cell, printed: string, words: readonly string[]): number {
+function formulaShareOf({ line, phrases }: Cell, { start, end }: Span, words: readonly string[]): number {
   if (phrases.length === 0) return 0;
-  const own = within(phrases, start, start + printed.length);
+  const own = within(phrases, start, end);
   const isEdge = (position: number, side: 'start' | 'end'): boolean =>
     !/[a-z\d]/.test(line.folded.charAt(side === 'start' ? position - 1 : position)) ||
     own.some((other) => other[side === 'start' ? 'end' : 'start'] === position);

@@ -1,12 +1,13 @@
 import type { Cents } from '@/src/utils/money';
 
 import { says } from '../layout/lines';
-import { quantile } from '../statistics';
+import { grouped, quantile } from '../statistics';
 import { repairDigits } from '../tokens/digits';
 import type { ItemRow } from './itemRows';
 
 /** How many rows from its line total a unit price may stand. */
 const UNIT_REACH = 2;
+const BLOCK_REACH = 3;
 /** In line heights: tax codes and currency signs make a column's edge ragged. */
 const RAGGED_EDGE = 2;
 /** No item costs so many times the total. */
@@ -21,7 +22,7 @@ function countsOn({ line }: ItemRow): number[] {
   );
 }
 
-const isMultiple = (total: Cents, unit: Cents, ...rows: ItemRow[]): boolean =>
+const isMultiple = (total: Cents, unit: Cents, rows: readonly ItemRow[]): boolean =>
   total % unit === 0 && rows.some((row) => countsOn(row).includes(total / unit));
 
 /** "2 x 19,99" explains the price of a row nearby. Where there is none, it is the price itself. */
@@ -53,63 +54,75 @@ function continuesItem({ names: [name], price }: ItemRow, upper: ItemRow): boole
   return runsOn || isVariant;
 }
 
-/** A second price right under an item's own is its line total, or the other half of a struck and a sale price. */
-function joinStackedPrices(upper: ItemRow, lower: ItemRow, before: ItemRow | undefined): void {
+/** A second price in an item's block is its line total, or the other half of a struck and a sale price. */
+function joinPrices(upper: ItemRow, lower: ItemRow, rows: readonly ItemRow[]): void {
   const [first, second] = [upper.price!, lower.price!];
-  const isLineTotal = second.cents === first.cents || isMultiple(second.cents, first.cents, upper, lower);
+  const block = rows.slice(Math.max(upper.index - 1, 0), lower.index + 1);
+  const isLineTotal = second.cents === first.cents || isMultiple(second.cents, first.cents, block);
   // In an unbroken column of prices it is rather an item whose name was not read.
-  if (!isLineTotal && (before?.kind === 'goods' || (upper.names.length > 0 && second.cents > first.cents)))
-    return;
+  const isInColumn = block[0]!.kind === 'goods' || (upper.names.length > 0 && second.cents > first.cents);
+  const isStruckPair = lower.kind === 'goods' && lower.index === upper.index + 1 && !isInColumn;
+  if (!isLineTotal && !isStruckPair) return;
   const cents = isLineTotal ? second.cents : Math.min(first.cents, second.cents);
   upper.price = { ...first, cents, rival: first.cents + second.cents - cents };
   lower.kind = 'text';
 }
 
+const isSum = (kind: ItemRow['kind']): boolean => kind === 'total' || kind === 'subtotal';
+
+function joinPricesOfBlocks(rows: readonly ItemRow[]): void {
+  // Where each block ends with a "Total", that word stands on the page more than once.
+  const totals = grouped(
+    rows.filter(({ kind, line }) => isSum(kind) && line.cells.length === 1),
+    ({ wordings }) => wordings[0]?.text,
+  );
+  let upper: ItemRow | undefined;
+  for (const row of rows) {
+    const isBlockTotal = isSum(row.kind) && (totals.get(row.wordings[0]?.text)?.length ?? 0) > 1;
+    const isNear = upper !== undefined && row.index - upper.index <= BLOCK_REACH;
+    if (isNear && (isBlockTotal || (row.kind === 'goods' && continuesItem(row, upper!))))
+      joinPrices(upper!, row, rows);
+    if (row.kind === 'goods') upper = row;
+    else if (row.kind !== 'text' || row.wordings.some(({ use }) => !use) || row.wordings.length === 0)
+      upper = undefined;
+  }
+}
+
 /** Figures in the column of prices that are no proper amount are one all the same. */
 function readSmudgedPrices(rows: readonly ItemRow[], total: Cents): void {
-  const edges = rows.flatMap(({ price }) => price?.cell.right ?? []);
-  const edge = quantile(edges, 0.5);
+  const edge = quantile(
+    rows.flatMap(({ price }) => price?.cell.right ?? []),
+    0.5,
+  );
   for (const row of rows) {
-    const cell = row.line.cells.at(-1)!;
-    if (
-      row.kind !== 'text' ||
-      row.line.source !== 'ocr' ||
-      cell.start === 0 ||
-      Math.abs(cell.right - edge) > RAGGED_EDGE
-    )
-      continue;
-    const [, whole, fraction] = SMUDGED.exec(repairDigits(row.line.folded.slice(cell.start))) ?? [];
+    const { line, index } = row;
+    const cell = line.cells.at(-1)!;
+    const isInColumn = cell.start > 0 && Math.abs(cell.right - edge) <= RAGGED_EDGE;
+    if (row.kind !== 'text' || line.source !== 'ocr' || !isInColumn) continue;
+    const [, whole, fraction] = SMUDGED.exec(repairDigits(line.folded.slice(cell.start))) ?? [];
     const cents = Number(`${whole}${fraction}`);
-    const isBesidePrices = rows.slice(Math.max(row.index - 3, 0), row.index + 4).some(({ price }) => price);
-    if (
-      cents > 0 &&
-      cents <= total &&
-      isBesidePrices &&
-      row.line.dates.length === 0 &&
-      !says(row.line, 'service')
-    ) {
+    const isAmongPrices = rows
+      .slice(Math.max(index - BLOCK_REACH, 0), index + BLOCK_REACH + 1)
+      .some(({ price }) => price);
+    const isTime = line.dates.length > 0 || says(line, 'service');
+    if (cents > 0 && cents <= total && isAmongPrices && !isTime) {
       Object.assign(row, { kind: 'goods', price: { cents, cell, labelClarity: 0 } });
     }
   }
+}
+
+/** The total may stand under its label, and a unit price with three decimals reads as thousands. */
+function setAsideByTotal(row: ItemRow, before: ItemRow | undefined, total: Cents): void {
+  const isUnderLabel = before?.kind === 'text' && says(before.line, 'total', 'grandTotal');
+  const isPayment = row.names.length === 0 && says(row.line, 'paid', 'issueDate', 'otherDate', 'balance');
+  if (row.price!.cents === total && (isUnderLabel || isPayment)) row.kind = 'total';
+  else if (row.names.length === 0 && row.price!.cents > FAR_BEYOND * total) row.kind = 'aside';
 }
 
 /** Leaves each item with one row of the kind `goods`, whose price is that of all its pieces. */
 export function settlePrices(rows: readonly ItemRow[], total?: Cents): void {
   if (total) readSmudgedPrices(rows, total);
   for (const row of rows) if (row.kind === 'unitPrice') settleUnitPrice(row, rows);
-  for (const row of rows) {
-    if (row.kind !== 'goods' || total === undefined) continue;
-    const { previous } = row.line;
-    const isUnderTotal =
-      previous?.amounts.length === 0 &&
-      says(previous, 'total', 'grandTotal') &&
-      rows[row.index - 1]!.kind !== 'head';
-    if (row.price!.cents === total && isUnderTotal) row.kind = 'total';
-    else if (row.names.length === 0 && row.price!.cents > FAR_BEYOND * total) row.kind = 'aside';
-  }
-  for (const row of rows) {
-    const upper = rows[row.index - 1];
-    if (row.kind === 'goods' && upper?.kind === 'goods' && continuesItem(row, upper))
-      joinStackedPrices(upper, row, rows[row.index - 2]);
-  }
+  for (const row of rows) if (total && row.kind === 'goods') setAsideByTotal(row, rows[row.index - 1], total);
+  joinPricesOfBlocks(rows);
 }

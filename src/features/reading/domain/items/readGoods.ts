@@ -13,8 +13,8 @@ import { candidatesOf, type ItemCandidate } from './candidates';
 import { itemRowsOf, type ItemRow } from './itemRows';
 import type { Wording } from './names';
 import { settlePrices } from './prices';
-import { plainNameOf } from './readings';
 import { serialOn } from './serials';
+import { plainNameOf } from './surroundings';
 
 /** An item, with the cell that its name begins in. */
 export interface PrintedItem extends Omit<ReceiptItem, 'warrantyMonths'> {
@@ -29,17 +29,8 @@ export interface Goods {
   productItem?: PrintedItem;
 }
 
-const UNCERTAIN_ENDS = ['joinsLong', 'joinsAligned', 'joinsOther', 'cutsFull', 'cutsLong'];
-const NOT_A_NAME = [
-  'variant',
-  'caption',
-  'sentence',
-  'letterhead',
-  'terms',
-  'labelledOtherwise',
-  'leftOutOfProof',
-];
-const LONG_NAME = 80;
+const NOT_A_NAME = ['variant', 'caption', 'sentence', 'letterhead', 'terms', 'leftOutOfProof'];
+const SHORT_NAME = 6;
 const SERIAL_REACH = 15;
 /** A name with no more letters added than this still names the same thing. */
 const SHORT_ADDITION = 15;
@@ -51,23 +42,17 @@ function agree(one: string, other: string): boolean {
   return long.length - short.length < 3 && 6 * distance(short, long) <= long.length;
 }
 
-function trustIn({ cell, table, value, pro, contra, reading, row, amount }: ItemCandidate): Signs {
+function trustIn({ cell, table, value, pro, contra, amount }: ItemCandidate): Signs {
   const isOcr = cell!.line.source === 'ocr';
   return {
-    pro: { proven: table.proof !== undefined, fit: table.fit },
+    pro: { fit: table.fit },
     contra: {
       ...legibilityOf(cell),
-      oddLetters:
-        isOcr &&
-        /[a-z][A-Z]{2}|[A-Z]{2}[a-z]|[A-Za-z][^\w\s.,'&/()+%"À-ÿ-]|[A-Za-z]\d[A-Za-z]{2}/.test(value),
-      shortName: squeeze(value).length < 6,
-      elsewhere: reading.row !== row,
-      uncertainEnd: UNCERTAIN_ENDS.some((sign) => contra[sign]),
-      longName: Math.min(value.length / LONG_NAME, 1) ** 2,
+      shortName: squeeze(value).length < SHORT_NAME,
       oneWord: !value.includes(' ') && !pro.fuel,
       unprovenByOcr: isOcr && amount !== null && !table.proof,
+      labelledOtherwise: contra.labelledOtherwise ?? 0,
       notAName: NOT_A_NAME.filter((sign) => contra[sign]).length,
-      noPrice: amount === null,
       outpriced: contra.outpriced ?? false,
       formula: contra.formula ?? 0,
     },
@@ -85,7 +70,8 @@ function itemsBeside(
   const named = new Map<ItemRow, Named>();
   const used = new Set<Wording>();
   for (const { table, row, reading, value, amount } of ranked) {
-    const isItem = table === winner.table && (row === winner.row || table.items.has(row));
+    const isProse = Number(reading.contra.sentence) > 1;
+    const isItem = table === winner.table && (row === winner.row || (table.items.has(row) && !isProse));
     if (!isItem || named.has(row) || reading.parts.some((part) => used.has(part))) continue;
     for (const part of reading.parts) used.add(part);
     named.set(row, {
@@ -104,10 +90,8 @@ function itemsBeside(
 }
 
 function serialOf({ firstRow }: Named, next: Named | undefined, rows: readonly ItemRow[]): string | null {
-  for (const { kind, line } of rows.slice(
-    firstRow,
-    Math.min(next?.firstRow ?? Infinity, firstRow + SERIAL_REACH),
-  )) {
+  const end = Math.min(next?.firstRow ?? Infinity, firstRow + SERIAL_REACH);
+  for (const { kind, line } of rows.slice(firstRow, end)) {
     if (kind === 'total' || kind === 'subtotal') break;
     const serial = serialOn(line);
     if (serial) return serial;

@@ -1,7 +1,7 @@
 import { isUnderDescription } from './columns';
 import type { ItemRow } from './itemRows';
 import type { NameReader } from './NameReader';
-import { gapAbove } from './readings';
+import { gapAbove } from './surroundings';
 import { LINE_PITCH } from './wrapping';
 
 /** Details of the order as a whole. */

@@ -1,4 +1,4 @@
-import { says } from '../layout/lines';
+import { overlapOf, says, type Cell } from '../layout/lines';
 import { isParticle } from '../wording';
 import type { ItemRow } from './itemRows';
 import type { Wording } from './names';
@@ -22,7 +22,7 @@ const FULL_LINE = 50;
 const PADDING = 3;
 const LONG_LINE = 18;
 /** The rows this near show how wide a column is. */
-const NEARBY = 4;
+const NEARBY = 6;
 
 const count = (text: string, character: string): number => text.split(character).length - 1;
 
@@ -31,25 +31,40 @@ function endsOpen({ printed, text, words }: Wording): boolean {
   return /(?:[,&+/–]|[^\d]-)$/.test(printed) || endsWithParticle || count(text, '(') > count(text, ')');
 }
 
+/** The cell that would have stopped the line from growing to `edge`. */
+function blockerOf(cell: Cell, edge: number, near: readonly ItemRow[]): Cell | undefined {
+  return near
+    .flatMap(({ kind, line }) =>
+      kind === 'goods' || kind === 'head' || line === cell.line ? line.cells : [],
+    )
+    .find(({ left }) => left > cell.right && left < edge);
+}
+
+/** A mail's HTML is never wrapped, and each of its rows has columns of its own. */
+function isLoneColumn(blocker: Cell, near: readonly ItemRow[]): boolean {
+  const sharesIt = ({ line }: ItemRow): boolean =>
+    line !== blocker.line &&
+    line.cells.some((other) => other.start > 0 && overlapOf(other, blocker) > -ALIGNED);
+  return blocker.line.source === 'exact' && !near.some(sharesIt);
+}
+
 /** Whether the next line's first word had no room: it would have run into the next column, or beyond its own. */
 function fullnessOf({ cell }: Wording, rest: Wording, near: readonly ItemRow[]): 'full' | 'long' | undefined {
   const character = (cell.right - cell.left) / cell.text.length;
   const needed = cell.right + character * (rest.printed.split(' ')[0]!.length + 2);
   if (rest.cell.right > needed + character) return undefined;
-  const isInTheWay = ({ kind, line }: ItemRow): boolean =>
-    (kind === 'goods' || kind === 'head' || line === cell.line) &&
-    line.cells.some(({ left }) => left > cell.right && left < needed + PADDING * character);
-  if (cell.text.includes(' ') && near.some(isInTheWay)) return 'full';
+  const blocker = cell.text.includes(' ') ? blockerOf(cell, needed + PADDING * character, near) : undefined;
+  if (blocker && !isLoneColumn(blocker, near)) return 'full';
   const hadRoom = near.some(({ names }) =>
     names.some(
       ({ cell: other, text }) =>
         Math.abs(other.left - cell.left) < ALIGNED &&
         other.right > needed + 2 * character &&
-        text.length + 4 > other.text.length,
+        text.length + PADDING >= other.text.length,
     ),
   );
-  if (cell.text.length >= FULL_LINE) return hadRoom ? 'long' : 'full';
-  return cell.text.length >= LONG_LINE && !hadRoom ? 'long' : undefined;
+  if (cell.text.length >= FULL_LINE) return hadRoom || blocker ? 'long' : 'full';
+  return cell.text.length >= LONG_LINE && !hadRoom && !blocker ? 'long' : undefined;
 }
 
 function reasonFor(name: Wording, rest: Wording, near: readonly ItemRow[]): Wrap['reason'] {
@@ -78,6 +93,7 @@ export function wrapOf(name: Wording, row: ItemRow, rows: readonly ItemRow[]): W
     const rest = next.wordings.find(
       ({ cell: { left } }) => left > cell.left - ALIGNED && left < cell.left + indent + ALIGNED,
     );
+    if (!rest && next.kind === 'goods' && next.line.cells.some((other) => overlapOf(other, cell) > 0)) break;
     if (!rest) continue;
     const isClose = rest.cell.y - cell.y < LINE_PITCH * Math.max(cell.size, rest.cell.size, 1);
     const isOtherEntry = next.kind !== 'text' && (next.kind !== 'goods' || row.kind === 'goods');

@@ -4,9 +4,10 @@ import { ENGLISH_PAGES } from './englishPages';
 import { FRENCH_PAGES } from './frenchPages';
 import { generatedOrders } from './generatedOrders';
 import { GERMAN_PAGES } from './germanPages';
+import { MORE_SHOPS } from './moreShops';
 import { TABLES } from './tables';
 
-export const ITEM_SAMPLES = [...ENGLISH_PAGES, ...GERMAN_PAGES, ...FRENCH_PAGES, ...TABLES];
+export const ITEM_SAMPLES = [...ENGLISH_PAGES, ...GERMAN_PAGES, ...FRENCH_PAGES, ...TABLES, ...MORE_SHOPS];
 
 /** The same receipts, labelled with their dearest item. */
 export const PRODUCT_SAMPLES = ITEM_SAMPLES.map(([name, text, items]): Sample => {

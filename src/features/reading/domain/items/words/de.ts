@@ -28,7 +28,7 @@ export const germanItemWords: ItemWords = {
     status: `zugestellt, geliefert, versandt, verschickt, zustellung, ankunft, voraussichtliche, voraussichtlich,
       lieferung voraussichtlich, lieferung am, lieferung zwischen, liefertermin, in bearbeitung, abholbereit,
       unterwegs, wurde zugestellt, wird zugestellt`,
-    control: `sendung verfolgen, sendungsverfolgung, lieferung verfolgen, paket verfolgen, bestellung ansehen,
+    control: `von sternen, sendung verfolgen, sendungsverfolgung, lieferung verfolgen, paket verfolgen, bestellung ansehen,
       bestellung anzeigen, bestellung verwalten, bestellung stornieren, bestellung archivieren,
       bestelldetails anzeigen, details anzeigen, rechnung herunterladen, rechnung anzeigen, rechnung drucken,
       zum shop, zur bestellung, zum artikel, zum produkt, zum kundenkonto, mein konto, meine bestellungen,

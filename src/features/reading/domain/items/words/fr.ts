@@ -22,7 +22,7 @@ export const frenchItemWords: ItemWords = {
       commander à nouveau, écrire un commentaire, donner mon avis, laisser un avis, en stock, dont`,
     status: `livré, livrée, expédié, expédiée, livraison prévue, livraison estimée, date de livraison, arrivée prévue,
       en préparation, en cours de, prêt à être, disponible en, retiré le, votre colis`,
-    control: `suivre ma, suivre mon, suivre le, suivre la, suivre votre, voir ma, voir la, voir le, voir les, voir votre,
+    control: `sur étoiles, étoiles sur, suivre ma, suivre mon, suivre le, suivre la, suivre votre, voir ma, voir la, voir le, voir les, voir votre,
       afficher la, afficher votre, afficher les, gérer ma, annuler la, annuler ma, archiver la, télécharger la,
       télécharger ma, imprimer la, contacter le, continuer mes, ajouter au panier, j'en profite, en savoir plus,
       besoin d'aide, mon compte, mes commandes, boîte de réception`,

@@ -12,6 +12,8 @@ import { launchApp, press } from '@/test/support/app';
 import { seedMerchant, seedPage, seedReceipt } from '@/test/support/seed';
 import { sharedFiles } from '@/test/support/standIns/sharing';
 
+jest.mock('@/components/useToday', () => ({ useToday: () => '2024-03-15' }));
+
 const item = (name, values = {}) => ({ name, amount: null, serial: null, warrantyMonths: null, ...values });
 const ITEMS = [
   item('Kabel', { amount: 990 }),
@@ -22,7 +24,6 @@ async function openDetail(content, language = null) {
   const id = await seedReceipt(content);
   await writeDb([], (db) => putTranscript(db, id, { text: '', items: [], language }));
   await launchApp(`/receipt?id=${id}`);
-  jest.setSystemTime(new Date('2024-03-15T12:00:00'));
 }
 
 async function choose(name) {

@@ -109,3 +109,16 @@ test('finds the link and its shop in shared texts', () => {
     none: { id: 'none', url: null, merchant: null },
   });
 });
+
+test('explains each field by its candidates, their signs and a probability', () => {
+  const file = scratch('why.txt', 'Laden Nord\nLampe 19,00\nKabel 4,50\nSumme 23,50');
+  const { stdout } = spawnSync(process.execPath, [
+    require.resolve('tsx/cli'),
+    'scripts/read/main.ts',
+    '--why',
+    file,
+  ]);
+
+  expect(String(stdout)).toMatch(/amount: right with \d+\.\d%.*\n +\d+\.\d% {2}2350 .*sumOfItems \+\d/);
+  expect(String(stdout)).toMatch(/\n +\d+\.\d% {2}1900 /);
+});

@@ -122,7 +122,10 @@ function choiceOf(claim: Claim, sums: Sums): Choice {
       adjustedFurther: sums.superseded.has(cents),
       leftAfterPayment: sums.remainders.has(cents) && cents !== totals[0]?.cents,
       handedOver: sums.hasChange && printed.some(({ role }) => role === 'cash'),
-      subtotalBesideTotal: totals.length > 0 ? labelled('subtotal') : 0,
+      subtotalBesideTotal:
+        totals.length > 0 || (bestProven.cents > cents && bestProven.proofCount > 1)
+          ? labelled('subtotal')
+          : 0,
       carriedOver: printed.some(({ role }) => role === 'carryOver') && cents < (sums.largestTotal ?? 0),
       inProse: (entry?.cell.text.length ?? 0) > PROSE_LENGTH,
       converted: sums.hasTwoCurrencies && !proofs.sumOfItems && !proofs.netPlusTax,

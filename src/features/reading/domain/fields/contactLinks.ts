@@ -17,17 +17,19 @@ const UNATTENDED = /no.?reply|do.?not.?reply|ne.?pas.?repondre|bestaetigung|conf
 function mended(link: Link, merchant?: Finding<string>): Link {
   if (!merchant || merchant.doubtful || link.cell.line.source !== 'ocr' || brandAtHost(link.host))
     return link;
-  const words =
-    foldInPlace(merchant.value)
-      .replace(/'/g, '')
-      .match(/[a-z\d]+/g) ?? [];
-  const label = words.join(link.label.includes('-') ? '-' : '');
-  // A domain may spell an umlaut out, or add a letter on purpose.
-  const isMisread = label.length === link.label.length && isNearly(label, link.label);
-  const mend = (text: string): string => text.replace(`${link.label}.`, `${label}.`);
-  return isMisread
-    ? { ...link, text: mend(link.text), host: mend(link.host), label, key: squeeze(label) }
-    : link;
+  const name = merchant.value.toLowerCase().replace(/'/g, '');
+  const joint = link.label.includes('-') ? '-' : '';
+  const spellings = [name.replace(/[äöü]/g, '$&e'), name].map((spelling) =>
+    (foldInPlace(spelling).match(/[a-z\d]+/g) ?? []).join(joint),
+  );
+  const mend = (text: string, label: string): string => text.replace(`${link.label}.`, `${label}.`);
+  // A small shop's domain may add or drop a letter on purpose.
+  const label = spellings.find(
+    (one) =>
+      isNearly(one, link.label) && (one.length === link.label.length || brandAtHost(mend(link.host, one))),
+  );
+  if (!label || spellings.includes(link.label)) return link;
+  return { ...link, text: mend(link.text, label), host: mend(link.host, label), label, key: squeeze(label) };
 }
 
 const siteOf = (text: string): string => text.replace(/^www\./, '');
@@ -59,6 +61,7 @@ export function findContactLink(
         withSellersAddress: isBesideSeller(link),
         inHead: cell.line.row < HEAD_ROWS,
         first: index === 0,
+        labelled: field === 'email' && /mail\W*$/.test(cell.line.folded.split(text.split('@')[0]!)[0]!),
         startsWithWww: text.startsWith('www.'),
         hostRepeated: links.some((other) => other !== link && other.key !== '' && other.label === label),
         businessMailbox: field === 'email' && BUSINESS_MAILBOX.test(text),

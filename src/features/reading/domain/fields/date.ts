@@ -18,10 +18,14 @@ import { dateReader, type Reading } from './dateOrder';
 const MOST_SIGHTINGS = 60;
 const MOST_REPEATS = 2;
 const PROSE_LENGTH = 60;
+/** As much as a short weekday and a dash take up before a date. */
+const WEEKDAY_LENGTH = 10;
 /** The dates of one purchase, from its order to its last day for returns, lie within so many days. */
 const DAYS_OF_A_PURCHASE = 100;
 const MS_PER_DAY = 86_400_000;
 const TIME = /(?:[01]?\d|2[0-3]) ?[:h] ?[0-5]\d/;
+/** "Zürich, " or "Lyon, le " before the date of a letter. */
+const DATELINE = /^[A-ZÀ-Þ][a-zà-ÿ]+(?:[ -][A-Za-zÀ-ÿ]+){0,2}, (?:den |le )?$/;
 const OTHER_LABELS: Term[] = ['otherDate', 'until', 'warranty', 'returns'];
 const LABELS: Term[] = [...OTHER_LABELS, 'date', 'issueDate', 'orderDate', 'invoice', 'order'];
 /** From Sunday, by the first three letters in each language. */
@@ -47,7 +51,7 @@ function labelOf(line: Line, date: PrintedDate): Set<Term> {
     const phrases = within(line.phrases, Math.max(start, earliest), date.start);
     if (says({ phrases }, ...LABELS)) return termsOf(phrases);
   }
-  const head = date.start - cell.start < 3 ? stacked(cell, 'previous') : undefined;
+  const head = line.dates[0]!.start - cell.start <= WEEKDAY_LENGTH ? stacked(cell, 'previous') : undefined;
   return termsOf(head && !/\d/.test(head.text) ? head.phrases : []);
 }
 
@@ -55,25 +59,31 @@ function sightingOf(line: Line, date: PrintedDate, firstPage: number): Sighting 
   const cell = cellAt(line, date.start);
   const label = labelOf(line, date);
   const isIssue = label.has('issueDate');
-  const isOrder = !isIssue && label.has('orderDate');
+  const isOrder =
+    !isIssue &&
+    (label.has('orderDate') ||
+      (label.has('order') && !label.has('invoice') && !OTHER_LABELS.some((term) => label.has(term))));
   const isOther = !isIssue && !isOrder && OTHER_LABELS.some((term) => label.has(term));
   const isPlain = !isIssue && !isOrder && !isOther;
-  const afterNumber = isPlain && (label.has('invoice') || label.has('ticket') || label.has('order'));
+  const afterNumber = isPlain && (label.has('invoice') || label.has('ticket'));
   const headsMail = isPlain && [line, line.previous, line.next].some((near) => near && isHeaderLine(near));
+  const isDateline = isPlain && DATELINE.test(line.text.slice(cell.start, date.start));
   const adjoins = (other: PrintedDate): boolean =>
-    Math.min(Math.abs(other.start - date.end), Math.abs(date.start - other.end)) < 6;
+    Math.min(Math.abs(other.start - date.end), Math.abs(date.start - other.end)) < WEEKDAY_LENGTH;
   const startsWithDate = (other?: Line): boolean => other?.dates[0]?.start === 0;
   return {
     date,
     cell,
     isOther,
-    datesPurchase: isIssue || isOrder || afterNumber || headsMail || (isPlain && label.has('date')),
+    datesPurchase:
+      isIssue || isOrder || afterNumber || headsMail || isDateline || (isPlain && label.has('date')),
     pro: {
       issueLabel: isIssue,
       orderLabel: isOrder,
-      afterInvoiceNumber: afterNumber && !label.has('order'),
+      afterInvoiceNumber: afterNumber,
       plainLabel: isPlain && label.has('date'),
       headsMail,
+      dateline: isDateline,
       withTime: TIME.test(line.folded.slice(0, date.start)) || TIME.test(line.folded.slice(date.end)),
       monthInWords: date.separator === '',
     },
@@ -124,7 +134,7 @@ function choicesOf(readings: readonly (Reading & { sighting: Sighting })[], last
         first: sighting === possible[0]!.sighting,
         repeated: Math.min(Math.max((byDay.get(day)?.length ?? 0) - 1, 0), MOST_REPEATS),
         nearOtherDate: timed.some(isNear),
-        weekdayFits: fit > 0,
+        weekdayFits: fit > 0 && usual < 1,
       },
       contra: {
         ...sighting.contra,
@@ -186,9 +196,7 @@ export function findDate({
   // The day of the order and that of its invoice are both right.
   const purchaseDays = choices.filter(({ sighting, usual }) => sighting.datesPurchase && usual > 0.5);
   const isOrderDay = (day: CalendarDate): boolean =>
-    purchaseDays.some(
-      (one) => one.day === day && !one.pro.issueLabel && !one.pro.afterInvoiceNumber && !one.pro.plainLabel,
-    );
+    purchaseDays.some((one) => one.day === day && (one.pro.orderLabel || one.pro.headsMail));
   const isPurchaseDay = (day: CalendarDate): boolean => purchaseDays.some((one) => one.day === day);
   return judge('date', {
     candidates: choices,

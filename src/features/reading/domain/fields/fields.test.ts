@@ -119,6 +119,17 @@ describe('date', () => {
     });
   });
 
+  it('takes a span of delivery days under its caption for no purchase', () => {
+    const read = slip(
+      'Voraussichtliche Lieferung',
+      'Mo., 26.01.2026 - Mi., 28.01.2026',
+      'Bestelldatum',
+      '22.01.2026',
+    );
+    expect(read.date).toBe('2026-01-22');
+    expect(read.doubtful).not.toContain('date');
+  });
+
   it('does not doubt an invoice date beside another order date', () => {
     expect(slip('Bestelldatum: 01.03.2025', 'Rechnungsdatum: 04.03.2025').doubtful).not.toContain('date');
   });
@@ -174,6 +185,41 @@ describe('warranty and returns', () => {
   });
 });
 
+describe('order number', () => {
+  it.each([
+    ['Deine Bestellnummer lautet 3456789012', '3456789012'],
+    ['Your order number is W-5521', 'W-5521'],
+    ['Ma commande\nN° 9XK2LM4PQ', '9XK2LM4PQ'],
+    ['N° de commande  MO-2291', 'MO-2291'],
+    ['Rechnungsnummer 260311\nBestellnummer 90417', '90417'],
+  ])('reads %s', (line, number) => {
+    expect(slip(line).orderNumber).toBe(number);
+  });
+});
+
+describe('seller', () => {
+  const detailsOf = (...lines) =>
+    slip('Ringstr. 4, 04109 Leipzig', 'USt-IdNr. DE000111222', ...lines, 'Summe 5,00');
+
+  it.each([
+    ['Tel. 0341 2684662', '0341 2684662'],
+    ['Tel. 02 21', undefined],
+    ['AIDPara 0341268466', undefined],
+    ['Ihre Telefonnummer\n0171 2684662', undefined],
+  ])('takes the phone of "%s"', (line, phone) => {
+    expect(detailsOf(line).phone).toBe(phone);
+  });
+
+  it('joins a street and the number that a wide gap parts from it', () => {
+    expect(slip('Im Erlengrund     136, 51061 Köln').address).toBe('Im Erlengrund 136, 51061 Köln');
+  });
+
+  it('mends a domain that OCR misread by the name on the page', () => {
+    const [page] = pagesFromPlainText('MONOPRIX\nMONOPRIX vous remercie\nTotal TTC 5,00\nwww.manoprix.fr');
+    expect(readPages([{ ...page, source: 'ocr' }]).website).toBe('www.monoprix.fr');
+  });
+});
+
 describe('merchant', () => {
   it('prefers a saved merchant to another name, but never respells one', () => {
     const known = { knownMerchants: ['Eisenwaren Krüger', 'Bäckerei Meier'] };
@@ -214,6 +260,7 @@ describe('merchant', () => {
     ['SCHWANEN\nAPOTHEKE\nMINDEN', 'Schwanen Apotheke'],
     ['LAMPEN-WELT.EXAMPLE', 'Lampen Welt'],
     ['CARREFOURVILLENEUVE', 'Carrefour'],
+    ['Holzwerk Nord\nBaumarkt GmbH', 'Holzwerk Nord Baumarkt'],
     ['SARL DUPONT MOTOCULTURE', 'Dupont Motoculture'],
     ['*** Velo Amsel GmbH & Co. KG ***', 'Velo Amsel'],
     ['Willkommen bei Tante Frieda!', 'Tante Frieda'],

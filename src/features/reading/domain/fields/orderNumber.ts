@@ -26,7 +26,7 @@ interface PrintedNumber {
   cell: Cell;
 }
 
-const FILLER = /^(?:[\s.:#°—–="'*-]|\(\d+\))*/;
+const FILLER = /^(?:[\s.:#°—–="'*-]|\(\d+\)|(?:lautet|is|ist|est(?: le)?) )*/;
 const NUMBER = /^(?:[A-Z]{1,4} (?=\d{4}))?[A-Za-z\d]+(?:(?:[/_.-]|- |:(?=\d{3}))[A-Z\d]+)*/;
 
 function numberAt(line: Line, from: number): PrintedNumber | undefined {
@@ -81,7 +81,8 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
   const isBare =
     label.terms.includes('number') &&
     label.end - label.start > 1 &&
-    countLetters(cell.text) <= label.end - label.start;
+    label.start === cell.start &&
+    !/[a-z]{2}/.test(line.text.slice(label.end, cell.end));
   // A bare "No." belongs to the title above it.
   const titled = isBare
     ? [line, line.previous, line.previous?.previous].flatMap(

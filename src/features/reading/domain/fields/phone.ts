@@ -11,8 +11,8 @@ import type { Phrase } from '../tokens/phrases';
 
 const HEAD_ROWS = 10;
 const MOST_NUMBERS = 12;
-/** A bare run of digits that is longer is a barcode's. */
-const LONGEST_BARE = 11;
+/** Digits alone on a line are a barcode's or a till's, unless they have a phone number's length. */
+const BARE = /^\d{10,11}$/;
 const LABEL_REACH = 22;
 const NUMBER =
   /(?<![\d/*#-]|\d[., ]|\d\d:|te(?=1\D))\(?\+?\(?\d(?:[ ./()-]{0,3}\d){6,14}(?![\d/*]|[a-z]{2}\d|[,:]\d)/g;
@@ -35,7 +35,7 @@ const OTHER_LABELS: Term[] = [
 
 function labelOf(line: Line, start: number): { phrases: Phrase[] } {
   const phrases = within(line.phrases, start - LABEL_REACH, start).filter(
-    ({ end }) => !/\d{3}/.test(line.text.slice(end, start)),
+    ({ end }) => !/\d{3}|[a-z],/.test(line.text.slice(end, start)),
   );
   const cell = cellAt(line, start);
   const head = phrases.length === 0 && start === cell.start ? stacked(cell, 'previous') : undefined;
@@ -54,12 +54,12 @@ function numbersOn(line: Line): { number: string; start: number; labelled: boole
     const labelled = says(label, 'phone') || SHORT_LABEL.test(line.folded.slice(0, start));
     const isOther =
       says(label, ...OTHER_LABELS) ||
+      // Bare digits after some other word are that word's number.
+      (/^\d+$/.test(number) && /[a-z]\W*$/.test(line.folded.slice(0, start))) ||
       line.amounts.length + line.dates.length > 0 ||
       (/\b[A-Z]{1,3} ?$/.test(line.text.slice(0, start)) && !/[)-]/.test(number));
-    return labelled ||
-      (!isOther &&
-        (DIALLABLE.test(number) ||
-          (number === line.text && number.length <= LONGEST_BARE && line.row < HEAD_ROWS)))
+    const looksLikeOne = DIALLABLE.test(number) || (BARE.test(line.text) && line.row < HEAD_ROWS);
+    return labelled || (!isOther && looksLikeOne)
       ? [{ number: number.replace(/^\((?!.*\))/, ''), start, labelled }]
       : [];
   });

@@ -43,9 +43,11 @@ const closeGaps = (text: string): string =>
 
 function linksIn(cell: Cell, siteAt: typeof shopSiteAt): Link[] {
   const { line } = cell;
-  return matchesIn(closeGaps(cell.text), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
+  // An accent in an address that OCR has read is a speck.
+  const printed = line.source === 'ocr' ? line.folded.slice(cell.start, cell.end) : cell.text;
+  return matchesIn(closeGaps(printed), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
     const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
-    const label = (parseWebAddress(host) && getDomainWithoutSuffix(host)) ?? '';
+    const label = (user || parseWebAddress(host) ? getDomainWithoutSuffix(host) : null) ?? '';
     // "PAIN.DE MIE" is an abbreviation.
     if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];
     if (

@@ -30,6 +30,7 @@ export type Source =
 
 export const LONGEST_NAME = 60;
 const LONGEST_JOINED = 34;
+const SHORTEST_WORD = 4;
 
 const CLAUSE_END = new RegExp(
   [
@@ -91,17 +92,26 @@ export function withNextLine(name: PrintedName): PrintedName[] {
   if (!below || below.line !== cell.line.next || name.hasLegalForm || /[\d:@]/.test(below.text))
     return [name];
 
+  if (below.line.amounts.length > 0) return [name];
+
   const formal = below.phrases.filter((phrase) => means(phrase, 'legalForm', 'firm'));
-  const isOnlyForm = formal.length > 0 && countLetters(below.text) - lettersIn(formal) < 2;
+  const isFirmsEnd = (phrases: readonly Phrase[]): boolean =>
+    formal.length > 0 && countLetters(below.text) - lettersIn(phrases) < SHORTEST_WORD;
+  const isOnlyForm = isFirmsEnd(formal);
   if (isOnlyForm && !says(below, 'firm')) return [{ ...name, hasLegalForm: true }];
+  // "Holzwerk Nord" over "Baumarkt GmbH": a trade alone names no firm.
+  const endsInTrade = isFirmsEnd(
+    below.phrases.filter((phrase) => means(phrase, 'legalForm', 'firm', 'trade')),
+  );
+  const rest = (endsInTrade && nameFrom(below, below.start, name.source)[0]?.text) || below.text;
 
   const joined = {
     ...name,
-    text: `${cell.text} ${below.text}`,
+    text: `${cell.text} ${rest}`,
     phrases: [...cell.phrases, ...below.phrases],
-    hasLegalForm: isOnlyForm,
+    hasLegalForm: endsInTrade,
   };
-  if (isOnlyForm || cell.text.endsWith('&') || below.text.startsWith('&')) return [joined];
+  if (endsInTrade || cell.text.endsWith('&') || below.text.startsWith('&')) return [joined];
   const mayRunOn =
     name.text === cell.text &&
     joined.text.length <= LONGEST_JOINED &&

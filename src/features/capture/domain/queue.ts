@@ -19,6 +19,10 @@ export function countLeft({ entries, incoming }: Queue): number {
   return entries.filter(isLeft).length + incoming;
 }
 
+export function countSaved({ entries }: Queue): number {
+  return entries.filter(({ state }) => state === 'saved').length;
+}
+
 /** The entry `at` if it is still to be done, or else the first such one behind it or behind `after`. */
 export function stepOf(
   { entries, incoming }: Queue,

@@ -58,6 +58,15 @@ describe('several invoices', () => {
     expect([fields.amount, looksLike]).toEqual([undefined, 'refund']);
   });
 
+  it('takes a credit note that the small print mentions for none', () => {
+    expect(totals('Jouets Brun\nPuzzle  12,00\nTotal TTC  12,00\nAvoir valable 1 an.')).toEqual([1200]);
+  });
+
+  it('leaves out a shared page title once the invoice is there', () => {
+    const title = 'Sony Kopfhörer XM5\nhttps://a.example/p/17';
+    expect(extract(title, invoice('R-101', '12,50')).fields.merchant.value).toBe('Werkstatt Lind');
+  });
+
   it('lists other currencies without adding them', () => {
     expect(extract(invoice('R-101', '12,50 EUR'), invoice('R-102', '30.00 CHF'))).toMatchObject({
       fields: { amount: { value: 1250, doubtful: true }, currency: { value: 'EUR' } },

@@ -24,6 +24,7 @@ export interface Invoice {
 /** A number this long does not come again by chance. */
 export const UNIQUE_NUMBER_LENGTH = 5;
 const TITLE_ROWS = 25;
+const TITLE_PAGE_ROWS = 2;
 const CARD_SLIP_ROWS = 8;
 /** Letters that a title may have besides known words, such as those of its number. */
 const SPARE_LETTERS = 8;
@@ -41,8 +42,10 @@ export function readPage(lines: Line[], judge = createJudge()): Invoice {
   const references = findReferences(lines);
   const total = findTotal(entries, judge);
   const isRefund = statesTotal({ total }) && total!.entry!.negative;
-  const isCreditNote =
-    isRefund || lines.slice(0, TITLE_ROWS).some(({ cells }) => cells.some(isCreditNoteTitle));
+  // Below the total, the word is part of the shop's terms.
+  const totalRow = statesTotal({ total }) ? lines.indexOf(total!.entry!.line) : lines.length;
+  const head = lines.slice(0, Math.min(totalRow, TITLE_ROWS));
+  const isCreditNote = isRefund || head.some(({ cells }) => cells.some(isCreditNoteTitle));
   return { lines, entries, references, number: numberOf(references, 'invoice'), total, isCreditNote };
 }
 
@@ -145,6 +148,11 @@ function joined(pages: readonly Invoice[], judge: Judge): Invoice {
   };
 }
 
+/** A web page's title that was shared with its link. It names a make where an invoice names the seller. */
+const isMereTitle = (lines: readonly Line[]): boolean =>
+  lines.length <= TITLE_PAGE_ROWS &&
+  lines.every(({ source, amounts, dates }) => source === 'exact' && amounts.length + dates.length === 0);
+
 /** Groups pages into invoices. A page whose number and total came before is a copy, and joins that invoice. */
 export function splitIntoInvoices(pages: readonly Line[][], judge: Judge): Invoice[] {
   const groups: Invoice[][] = [];
@@ -152,7 +160,8 @@ export function splitIntoInvoices(pages: readonly Line[][], judge: Judge): Invoi
   let current: Invoice[] | undefined;
   pages.forEach((lines, index) => {
     const repeatedRows = countRepeatedRows(pages[index - 1] ?? [], lines);
-    if (repeatedRows === lines.length) return;
+    const isSuperseded = index === 0 && isMereTitle(lines) && pages[1]?.length;
+    if (repeatedRows === lines.length || isSuperseded) return;
     const page = readPage(lines.slice(repeatedRows), judge);
     const identity = page.number && !page.isCreditNote ? `${squeeze(page.number)} ${page.total?.value}` : '';
     const original = seen.get(identity);

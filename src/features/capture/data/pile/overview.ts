@@ -6,7 +6,7 @@ import type { Cents } from '@/src/utils/money';
 import { pagesKeyOf, type Draft } from '../../domain/draft';
 import { countWaiting, type Refusal } from '../../domain/pile';
 import type { Queue } from '../../domain/queue';
-import { valueOf } from '../../domain/receiptForm';
+import { valueOf, type FieldName } from '../../domain/receiptForm';
 import { listDrafts } from '../draftStore';
 import { isReady, openDraft } from '../openDraft';
 import { findSavedOrder } from '../sameOrder';
@@ -15,7 +15,7 @@ import { queueOf, readPile } from './pileStore';
 
 export type Verdict =
   | { kind: 'reading' | 'ready' | 'unreadable' | 'same-order' | 'addition' }
-  | { kind: 'check'; count: number }
+  | { kind: 'check'; fields: FieldName[] }
   | { kind: 'copy'; savedId: string };
 
 /** A draft of the pile at a glance. */
@@ -49,7 +49,7 @@ export async function itemOf(db: Db, draft: Draft): Promise<PileItem> {
     if (draft.reading !== 'settled') return { kind: draft.reading === 'due' ? 'reading' : 'unreadable' };
     if (draft.savedHashes) return { kind: 'addition' };
     if (await findSavedOrder(db, open)) return { kind: 'same-order' };
-    return isReady(open) ? { kind: 'ready' } : { kind: 'check', count: Math.max(toCheck.length, 1) };
+    return isReady(open) ? { kind: 'ready' } : { kind: 'check', fields: toCheck };
   }
 
   return {

@@ -54,6 +54,14 @@ export async function splitDraft(id: string, firstPageId: string): Promise<void>
   void workOnPile();
 }
 
+/** Puts the drafts that saving a file's invoices separately has left right behind that file. */
+export async function keepInPile(afterId: string, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await changePile((pile) =>
+    ids.reduceRight((changed, id) => withPurchaseSplit(changed, afterId, [], id), pile),
+  );
+}
+
 /** Discards all that is not saved. */
 export async function discardPile(): Promise<void> {
   const unused: string[] = [];

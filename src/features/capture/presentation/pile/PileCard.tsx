@@ -22,6 +22,7 @@ import type { PileItem, Verdict } from '../../data/pile/overview';
 import { splitDraft } from '../../data/pile/pileChanges';
 import { queueHref, receiptHref } from '../captureLinks';
 import { PageThumbnail } from '../components/pages/PageThumbnail';
+import { listFields } from '../components/review/fieldLabels';
 import { confirmDiscard } from '../confirmDiscard';
 import { FileStrip } from './FileStrip';
 
@@ -58,10 +59,10 @@ export function PileCard({ item, number, run }: Props): ReactElement {
   ]
     .filter(Boolean)
     .join(' · ');
-  const status =
-    verdict.kind === 'check'
-      ? t('review.toCheck', { count: verdict.count })
-      : t(`capture.pile.verdicts.${verdict.kind}`);
+  const toCheck = verdict.kind === 'check' && listFields(t, verdict.fields);
+  const status = toCheck
+    ? t('capture.pile.check', { fields: toCheck })
+    : t(`capture.pile.verdicts.${verdict.kind}`);
   const isBlank = verdict.kind === 'reading' && !item.merchant;
 
   return (

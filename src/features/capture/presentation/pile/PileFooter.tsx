@@ -17,17 +17,20 @@ import { queueHref } from '../captureLinks';
 type Props = {
   /** How many have nothing marked. */
   ready: number;
+  isReading: boolean;
   saving: { done: number; total: number } | null;
   failure: FailureCode | null;
   onSaveAll: () => void;
 };
 
-export function PileFooter({ ready, saving, failure, onSaveAll }: Props): ReactElement {
+export function PileFooter({ ready, isReading, saving, failure, onSaveAll }: Props): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const quota = useQuota();
   const isFull = Boolean(quota && !allowsNewReceipt(quota)) && !saving;
-  const offersSaving = !isFull && (ready > 0 || saving !== null);
+  // While files are read the button keeps its place, so that it never appears under a finger.
+  const offersSaving = !isFull && (ready > 0 || isReading || saving !== null);
+  const saveLabel = ready > 0 ? t('capture.pile.saveReady', { count: ready }) : t('capture.pile.noneReady');
   return (
     <View style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
       <FailureNotice code={failure === 'quota-reached' ? null : failure} />
@@ -50,7 +53,8 @@ export function PileFooter({ ready, saving, failure, onSaveAll }: Props): ReactE
         )}
         {offersSaving && (
           <ActionButton
-            label={saving ? t('capture.pile.saving', saving) : t('capture.pile.saveReady', { count: ready })}
+            label={saving ? t('capture.pile.saving', saving) : saveLabel}
+            disabled={ready === 0}
             busy={saving !== null}
             onPress={onSaveAll}
             style={styles.button}

@@ -9,14 +9,15 @@ import { askUser } from '@/components/askUser';
 import { IconButton } from '@/components/IconButton';
 import { QueryPlaceholder } from '@/components/Placeholder';
 import { StackScreen } from '@/components/Screen';
+import { showToast } from '@/components/showToast';
 import { useAction } from '@/components/useAction';
-import { useLocale } from '@/src/infrastructure/localization/locale';
+import { currentLocale, useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { Overview, PileItem } from '../../data/pile/overview';
 import { closePile, discardPile, joinDrafts } from '../../data/pile/pileChanges';
 import { saveReady } from '../../data/pile/saveReady';
-import { countLeft } from '../../domain/queue';
+import { countLeft, countSaved } from '../../domain/queue';
 import { reviewHref } from '../captureLinks';
 import { JoinButton } from './JoinButton';
 import { PileCard } from './PileCard';
@@ -43,8 +44,10 @@ function useLeaveWhenDone(overview: Overview | undefined, focused: boolean): voi
     if (!only && countLeft(queue) > 0) return;
     hasLeft.current = true;
     closePile().catch(console.warn);
-    if (only) router.replace(reviewHref(only.id));
-    else router.dismissTo('/');
+    if (only) return router.replace(reviewHref(only.id));
+    const count = countSaved(queue);
+    if (count > 0) showToast({ text: currentLocale().t('capture.pile.done', { count }) });
+    router.dismissTo('/');
   }, [overview, focused]);
 }
 
@@ -158,6 +161,7 @@ export function PileScreen(): ReactElement {
       {countLeft(queue) > 0 && (
         <PileFooter
           ready={readyIds.length}
+          isReading={waiting > 0}
           saving={saving}
           failure={action.failure}
           onSaveAll={() => action.run(saveAll)}

@@ -12,6 +12,7 @@ import type { Overview } from '../../data/pile/overview';
 import { forgetRefusals } from '../../data/pile/pileChanges';
 import { pileFailure, workOnPile } from '../../data/pile/pileWork';
 import type { Refusal } from '../../domain/pile';
+import { countSaved } from '../../domain/queue';
 
 /** Why the files that are left are not being read, with a way to go on. */
 export function PileFailure(): ReactElement | null {
@@ -63,7 +64,7 @@ export function PileStatus({
   const { accent } = usePalette();
   const ready = items.filter(({ verdict }) => verdict.kind === 'ready').length;
   const counts = {
-    saved: queue.entries.filter(({ state }) => state === 'saved').length,
+    saved: countSaved(queue),
     ready,
     toLookAt: items.length - ready,
   };

@@ -10,11 +10,13 @@ import { FailureNotice, Notice } from '@/components/Notice';
 import { QueryPlaceholder } from '@/components/Placeholder';
 import { StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
+import { useJustChanged } from '@/components/useJustChanged';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import { discardDraft } from '../../data/draftStore';
+import { keepInPile } from '../../data/pile/pileChanges';
 import { stepOf } from '../../domain/queue';
 import { PILE_HREF, receiptHref } from '../captureLinks';
 import { DraftReview } from '../components/review/DraftReview';
@@ -29,7 +31,9 @@ function OverviewButton(): ReactElement {
   );
 }
 
-function QueuedReview({ id, title, isLast }: { id: string; title: string; isLast: boolean }): ReactElement {
+type Props = { id: string; title: string; isLast: boolean; resting: boolean };
+
+function QueuedReview({ id, title, isLast, resting }: Props): ReactElement {
   const { t } = useLocale();
   const savedId = useSavedCopyQuery(id).data;
   const skipping = useAction();
@@ -64,7 +68,8 @@ function QueuedReview({ id, title, isLast }: { id: string; title: string; isLast
         actions: <OverviewButton />,
         saveLabel: t(isLast ? 'common.save' : 'capture.pile.saveAndNext'),
         skipLabel: t('capture.pile.skip'),
-        onSaved: goOn,
+        resting,
+        onSaved: (unsavedIds) => void keepInPile(id, unsavedIds).catch(console.warn).then(goOn),
         onSkip: () => void skipping.run(skip),
       }}
     />
@@ -80,6 +85,8 @@ export function QueueScreen(): ReactElement {
   const focused = useIsFocused();
   const step = query.data && stepOf(query.data, params);
 
+  const resting = useJustChanged(step?.kind === 'review' && step.id);
+
   const isOver = focused && step?.kind === 'end' && !query.isFetching;
   useEffect(() => {
     if (isOver) toOverview();
@@ -94,7 +101,7 @@ export function QueueScreen(): ReactElement {
   }
   const title = t('capture.pile.position', { position: step.position, total: step.total });
   if (step.kind === 'review')
-    return <QueuedReview key={step.id} id={step.id!} title={title} isLast={step.isLast} />;
+    return <QueuedReview key={step.id} id={step.id!} title={title} isLast={step.isLast} resting={resting} />;
   return (
     <StackScreen title={title} actions={<OverviewButton />}>
       <View style={styles.waiting}>

@@ -40,9 +40,14 @@ async function pick(...files) {
   await capture('Import PDF');
 }
 
+async function pressOnceRested(name: string | RegExp) {
+  await screen.findByRole('button', { name, disabled: false });
+  await press(name);
+}
+
 async function saveAndNext(position: string) {
   await heading(position);
-  await press(/^Save( and next)?$/);
+  await pressOnceRested(/^Save( and next)?$/);
 }
 
 /** Lets the first files be read, and holds up the next until the returned function is called. */
@@ -86,7 +91,7 @@ test('one tap saves those with nothing marked, and a skipped one waits in the li
   expect(await savedAmounts()).toEqual(expect.arrayContaining([2400, 2510]));
   expect(await savedAmounts()).not.toContain(3390);
 
-  await press(/^Sport Kranich.*to check/);
+  await press(/^Sport Kranich.*Check: .*Purchase date/);
   await heading('3 of 5');
   await press('Overview');
   await press('Back');
@@ -153,7 +158,7 @@ test('duplicates are named and skipped one by one, and never saved unasked', asy
   await press('Save 1 ready');
   await press(/^Elektro Grünwald.*Already saved/);
   await screen.findByText(/Skip leaves it out/);
-  await press('Skip');
+  await pressOnceRested('Skip');
   await screen.findByDisplayValue('Werkzeug Falkner');
   await press('Overview');
   await press('Skip');
@@ -196,6 +201,15 @@ test('a full disk stops the reading and says so, and the next launch goes on', a
   await launchApp();
   await press(/^3 receipts are waiting/);
   await screen.findByRole('button', { name: 'Save 3 ready' });
+});
+
+test('a double tap on "Save and next" saves one', async () => {
+  await launchApp();
+  await pick(...slips(2));
+  await press('Review each');
+  await saveAndNext('1 of 2');
+  await screen.findByDisplayValue('Werkzeug Falkner');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 describe('one file that the app has already', () => {

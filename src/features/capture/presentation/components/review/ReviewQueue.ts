@@ -5,7 +5,9 @@ export interface ReviewQueue {
   title: string;
   saveLabel: string;
   /** Takes the place of opening Detail. */
-  onSaved: () => void;
+  onSaved: (unsavedIds: string[]) => void;
+  /** Save and Skip rest, so that a double tap does not reach the next receipt. */
+  resting: boolean;
   skipLabel: string;
   /** Takes the place of Cancel. */
   onSkip: () => void;

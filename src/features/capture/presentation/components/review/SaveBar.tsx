@@ -54,13 +54,14 @@ export function SaveBar({ review, saving, queue, children }: Props): ReactElemen
         <ActionButton
           kind="tinted"
           label={queue?.skipLabel ?? t('common.cancel')}
-          disabled={saving.busy}
+          disabled={saving.busy || queue?.resting}
           onPress={() => (queue?.onSkip ?? goBack)()}
           style={styles.cancel}
         />
         <ActionButton
           label={queue?.saveLabel ?? t('common.save')}
           busy={saving.busy}
+          disabled={queue?.resting}
           onPress={saving.save}
           style={styles.save}
         />

@@ -20,7 +20,10 @@ export interface Saving {
 }
 
 /** Saves, asks about a copy, and leads on. `onSaved` takes the place of leading on. */
-export function useSaving({ draft, validation, choose, jumpTo }: Review, onSaved?: () => void): Saving {
+export function useSaving(
+  { draft, validation, choose, jumpTo }: Review,
+  onSaved?: (unsavedIds: string[]) => void,
+): Saving {
   const action = useAction();
   const [saved, setSaved] = useState(false);
   const detailIsBehind = useIsBehind('receipt', draft.id);
@@ -34,11 +37,12 @@ export function useSaving({ draft, validation, choose, jumpTo }: Review, onSaved
       return;
     }
     // An invoice that lacks something, such as its date, is reviewed next.
-    const [left] = result.outcome === 'incomplete' ? result.drafts : [];
+    const unsaved = result.outcome === 'incomplete' ? result.drafts : [];
+    const [left] = unsaved;
     if (left?.id === draft.id) return choose(() => left.input);
     setSaved(true);
     Keyboard.dismiss();
-    if (onSaved) onSaved();
+    if (onSaved) onSaved(unsaved.map(({ id }) => id));
     else if (left) router.replace(reviewHref(left.id));
     else leadOn();
   }

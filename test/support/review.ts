@@ -33,7 +33,7 @@ export async function save() {
 const namesIn = (folder: string) => {
   const path = join(device.root, folder);
   return fs.existsSync(path)
-    ? fs.readdirSync(path).filter((name) => name !== 'SQLite' && name !== 'attachments')
+    ? fs.readdirSync(path).filter((name) => !['SQLite', 'attachments', 'reserve'].includes(name))
     : [];
 };
 

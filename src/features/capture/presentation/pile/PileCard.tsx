@@ -8,6 +8,7 @@ import { Chip } from '@/components/Chip';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { NameAndPrice } from '@/components/NameAndPrice';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import type { Action } from '@/components/useAction';
@@ -86,16 +87,7 @@ export function PileCard({ item, number, run }: Props): ReactElement {
               </>
             ) : (
               <>
-                <View style={styles.line}>
-                  <AppText variant="strong" numberOfLines={1} style={styles.name}>
-                    {name}
-                  </AppText>
-                  {price && (
-                    <AppText variant="strong" color="primary">
-                      {price}
-                    </AppText>
-                  )}
-                </View>
+                <NameAndPrice name={name} price={price} />
                 {Boolean(product) && (
                   <AppText variant="caption" numberOfLines={1}>
                     {product}
@@ -144,9 +136,6 @@ const useStyles = themedStyles((palette) => ({
   card: { padding: 0 },
   summary: { flexDirection: 'row', gap: space.md, padding: space.md, paddingRight: space.lg },
   texts: { flex: 1 },
-  // With large text, the amount moves to a line of its own.
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   status: { marginTop: 'auto', paddingTop: space.xs, paddingRight: size.touch - space.md },
   discard: { position: 'absolute', right: space.xs, bottom: 0 },
   bone: {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { TouchableCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { NameAndPrice } from '@/components/NameAndPrice';
 import { Pill } from '@/components/Pill';
 import { categoryLook } from '@/src/features/categories/presentation/categoryLook';
 import { useLocale } from '@/src/infrastructure/localization/locale';
@@ -31,7 +32,6 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
 
   return (
     <>
-      {' '}
       <TouchableCard
         label={[title, price, subtitle, date, matchedLine, pill?.text].filter(Boolean).join(', ')}
         onPress={() => router.navigate({ pathname: '/receipt', params: { id } })}
@@ -42,16 +42,7 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
       >
         <IconTile {...look} side={48} />
         <View style={styles.texts}>
-          <View style={styles.line}>
-            <AppText variant="strong" numberOfLines={1} style={styles.name}>
-              {title}
-            </AppText>
-            {price && (
-              <AppText variant="strong" color="primary">
-                {price}
-              </AppText>
-            )}
-          </View>
+          <NameAndPrice name={title} price={price} />
           <View style={styles.line}>
             {subtitle !== '' && (
               <AppText variant="caption" numberOfLines={1} style={styles.name}>
@@ -85,7 +76,7 @@ export const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Rec
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   texts: { flex: 1, gap: 2 },
-  // With large text, the amount and the date move to a line of their own.
+  // With large text, the date moves to a line of its own.
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   match: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

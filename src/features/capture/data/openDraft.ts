@@ -27,7 +27,9 @@ const FALLBACK_CURRENCY = 'EUR';
 async function knownShop(db: Db, form: FormState, { defaults }: FormContext): Promise<KnownShop | null> {
   const { text, origin } = form.fields.merchant;
   const isTyped = origin === 'typed';
-  const recognised = isTyped ? null : await proposeMerchant(db, shopEvidenceIn(form));
+  // A marketplace is known by its name alone, as the details are its seller's.
+  const shop = text === form.seller.marketplace ? { printedName: text } : shopEvidenceIn(form);
+  const recognised = isTyped ? null : await proposeMerchant(db, shop);
   const proposal = recognised ?? (await proposeForName(db, cleanText(text)));
   if (!proposal) return null;
   const { name, doubtful, categoryId, returnDays, noDeadlines } = proposal;

@@ -116,6 +116,18 @@ test("a corrected name reaches the shop's other receipts only when asked", async
   expect((await receiptOf(other)).merchantName).toBe('Wohnwelt Kranz');
 });
 
+test("a marketplace's order page is filed under it, also where its seller is known", async () => {
+  const seller = { address: 'Ringstr. 4, 04109 Leipzig', phone: '0341 123456' };
+  await saved([{ ...LINDNER, seller }]);
+  const id = await saved([
+    invoice({ ...SLIP, merchant: found('Amazon') }, { seller, soldBy: 'Elektro Lindner' }),
+  ]);
+  expect(await receiptOf(id)).toMatchObject({
+    merchantName: 'Amazon',
+    seller: { printedName: 'Elektro Lindner', marketplace: 'Amazon' },
+  });
+});
+
 test('an edit goes with its receipt', async () => {
   const id = await saved([LINDNER]);
   await startEditDraft(id);

@@ -4,6 +4,7 @@ import { cleanText } from '@/src/utils/cleanText';
 import type { Draft } from '../draft';
 import { amountText } from '../receiptForm';
 import type { Candidate, Candidates, FormContext } from './FormState';
+import { sellerNameIn } from './seller';
 import { sumOfCounted, type Tally } from './tally';
 
 function asRead<Value>(
@@ -18,7 +19,7 @@ function asRead<Value>(
 
 /** A read name gives way to that of the merchant which it is known as. */
 function readMerchant({ purchase }: Tally, { saved, shop }: FormContext): Candidate | undefined {
-  const printed = purchase.fields.merchant?.value;
+  const printed = sellerNameIn(purchase);
   const read = asRead(purchase.fields.merchant);
   if (!read) return undefined;
   if (saved?.merchantName && printed === saved.seller?.printedName)

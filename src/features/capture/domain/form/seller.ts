@@ -3,6 +3,7 @@ import {
   shopEvidenceOf,
   type ShopEvidence,
 } from '@/src/features/merchants/domain/evidence';
+import type { Purchase } from '@/src/features/reading/domain/TextReader';
 import type { Receipt } from '@/src/features/receipts/domain/receipt';
 import type { SellerDetails, SellerEvidence } from '@/src/utils/receiptParts';
 
@@ -13,10 +14,18 @@ import type { Tally } from './tally';
 
 const DETAILS: (keyof SellerDetails)[] = ['address', 'phone', 'email', 'website', 'vatNumber'];
 
+/** A marketplace's own order page is filed under the marketplace, and names who sold. */
+export const sellerNameIn = ({ soldBy, fields }: Purchase): string | undefined =>
+  soldBy ?? fields.merchant?.value;
+
 export function sellerStateOf({ input }: Draft, tally: Tally, saved: Receipt | null): SellerState {
-  const { fields, seller, doubtfulDetails, marketplace } = tally.purchase;
+  const { fields, seller, doubtfulDetails, marketplace, soldBy } = tally.purchase;
   const before = saved?.seller;
-  const read = { printedName: fields.merchant?.value, marketplace, details: seller };
+  const read = {
+    printedName: sellerNameIn(tally.purchase),
+    marketplace: marketplace ?? (soldBy && fields.merchant?.value),
+    details: seller,
+  };
   // The same seller's details were ticked or left out when the receipt was saved.
   const isAsBefore = before && (!tally.replacesSaved || before.printedName === read.printedName);
   const evidence = isAsBefore ? { ...before, details: { ...seller, ...before.details } } : read;

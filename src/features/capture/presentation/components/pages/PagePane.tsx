@@ -74,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
   placed: { position: 'absolute' },
   zoom: {
     position: 'absolute',
-    top: space.sm,
+    bottom: space.sm,
     right: space.sm,
     padding: 6,
     borderRadius: radius.chip,

@@ -60,7 +60,7 @@ export function PagePane({ page, label, printed, spots, onPress }: Props): React
         </Touchable>
       </ScrollView>
       <View style={styles.zoom}>
-        <Icon name="zoom-in" size={20} color="onStage" />
+        <Icon name="zoom-in" size={18} color="onStage" />
       </View>
     </View>
   );
@@ -74,9 +74,9 @@ const useStyles = themedStyles((palette) => ({
   placed: { position: 'absolute' },
   zoom: {
     position: 'absolute',
-    bottom: space.sm,
-    right: space.sm,
-    padding: 6,
+    top: space.xs,
+    right: space.xs,
+    padding: space.xs,
     borderRadius: radius.chip,
     backgroundColor: palette.stageScrim,
     pointerEvents: 'none',

@@ -50,6 +50,7 @@ export function ReviewForm({ editor, queue, ...actions }: Props): ReactElement {
   const { draft } = review;
   const pages = pagesOf(draft.pages);
   const wide = width >= SIDE_BY_SIDE_FROM && pages.length > 0;
+  const isBareLink = draft.source === 'link' && pages.length === 0;
   const preview = (
     <PagePreview
       review={review}
@@ -89,7 +90,7 @@ export function ReviewForm({ editor, queue, ...actions }: Props): ReactElement {
           <SameOrderOffer draftId={draft.id} inQueue={Boolean(queue)} />
           <ReviewNotices review={review} stopped={actions.readingStopped} onReadAgain={actions.onReadAgain} />
           {!wide && preview}
-          {draft.source === 'link' && link}
+          {isBareLink && link}
           <MerchantField review={review} />
           <PurchaseDateField review={review} />
           <AmountSection review={review} saving={saving} />
@@ -108,7 +109,7 @@ export function ReviewForm({ editor, queue, ...actions }: Props): ReactElement {
             autoCapitalize="characters"
             autoCorrect={false}
           />
-          {draft.source !== 'link' && link}
+          {!isBareLink && link}
           <DraftTextField review={review} name="notes" multiline />
 
           <SellerSection review={review} />

@@ -6,7 +6,14 @@ const require = createRequire(import.meta.url);
 const runtimeFolder = dirname(require.resolve('onnxruntime-web'));
 const { onnx } = require(join(runtimeFolder, '../lib/onnxjs/ort-schema/protobuf/onnx.js'));
 
-const FLOAT = onnx.TensorProto.DataType.FLOAT;
+const { FLOAT, UINT8 } = onnx.TensorProto.DataType;
+
+/** Each attribute is a list of integers. */
+export function createNode(opType, input, output, attributes = {}) {
+  const type = onnx.AttributeProto.AttributeType.INTS;
+  const attribute = Object.entries(attributes).map(([name, ints]) => ({ name, type, ints }));
+  return { opType, input, output: [output], attribute };
+}
 
 export class Graph {
   constructor(bytes) {
@@ -32,18 +39,23 @@ export class Graph {
 
   addConstant(values, dims) {
     const name = `added_${this.nodes.length}`;
-    const t = { dims, dataType: FLOAT, rawData: new Uint8Array(Float32Array.from(values).buffer) };
+    const t =
+      values instanceof Uint8Array
+        ? { dims, dataType: UINT8, rawData: values }
+        : { dims, dataType: FLOAT, rawData: new Uint8Array(Float32Array.from(values).buffer) };
     const attribute = [{ name: 'value', type: onnx.AttributeProto.AttributeType.TENSOR, t }];
     this.nodes.unshift({ opType: 'Constant', input: [], output: [name], attribute });
     return name;
   }
 
-  /** Adds a node at the end and returns its output's name. Each attribute is a list of integers. */
-  append(opType, input, attributes = {}) {
-    const type = onnx.AttributeProto.AttributeType.INTS;
-    const attribute = Object.entries(attributes).map(([name, ints]) => ({ name, type, ints }));
-    this.nodes.push({ opType, input, output: [`added_${this.nodes.length}`], attribute });
+  /** Adds a node at the end and returns its output's name. */
+  append(opType, input, attributes) {
+    this.nodes.push(createNode(opType, input, `added_${this.nodes.length}`, attributes));
     return this.nodes.at(-1).output[0];
+  }
+
+  replace(node, others) {
+    this.nodes.splice(this.nodes.indexOf(node), 1, ...others);
   }
 
   /** Replaces a node's constant input by `change` of its values. */

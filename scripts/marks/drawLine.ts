@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import { Tensor } from 'onnxruntime-web';
 
 import { cutOut, pyramidOf, stretchContrast, toGrey } from '@/src/features/reading/domain/imaging/greyImage';
 import type { GreyImage } from '@/src/features/reading/domain/imaging/greyImage';
@@ -70,4 +71,11 @@ export function drawLine([above, text, below]: [string, string, string], fonts: 
     image,
     characters: spans.map((span) => ({ ...span, from: inImage(span.from), to: inImage(span.to) })),
   };
+}
+
+export function tensorOf({ image: { pixels, width, height } }: DrawnLine): Tensor {
+  return new Tensor(
+    Float32Array.from(pixels, (grey) => grey / 127.5 - 1),
+    [1, 1, height, width],
+  );
 }

@@ -9,3 +9,7 @@ function random(): number {
 export const between = (low: number, high: number): number => low + (high - low) * random();
 export const chance = (probability: number): boolean => random() < probability;
 export const oneOf = <Item>(items: readonly Item[]): Item => items[Math.floor(between(0, items.length))]!;
+
+export function startFrom(seed: number): void {
+  state = seed;
+}

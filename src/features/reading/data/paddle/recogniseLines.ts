@@ -1,7 +1,8 @@
-import { medianOf } from '../../domain/imaging/flattening';
+import { mainAngleOf, medianOf } from '../../domain/imaging/flattening';
 import type { ReadLine } from '../../domain/imaging/flattening';
 import { cutOut, pyramidOf, stretchContrast } from '../../domain/imaging/greyImage';
 import type { GreyImage, Patch } from '../../domain/imaging/greyImage';
+import { quarterTurnsFor } from '../../domain/imaging/placement';
 import { findLines, upsideDown } from './findLines';
 import type { LineReading, Networks } from './networks';
 
@@ -18,6 +19,8 @@ const SHORT_LENGTH = 12;
 const MAX_FIELD_LENGTH = 44;
 
 const AMOUNT_OR_DATE = /\d ?[.,/-] ?\d/;
+const WORD = /[a-z]{4}/i;
+const BEYOND_DOUBT = 0.97;
 const SURE = 0.92;
 const DOUBTFUL = 0.6;
 const MIN_CONFIDENCE = 0.55;
@@ -69,7 +72,7 @@ async function readWithCare(line: Patch, read: LineReader): Promise<SeenLine> {
   const { length } = first.text;
   const characterWidth = (LINE_HEIGHT * SQUEEZE * line.width) / line.height / length;
   const isUnsafe =
-    length <= SHORT_LENGTH ||
+    (length <= SHORT_LENGTH && first.weakest < BEYOND_DOUBT) ||
     characterWidth < CRAMPED_WIDTH ||
     characterWidth > STRETCHED_WIDTH ||
     first.weakest < DOUBTFUL;
@@ -90,22 +93,32 @@ function legible<Line extends SeenLine>(lines: readonly Line[]): Line[] {
   );
 }
 
+/** Print that is upside down gives few words, and those with doubt. */
+function makesSense(lines: readonly SeenLine[]): boolean {
+  const worded = lines.filter(({ text }) => WORD.test(text));
+  return worded.length >= LINES_TO_TELL_UP && medianOf(worded.map(({ confidence }) => confidence)) >= SURE;
+}
+
+async function readAll(lines: readonly Patch[], read: LineReader): Promise<(SeenLine & Patch)[]> {
+  // The longest go first, so that the threads finish together.
+  const sorted = [...lines].sort((a, b) => b.width / b.height - a.width / a.height).slice(0, MAX_LINES);
+  const readings = sorted.map(async (line) => ({
+    ...line,
+    ...(await readWithCare(line, read)),
+    height: INK_HEIGHT * line.height,
+  }));
+  return Promise.all(readings);
+}
+
 /** Reads a photo, scan or screenshot that lies at any angle. */
 export async function recogniseLines(image: GreyImage, networks: Networks): Promise<ReadLine[]> {
   if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return [];
   const pyramid = pyramidOf(image);
   const read = lineReaderFor(pyramid, networks);
   const found = await findLines(pyramid, networks);
-  const lines = ((await isUpsideDown(found, read)) ? found.map(upsideDown) : found)
-    // The longest go first, so that the threads finish together.
-    .sort((a, b) => b.width / b.height - a.width / a.height)
-    .slice(0, MAX_LINES);
-  const readings = await Promise.all(
-    lines.map(async (line) => ({
-      ...line,
-      ...(await readWithCare(line, read)),
-      height: INK_HEIGHT * line.height,
-    })),
-  );
-  return legible(readings);
+  // Level print is nearly always the right way up, so it is read at once. Sideways, the odds are even.
+  const asFound = quarterTurnsFor(mainAngleOf(found)) === 0 ? await readAll(found, read) : undefined;
+  if (asFound && makesSense(asFound)) return legible(asFound);
+  if (await isUpsideDown(found, read)) return legible(await readAll(found.map(upsideDown), read));
+  return legible(asFound ?? (await readAll(found, read)));
 }

@@ -78,7 +78,11 @@ function splitFinest(graph) {
 
   // The kernels for `narrow` depend on the gate. They are a 1×1 convolution of the kernels for `wide`.
   const wideKernels = addTable(graph, [kernels.outputs, channels, 3, 3], kernels.at);
-  const narrowing = addTable(graph, [narrowChannels, channels, 1, 1], (to, from) => values[from * narrowChannels + to]);
+  const narrowing = addTable(
+    graph,
+    [narrowChannels, channels, 1, 1],
+    (to, from) => values[from * narrowChannels + to],
+  );
   split(graph, conv, {
     small: resize.input[0],
     smallKernels: kernels,

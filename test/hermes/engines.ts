@@ -64,7 +64,9 @@ export async function runOnHermes(entry: string): Promise<string> {
     stdin: { contents: `import './test/hermes/globals'; import './${entry}';`, resolveDir: '.' },
     bundle: true,
     plugins: [asMetroDoes],
-    supported: { arrow: false },
+    // Hermes shares a loop's `let` between its closures, which the bundler's own helpers must allow for.
+    supported: { arrow: false, 'const-and-let': false, 'dynamic-import': false },
+    ignoreAnnotations: true,
     write: false,
   });
   const folder = mkdtempSync(join(tmpdir(), 'receipts-hermes-'));

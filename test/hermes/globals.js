@@ -1,10 +1,15 @@
 // What the app's Hermes, React Native and Expo supply, and this older Hermes lacks. Nothing else belongs here,
 // since a call that a phone lacks too must fail.
 import 'core-js/es/array/at';
+import 'core-js/es/promise/all-settled';
+import 'core-js/es/promise/finally';
 import 'core-js/es/string/at';
 import 'core-js/stable/atob';
+import 'core-js/stable/structured-clone';
 import 'core-js/stable/url';
+import 'expo/virtual/streams';
 
+import { AbortController } from 'abort-controller/dist/abort-controller';
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
 
 class TextEncoder {
@@ -20,6 +25,7 @@ class Blob {
 }
 
 Object.assign(globalThis, {
+  AbortController,
   Blob,
   TextDecoder,
   TextEncoder,

@@ -29,7 +29,6 @@ export interface Goods {
   productItem?: PrintedItem;
 }
 
-const NOT_A_NAME = ['variant', 'caption', 'sentence', 'letterhead', 'terms', 'leftOutOfProof'];
 const SHORT_NAME = 6;
 const SERIAL_REACH = 15;
 /** A name with no more letters added than this still names the same thing. */
@@ -42,17 +41,18 @@ function agree(one: string, other: string): boolean {
   return long.length - short.length < 3 && 6 * distance(short, long) <= long.length;
 }
 
-function trustIn({ cell, table, value, pro, contra, amount }: ItemCandidate): Signs {
+function trustIn({ cell, table, value, pro, contra, amount, reading, row }: ItemCandidate): Signs {
   const isOcr = cell!.line.source === 'ocr';
   return {
     pro: { fit: table.fit },
     contra: {
       ...legibilityOf(cell),
+      awayFromPrice: reading.row !== row && reading.row.line.source === 'ocr',
+      joinedUnderPrice: reading.row === row && reading.parts.length > 1,
       shortName: squeeze(value).length < SHORT_NAME,
       oneWord: !value.includes(' ') && !pro.fuel,
       unprovenByOcr: isOcr && amount !== null && !table.proof,
       labelledOtherwise: contra.labelledOtherwise ?? 0,
-      notAName: NOT_A_NAME.filter((sign) => contra[sign]).length,
       outpriced: contra.outpriced ?? false,
       formula: contra.formula ?? 0,
     },

@@ -9,7 +9,8 @@ import { addAccount, issueCode, redeemCode } from './accounts';
 import { readConfig } from './config';
 import { openServerDb } from './database';
 import { openMediaLibrary } from './media/library';
-import { attachmentRecord, callerOf, hashOf, receiptRecord } from './testing/samples';
+import { callerOf } from './testing/caller';
+import { attachmentRecord, hashOf, receiptRecord } from './testing/samples';
 import { startServer } from './testing/serverProcess';
 
 const backends = process.env.SYNC_BACKENDS ? JSON.parse(process.env.SYNC_BACKENDS) : null;

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 
 import { readConfig } from './config';
 import { openServerDb } from './database';
-import { callerOf, receiptRecord } from './testing/samples';
+import { callerOf } from './testing/caller';
+import { receiptRecord } from './testing/samples';
 import { codeIn, startServer } from './testing/serverProcess';
 
 let server;

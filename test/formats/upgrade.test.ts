@@ -6,7 +6,8 @@ import axios from 'axios';
 import Database from 'better-sqlite3';
 
 import { keyOf, withAttachmentIds } from '@/protocol/records';
-import { callerOf, hashOf } from '@/server/testing/samples';
+import { callerOf } from '@/server/testing/caller';
+import { hashOf } from '@/server/testing/samples';
 import { startServer } from '@/server/testing/serverProcess';
 import { changeSettings } from '@/src/features/settings/data/settingsStore';
 import { adoptConnection } from '@/src/features/sync/data/connection';

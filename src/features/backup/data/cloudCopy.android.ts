@@ -67,7 +67,9 @@ export function keepCloudCopy(): () => void {
   const renew = (): void => {
     clearTimeout(timer);
     later(async () => {
-      if ((await readState()) !== 'stale') return;
+      const state = await readState();
+      // A transfer from another phone brings the database without the copy.
+      if (!state || (state === 'fresh' && copies().length > 0)) return;
       const changesBefore = changes;
       await writeCopy();
       if (changes === changesBefore) await setState('fresh');

@@ -35,11 +35,13 @@ export function BackupSection(): ReactElement {
   const last = lastBackup ? t('backup.last', { time: formatMoment(lastBackup) }) : t('backup.never');
   return (
     <>
+      <FailureNotice code={failure} />
+      <JobStatus job={job} />
       <RowGroup heading={t('backup.title')}>
         <Row
-          icon="backup"
+          icon="folder-zip"
           title={t('backup.backUp')}
-          description={`${t('backup.contents')} ${last}`}
+          description={`${t('backup.contents')}\n${last}`}
           onPress={() => run(() => backUpEverything(t))}
         />
         <Row
@@ -49,8 +51,6 @@ export function BackupSection(): ReactElement {
           onPress={() => run(restoreFromFile)}
         />
       </RowGroup>
-      <FailureNotice code={failure} />
-      <JobStatus job={job} />
     </>
   );
 }

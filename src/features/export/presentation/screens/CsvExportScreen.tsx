@@ -30,7 +30,7 @@ const { useExportCountQuery } = queries.injectEndpoints({
 
 const wholeYear = (year: number): DateRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
-/** `children` stand above the CSV. */
+/** `children` follow the CSV. */
 export function CsvExportScreen({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useLocale();
   const [range, setRange] = useState(ALL_DATES);
@@ -49,7 +49,6 @@ export function CsvExportScreen({ children }: { children?: ReactNode }): ReactEl
   return (
     <TabScreen title={t('tabs.export')}>
       <ScreenScroll>
-        {children}
         <Card style={styles.range}>
           <AppText role="heading" aria-level={2} variant="strong">
             {t('exporting.range')}
@@ -95,6 +94,7 @@ export function CsvExportScreen({ children }: { children?: ReactNode }): ReactEl
           disabled={reversed || count === 0}
           onPress={() => run(() => shareCsv(range, t))}
         />
+        {children}
       </ScreenScroll>
     </TabScreen>
   );

@@ -27,6 +27,7 @@ function SyncContent(): ReactElement {
   if (!query.data) return <QueryPlaceholder query={query} />;
   const { enabled, address, queued } = query.data;
   const isFailing = !['off', 'running', 'done'].includes(status.phase);
+  const statusText = isFailing ? `${status.text}\n${lastGood}`.trim() : status.text;
 
   const top = (
     <>
@@ -34,15 +35,11 @@ function SyncContent(): ReactElement {
         <SyncSwitchRow enabled={enabled} onChange={(on) => run(() => changeSettings({ syncEnabled: on }))} />
       </RowGroup>
       <FailureNotice code={failure} />
-      {enabled && (
-        <Notice tone={status.tone} text={status.text}>
-          {status.phase === 'signed-out' && (
-            <AppText variant="caption" color="muted">
-              {t('sync.status.signed-out')}
-            </AppText>
-          )}
-          {isFailing && lastGood !== '' && <AppText variant="caption">{lastGood}</AppText>}
-        </Notice>
+      {enabled && status.phase !== 'off' && <Notice tone={status.tone} text={statusText} />}
+      {enabled && status.phase === 'signed-out' && (
+        <AppText variant="caption" color="muted">
+          {t('sync.status.signed-out')}
+        </AppText>
       )}
       {!(enabled && address) && <AppText color="muted">{t('sync.about')}</AppText>}
     </>

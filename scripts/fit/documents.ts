@@ -15,6 +15,7 @@ const GENERATED_TOTALS = 240;
 
 export interface Document {
   file?: string;
+  phone?: boolean;
   layout: string;
   truth: Truth;
   read(judge: Judge): Promise<ReturnType<typeof extractReceipt>>;

@@ -18,7 +18,7 @@ const USAGE = `Usage: npm run -s fit -- SET.jsonl[:LABEL,LABEL]...
 
   --only FIELD,FIELD   leaves the other fields' models as they are
   --cross-validate     writes nothing, and prints each file as read by models fitted without its layout
-  --phone              reads images as phones do
+  --phone              also learns from images as phones read them; their lines then have "phone":true
   --cache FOLDER       keeps what OCR found, for the next run`;
 
 const MODEL_FOLDER = join(__dirname, '../../src/features/reading/domain/judging/models');
@@ -41,12 +41,13 @@ async function printCrossValidated(
   documents: readonly Document[],
   fitted: Map<JudgedField, FittedField>,
 ): Promise<void> {
-  for (const { file, layout, read } of documents) {
+  for (const { file, phone, layout, read } of documents) {
     if (!file) continue;
     const models: Models = { ...MODELS };
     for (const [field, { withoutFold }] of fitted) models[field] = withoutFold[foldOf(layout)]!;
     print({
       file,
+      phone,
       ...(await read(createJudge(models)).then(reportOf, (error) => ({ error: errorOf(error) }))),
     });
   }
@@ -65,9 +66,12 @@ runCommand(async () => {
   const fields = (values.only?.split(',') ?? Object.keys(MODELS)) as JudgedField[];
   if (positionals.length === 0 || !fields.every((field) => field in MODELS)) throw new Error(USAGE);
 
-  const engines = chooseEngines({ cache: values.cache && located(values.cache), phone: values.phone });
   const files = positionals.map(located).flatMap(readSet);
-  const documents = [...files.map((file) => fileDocument(engines, file)), ...sampleDocuments()];
+  const readAs = (phone: boolean): Document[] => {
+    const engines = chooseEngines({ cache: values.cache && located(values.cache), phone });
+    return files.map((file) => ({ ...fileDocument(engines, file), phone }));
+  };
+  const documents = [...readAs(false), ...(values.phone ? readAs(true) : []), ...sampleDocuments()];
   const examples = [...(await gatherExamples(documents, fields))].filter(([, some]) => some.length > 0);
   const fitted = new Map(examples.map(([field, some]) => [field, fitField(some)]));
   for (const [field, fit] of fitted) console.error(summaryOf(field, fit));

@@ -38,6 +38,8 @@ interface Sums {
   superseded: ReadonlySet<Cents>;
   remainders: ReadonlySet<Cents>;
   largestTotal?: Cents;
+  /** The first total, if a payment follows it before another does. Later ones are a card slip's or a tax table's. */
+  closingTotal?: Cents;
   largestOnPage?: Cents;
   bestProven: Claim;
   /** The first total, if no sum bears it out. */
@@ -70,6 +72,16 @@ function supersededSums(entries: readonly Entry[], steps: readonly Step[], lastS
   return new Set(final.map(({ from }) => from.cents));
 }
 
+function closingTotalOf(entries: readonly Entry[], [first]: readonly Entry[]): Cents | undefined {
+  const later = first ? entries.slice(entries.indexOf(first) + 1) : [];
+  const next = later.find(
+    (entry) =>
+      plays(entry, ...TOTALS, ...PAYMENTS, 'tip', 'aside') &&
+      (entry.cents !== first!.cents || !TOTALS.includes(entry.role)),
+  );
+  return next && !TOTALS.includes(next.role) ? first!.cents : undefined;
+}
+
 function sumsOf(entries: readonly Entry[], steps: readonly Step[], claims: readonly Claim[]): Sums {
   const totals = entries.filter((entry) => entry.cents > 0 && plays(entry, ...TOTALS));
   // Where no line is called the total, the last result of the sums is it, even if it is called "net".
@@ -81,6 +93,7 @@ function sumsOf(entries: readonly Entry[], steps: readonly Step[], claims: reado
     superseded: supersededSums(entries, steps, lastSum),
     remainders: new Set(settlements(entries).map(({ to }) => to.cents)),
     largestTotal: highest(totals, ({ cents }) => cents)?.cents,
+    closingTotal: closingTotalOf(entries, totals),
     largestOnPage: highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents,
     bestProven: highest(claims, ({ proofCount }) => proofCount)!,
     unprovenTotal: claims.find(({ proofCount, printed }) => proofCount === 0 && printed.includes(totals[0]!))
@@ -111,8 +124,8 @@ function choiceOf(claim: Claim, sums: Sums): Choice {
       proven: proofCount > 0,
       repeated: Math.min(Math.max(ofPurchase.length - 1, 0), MOST_REPEATS),
       largeType: ofPurchase.some(({ cell }) => cell.size > LARGE_TYPE),
-      largestTotal: cents === sums.largestTotal,
-      firstTotal: cents === totals[0]?.cents,
+      largestTotal: cents === sums.largestTotal && sums.closingTotal === undefined,
+      closesTheSale: cents === sums.closingTotal,
       largestOnPage: cents === sums.largestOnPage,
       endOfTheSums: cents === sums.lastSum?.cents,
       provenTwinOfTotal: proofCount > Number(proofs.paidInFull) && areTwins(cents, sums.unprovenTotal),

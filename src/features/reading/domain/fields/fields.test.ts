@@ -39,6 +39,19 @@ describe('amount', () => {
     expect(slip(line, 'Total 20,00').amount).toBe('20.00');
   });
 
+  it.each([
+    [['Total $61.00'], '61.00'],
+    [['Shipping $4.90', 'Order total $65.90'], '65.90'],
+    [['Subtotal $61.00', 'Tax $4.88', 'Total $65.88'], '65.88'],
+  ])('looks past a total under each item to %j', (end, amount) => {
+    expect(slip('Lamp', 'Total: $49.00', 'Cable', 'Total: $12.00', ...end).amount).toBe(amount);
+  });
+
+  it('takes the largest of several totals that nothing else tells apart', () => {
+    expect(slip('Summe 10,00', 'Summe 25,00').amount).toBe('25.00');
+    expect(slip('Total 25,00', 'Total 10,00').amount).toBe('25.00');
+  });
+
   it('falls back on the largest amount, and doubts it', () => {
     const { amount } = fieldsOf('Laden Nord\nLampe 19,00\nKabel 4,50');
     expect(amount).toMatchObject({ value: 1900, doubtful: true });

@@ -93,7 +93,7 @@ export function findMerchant(
       ...signsOf(testimony, survey),
     })),
     agree: servesFor,
-    trustIn: (winner) => trustIn(winner.testimony, winner, parties.sellers.length > 0),
+    trustIn: (winner) => trustIn(winner.testimony, winner),
   });
   return verdict ? { merchant: verdict.finding, ...saleOf(verdict.winner.testimony, all) } : {};
 }

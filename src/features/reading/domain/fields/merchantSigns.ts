@@ -159,7 +159,7 @@ export function signsOf(testimony: Testimony, survey: Survey): Signs {
   };
 }
 
-export function trustIn(testimony: Testimony, { pro, contra }: Signs, hasAddress: boolean): Signs {
+export function trustIn(testimony: Testimony, { pro, contra }: Signs): Signs {
   const { name, brand, value, isExactBrand } = testimony;
   const isUnconfirmed = !isConfirmed(testimony);
   const witnesses =
@@ -170,7 +170,6 @@ export function trustIn(testimony: Testimony, { pro, contra }: Signs, hasAddress
   return {
     pro: {
       secondWitness: witnesses > 0,
-      thirdWitness: witnesses > 1,
       legalForm: name.hasLegalForm,
       tradeWord: pro.tradeWord!,
       namesSellersBlock: pro.namesSellersBlock!,
@@ -185,11 +184,9 @@ export function trustIn(testimony: Testimony, { pro, contra }: Signs, hasAddress
               2,
             )
           : 0,
-      loneLogo: isUnconfirmed && name.cell.line.source === 'ocr' ? Number(pro.largeType) : 0,
       onlyADomain: !brand && Boolean(pro.isDomain),
       onlyMentioned: contra.onlyMentioned!,
       amongTheGoods: Boolean(contra.inItemRow || contra.underTheAddress),
-      noAddressOnPage: !brand && !hasAddress && !pro.sendsTheMail,
       joined: contra.joined!,
       pieceOfOtherName: Boolean(contra.pieceOfOtherName || contra.pieceOfConfirmedName),
       oddWording: Boolean(

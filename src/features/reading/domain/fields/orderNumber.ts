@@ -114,7 +114,6 @@ function referenceAfter(line: Line, label: Phrase, onCardSlip: boolean): Referen
       calledNumber,
     },
     contra: {
-      underItsLabel: !beside,
       onCardSlip,
       short: found.value.length < 3,
       midSentence: countLetters(line.text.slice(cell.start, label.start)) > QUALIFIER_REACH,

@@ -23,7 +23,7 @@ export interface Hearing {
 }
 
 /** A value that is less likely than this to be right is marked "check this". */
-export const SURE = 0.88;
+export const SURE = 0.87;
 /** One that is less likely than this is not worth showing. */
 const WORTH_SHOWING = 0.08;
 const MOST_RUNNERS_UP = 3;

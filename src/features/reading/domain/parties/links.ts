@@ -37,6 +37,7 @@ const closeGaps = (text: string): string =>
   text
     .replace(/\bw ?w{1,2} ?[.,] ?([\w-]+)(?: ([\w-]+))?? ?[.,] ?(?=[a-z]{2})/gi, 'www.$1$2.')
     .replace(/\.con\b/, '.com')
+    .replace(/\bwww ?\.([\w-]+) (com|net|org)\b/, 'www.$1.$2')
     .replace(/(@[\w-]+) ?\. ?(?=[a-z]{2,3}$)/, '$1.')
     .replace(/\bww\.(?=\w)/, 'www.')
     .replace(/@ (?=\w+\.)/, '@');

@@ -50,16 +50,14 @@ function isLetter(lines: readonly Line[]): boolean {
   );
 }
 
-function trustIn({ pro, contra, cell, address }: Party): Signs {
+function trustIn({ pro, cell, address }: Party): Signs {
   return {
     pro: {
       headsSlip: pro.headsSlip!,
-      namedElsewhere: Boolean(pro.nameInWebAddress || pro.nameInMailAddress || pro.namedAtTheTop),
       withContact: Boolean(pro.phone || pro.website || pro.registerDetails),
     },
     contra: {
       ...legibilityOf(cell),
-      bareBlockInLetter: contra.bareBlockInLetter!,
       noStreet: address.parts.length < 2,
     },
   };

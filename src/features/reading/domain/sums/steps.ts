@@ -60,9 +60,24 @@ const SETTLING: Rules = {
   },
 };
 
+/** Order pages print a total under each item. Those add up to a later sum, which is then the one to go by. */
+function stepsFromItemTotals(entries: readonly Entry[]): Step[] {
+  const parts: Entry[] = [];
+  let running = 0;
+  for (const entry of entries.filter(({ endsLine }) => endsLine)) {
+    const isTotal = plays(entry, ...TOTALS);
+    if (parts.length > 1 && entry.cents === running && (isTotal || entry.role === 'subtotal'))
+      return parts.map((from) => ({ from, to: entry }));
+    if (isTotal) parts.push(entry);
+    if (isTotal || (parts.length > 1 && plays(entry, 'shipping', 'discount', 'fee')))
+      running += signed(entry);
+  }
+  return [];
+}
+
 /** By way of tax, discounts, shipping and rounding: the later sum is nearer the total. */
 export function adjustments(entries: readonly Entry[]): Step[] {
-  return stepsBy(ADJUSTING, entries);
+  return [...stepsFromItemTotals(entries), ...stepsBy(ADJUSTING, entries)];
 }
 
 /** By way of a down payment, a tip, an old debt or drawn cash: the earlier sum is the total. */

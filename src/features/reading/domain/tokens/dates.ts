@@ -85,7 +85,7 @@ const SPELLINGS: Spelling[] = [
   ],
   [
     spelled(
-      String.raw`(?<!\d)${DAY}[ .\t/-]{0,2}(?:of )?${MONTH}[ .,'\t/-]{0,3}${YEAR}(?!(?:st|nd|rd|th)?, ?20\d\d)`,
+      String.raw`(?<!\d)${DAY}[ .\t/-]{0,2}(?:of )?${MONTH}[ .,'"*\t/-]{0,3}${YEAR}(?!(?:st|nd|rd|th)?, ?20\d\d)`,
     ),
     ([day, month, year]) => ({
       readings: { dayFirst: dayOf(year, monthOf(month), day) },

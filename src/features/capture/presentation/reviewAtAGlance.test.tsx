@@ -49,6 +49,8 @@ test.each([
 ])('a %s slip says what it looks like', async (looksLike, text) => {
   await review(slip({ amount: undefined }, { looksLike }));
   expect(screen.getByText(text)).toBeOnTheScreen();
+  await press('Looks right');
+  expect(screen.getByText('Nothing to check')).toBeOnTheScreen();
 });
 
 test('an unread page is named and marks the amount, until it is read again', async () => {

@@ -53,7 +53,7 @@ export function DraftField({
     take: () => onChange(offer),
   }));
   const chips: Offer[] = [
-    ...(needsCheck && text !== ''
+    ...(needsCheck && (text !== '' || name === 'amount')
       ? [{ label: t('review.looksRight'), icon: 'check' as const, take: confirm }]
       : []),
     ...readings.filter(({ label }) => !moreOffers.some((offer) => offer.label === label)),

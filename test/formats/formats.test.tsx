@@ -1,10 +1,15 @@
 // Each numbered folder is a phone's document directory as a release wrote it. They are never changed:
-// every later migration must open them whole.
+// every later migration must open them whole. `backup-2.zip` is the backup of `2`, and must restore for good.
 import { cpSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
+import { File } from 'expo-file-system';
 import { screen } from 'expo-router/testing-library';
 
+import { openBackup } from '@/src/features/backup/data/openBackup';
+import { sourceAt } from '@/src/features/backup/data/phoneFiles';
+import { restoreBackup } from '@/src/features/backup/data/restoreBackup';
 import { listDrafts } from '@/src/features/capture/data/draftStore';
 import { openDraft } from '@/src/features/capture/data/openDraft';
 import { tidyStorage } from '@/src/features/capture/data/storageTidying';
@@ -15,10 +20,13 @@ import { listReminders } from '@/src/features/reminders/data/reminderStore';
 import { readSettings } from '@/src/features/settings/data/settingsStore';
 import { readDb } from '@/src/infrastructure/database/database';
 import { MIGRATIONS } from '@/src/infrastructure/database/migrations';
+import { receipts, transcripts } from '@/src/infrastructure/database/schema';
+import { hasSoundFile } from '@/src/infrastructure/files/checkedFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
 import { launchApp } from '@/test/support/app';
 import { device } from '@/test/support/standIns/device';
+import { allRecords, pickUp } from '@/test/support/syncDevices';
 
 test('every format has a sample', () => {
   expect(readdirSync(__dirname).filter((name) => /^\d+$/.test(name))).toHaveLength(MIGRATIONS.length);
@@ -108,5 +116,74 @@ describe('format 1', () => {
   test('the app starts on it', async () => {
     await launchApp();
     expect(await screen.findByText('Papeterie Sommer', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
+describe('format 2', () => {
+  async function savedReceipts() {
+    const rows = await readDb((db) => db.select().from(receipts).orderBy(receipts.amount));
+    return Promise.all(rows.map(({ id }) => readDb((db) => findReceipt(db, id))));
+  }
+
+  beforeEach(() => cpSync(join(__dirname, '2'), join(device.root, 'documents'), { recursive: true }));
+
+  test('the receipts open whole, with their items, sellers and texts', async () => {
+    const [deleted, pdf, photo, mail] = await savedReceipts();
+    expect(deleted).toBeNull();
+    expect(pdf).toMatchObject({
+      amount: 4250,
+      archived: true,
+      subTotals: [
+        { amount: 1250, firstPage: 0, leftOut: false },
+        { amount: 3000, firstPage: 1, leftOut: false },
+      ],
+      pages: [{ kind: 'pdf', pageCount: 2 }],
+    });
+    expect(photo).toMatchObject({
+      merchantName: 'Elektro Grünwald',
+      amount: 4990,
+      notes: 'Gift, “as new” 🎁',
+      origins: { amount: 'read', notes: 'typed' },
+      seller: { details: { phone: '0341 5550123' } },
+      items: [{ name: 'Wasserkocher', amount: 4990, serial: 'WK-0042', warrantyMonths: 120 }],
+      language: 'de',
+    });
+    expect(await readDb((db) => listReminders(db, photo.id))).toMatchObject([
+      { deadline: '2034-03-10', itemMonths: 120 },
+    ]);
+    expect(mail).toMatchObject({
+      amount: 8990,
+      items: [{ name: 'Travel speaker TS-9' }],
+      pages: [{ kind: 'text', mimeType: 'message/rfc822' }],
+    });
+    const texts = await readDb((db) => db.select().from(transcripts));
+    expect(texts.find(({ id }) => id === photo.id).text).toContain('Lindenstraße 12');
+  });
+
+  test('the draft opens, and all files survive the tidying at launch', async () => {
+    await tidyStorage();
+    const [{ draft }] = await readDb(listDrafts);
+    expect((await readDb((db) => openDraft(db, draft))).form.texts).toMatchObject({
+      merchant: 'Harbour Audio',
+      amount: '138.00',
+      notes: 'Not saved yet',
+    });
+    const pages = [...(await savedReceipts()), draft].flatMap((owner) => owner?.pages ?? []);
+    expect(await Promise.all(pages.map(hasSoundFile))).toEqual([true, true, true, true]);
+  });
+
+  test('its backup restores to the same records', async () => {
+    const records = await allRecords();
+    const path = join(device.root, 'backup.zip');
+    cpSync(join(__dirname, 'backup-2.zip'), path);
+    await pickUp('new');
+    const backup = await openBackup(sourceAt(new File(pathToFileURL(path).href)));
+    expect(await restoreBackup(backup, { report() {} })).toMatchObject({ receipts: 3, files: 3, damaged: 0 });
+    expect(await allRecords()).toEqual(records);
+  });
+
+  test('the app starts on it', async () => {
+    await launchApp();
+    expect(await screen.findByText('Elektro Grünwald', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -163,6 +163,17 @@ test('lost and damaged files are left out of a backup, put back by an earlier on
   expect(await storedFiles()).toHaveLength(3);
   await syncOnce();
   expect([...server.account().media.keys()].sort()).toEqual([hashOf('front'), hashOf('back')].sort());
+});
+
+test('the copy that iOS makes of a picked backup is not left behind', async () => {
+  const inbox = join(device.root, 'tmp/app-Inbox');
+  mkdirSync(inbox, { recursive: true });
+  writeFileSync(join(inbox, 'a.zip'), await backUp());
+  documentPicker.getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri: pathToFileURL(join(inbox, 'a.zip')).href }],
+  });
+  await restoreFromFile();
+  expect([jobState.get().phase, existsSync(join(inbox, 'a.zip'))]).toEqual(['restored', false]);
 });
 
 test('a file that does not match its hash is counted and left out, in a backup that was zipped again', async () => {

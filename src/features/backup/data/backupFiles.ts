@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 
+import { OWN_COPY } from '@/src/features/capture/data/documentPicker';
 import { openShareSheet } from '@/src/infrastructure/files/shareFile';
 
 import { PICKED_TYPES, ZIP_TYPE, type ArchiveSink, type ArchiveSource } from './archiveIo';
@@ -32,7 +33,9 @@ export async function pickArchive(): Promise<(() => Promise<ArchiveSource>) | nu
     const folder = new Directory(workFolder(), '0');
     folder.create({ intermediates: true, idempotent: true });
     const copy = new File(folder, 'picked.zip');
-    await copyAsync({ from: picked.uri, to: copy.uri });
+    if (copy.exists) copy.delete();
+    if (OWN_COPY.test(picked.uri)) new File(picked.uri).move(copy);
+    else await copyAsync({ from: picked.uri, to: copy.uri });
     return sourceAt(copy);
   };
 }

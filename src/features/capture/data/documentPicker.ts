@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { IncomingFile } from '../domain/fileKind';
 
 /** iOS hands over a copy in the app's temporary folder, and a browser an object URL. Android's is the original. */
-const OWN_COPY = /^blob:|^file:.*\/tmp\/[^/]+-Inbox\//;
+export const OWN_COPY = /^blob:|^file:.*\/tmp\/[^/]+-Inbox\//;
 
 /** Empty if the user cancels. */
 export async function pickDocuments(type: string[]): Promise<IncomingFile[]> {

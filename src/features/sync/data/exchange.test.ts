@@ -1,6 +1,9 @@
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getTableColumns } from 'drizzle-orm';
+
+import { recordSchema } from '@/protocol/records';
 import { hashOf, receiptRecord } from '@/server/testing/samples';
 import { startEditDraft } from '@/src/features/capture/data/draftBeginning';
 import { listDrafts } from '@/src/features/capture/data/draftStore';
@@ -26,6 +29,7 @@ import {
 
 import { currentApi } from './connection';
 import { countQueued } from './outbox';
+import { TABLES } from './recordTables';
 
 let server;
 const storedFiles = () => documentFiles.list('attachments');
@@ -51,6 +55,14 @@ beforeEach(async () => {
   for (const name of ['tablet', 'phone']) {
     await pickUp(name);
     await connectTo(server);
+  }
+});
+
+test('every column of a synced table travels in its record, or is known to stay on the device', () => {
+  const LOCAL = ['queued', 'productKey', 'nameFolded'];
+  for (const { shape } of recordSchema.options) {
+    const sent = [...Object.keys(shape), ...Object.keys(shape.content.shape), ...LOCAL];
+    expect(sent).toEqual(expect.arrayContaining(Object.keys(getTableColumns(TABLES[shape.kind.value]))));
   }
 });
 

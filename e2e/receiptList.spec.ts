@@ -137,6 +137,8 @@ test('a receipt can be deleted with storage full', async ({ page, baseURL }) => 
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: await usage() });
   await page.reload();
 
+  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await expect(page.getByText(/^This device is out of storage/)).toBeVisible();
   await card(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(card(page, /^Product 2/)).toBeVisible();

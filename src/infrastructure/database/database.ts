@@ -31,17 +31,14 @@ let session: Session | null = null;
 
 function wrap(connection: SQLiteDatabase): Db {
   return drizzle(async (sql, params: SQLiteBindValue[], method) => {
-    if (method === 'run') {
-      await connection.runAsync(sql, params);
-      return { rows: [] };
-    }
     const statement = await connection.prepareAsync(sql);
     try {
       const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-      const rows = await result.getAllAsync();
+      const rows = method === 'run' ? [] : await result.getAllAsync();
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     } finally {
-      await statement.finalizeAsync();
+      // It fails whenever the statement has, and in a browser with an error that hides the reason.
+      await statement.finalizeAsync().catch(() => undefined);
     }
   });
 }

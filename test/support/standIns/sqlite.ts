@@ -27,7 +27,12 @@ export async function openDatabaseAsync(name) {
     getFirstAsync: (sql) => attempt(sql, () => db.prepare(sql).get() ?? null),
     prepareAsync: async (sql) => ({
       async executeForRawResultAsync(params) {
-        const rows = await attempt(sql, () => db.prepare(sql).raw().all(params));
+        const rows = await attempt(sql, () => {
+          const statement = db.prepare(sql);
+          if (statement.reader) return statement.raw().all(params);
+          statement.run(params);
+          return [];
+        });
         return { getAllAsync: async () => Array.from(rows, (row) => [...row]) };
       },
       finalizeAsync: async () => undefined,

@@ -80,7 +80,7 @@ async function writeTombstonesOverFile(id: string): Promise<string[]> {
 export async function deleteReceipt(id: string): Promise<void> {
   clearSharedFiles();
   const files = await writeTombstones(id)
-    // Whatever the error says: a browser reports a full disk to SQLite as any failure to write.
+    // Whatever the error says: SQLite can report a full disk as any failure to write.
     .catch(() => releaseReserve().then(() => writeTombstones(id)))
     .catch((error: unknown) =>
       failureCodeOf(error) === 'storage-full' ? writeTombstonesOverFile(id) : Promise.reject(error),

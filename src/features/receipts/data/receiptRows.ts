@@ -64,7 +64,8 @@ export async function listTextMatches(
   stretch: Stretch,
 ): Promise<ReceiptRow[]> {
   const terms = readingsOf(filter.text).flat();
-  if (terms.every(({ spellings }) => spellings.length === 0)) return [];
+  // A single letter is in every text.
+  if (!terms.some(({ spellings }) => spellings.some((words) => words.join('').length > 1))) return [];
   const rows = await selectRows(db, matching(filter, matchesOnlyText))
     .limit(stretch.count)
     .offset(stretch.first);

@@ -15,6 +15,7 @@ export interface SearchedParts {
 
 // A search for an amount means the receipt's own, and "4990" does not mean 49,90.
 const PRICES = /(^|[^\d.,])\d{1,4}[.,]\d\d(?![\d.,])/g;
+const SHOWN_WHOLE = 56;
 const SHOWN_BEFORE_MATCH = 16;
 const SHOWN_CHARACTERS = 120;
 
@@ -38,7 +39,7 @@ export function indexEntryOf(parts: SearchedParts): { key: string; grams: string
   return { key: spelled.map(keyOfSpellings).join('\n'), grams: gramsOf(spelled.flat()) };
 }
 
-/** Starts a little before the word that lies `offset` characters into the line's key. */
+/** A long line starts a little before the word that lies `offset` characters into the line's key. */
 function excerptOf(line: string, offset: number): string {
   const words = line.trim().split(/\s+/);
   let found = 0;
@@ -46,7 +47,7 @@ function excerptOf(line: string, offset: number): string {
     passed += spellingsOf(withoutPrices(words[found] ?? ''))[0]?.join('').length ?? 0;
     if (passed > offset) break;
   }
-  let first = found;
+  let first = words.join(' ').length <= SHOWN_WHOLE ? 0 : found;
   while (first > 0 && words.slice(first - 1, found).join(' ').length <= SHOWN_BEFORE_MATCH) first--;
   const shown = [...words.slice(first).join(' ')].slice(0, SHOWN_CHARACTERS).join('');
   return first > 0 ? `… ${shown}` : shown;

@@ -7,9 +7,12 @@ import { askUser } from '@/components/askUser';
 import { FailureNotice, Notice } from '@/components/Notice';
 import { useAction } from '@/components/useAction';
 import { readCheckedFile } from '@/src/infrastructure/files/checkedFiles';
+import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';
+import { space } from '@/src/infrastructure/theme/tokens';
 import { failureCodeOf } from '@/src/utils/failure';
+import { MAX_FILE_BYTES } from '@/src/utils/limits';
 
 import type { Attachment, Receipt } from '../../../domain/receipt';
 import { editReceipt } from '../../receiptActions';
@@ -22,7 +25,11 @@ type Loss = 'missing' | 'damaged';
 /** Where sync has a sound copy, this fetches it. */
 async function findLoss(files: Attachment[]): Promise<Loss | null> {
   let loss: Loss | null = null;
+  let bytesLeft = MAX_FILE_BYTES;
   for (const file of files) {
+    // Hashing a long scan at each look would drain the battery. Sharing checks every file.
+    bytesLeft -= file.bytes;
+    if (bytesLeft < 0 && (await documentFiles.exists(file.localPath))) continue;
     const fault = await readCheckedFile(file).then(() => null, failureCodeOf);
     if (fault) loss ??= fault === 'page-damaged' ? 'damaged' : 'missing';
   }
@@ -31,9 +38,9 @@ async function findLoss(files: Attachment[]): Promise<Loss | null> {
 
 const { useLostFilesQuery } = queries.injectEndpoints({
   endpoints: (build) => ({
-    // A file that is put back gets a new path, and so is looked at anew.
     lostFiles: build.query<Loss | null, Attachment[]>({
       query: (files) => () => findLoss(files),
+      providesTags: (loss) => (loss ? ['receipts'] : []),
       keepUnusedDataFor: 0,
     }),
   }),
@@ -88,5 +95,5 @@ export function LostFileNotice({ receipt, attachLostFiles }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, paddingHorizontal: 8 },
+  choice: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm, paddingHorizontal: space.sm },
 });

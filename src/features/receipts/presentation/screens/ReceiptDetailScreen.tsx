@@ -97,7 +97,7 @@ export function ReceiptDetailScreen({
             opensAt={receipt.subTotals.find(({ leftOut }) => !leftOut)?.firstPage}
           />
           <Headline receipt={receipt} />
-          {receipt.pages.length === 0 && (
+          {receipt.pages.every(({ mimeType }) => mimeType === 'text/plain') && (
             <RowGroup>
               <Row
                 icon="attach-file"

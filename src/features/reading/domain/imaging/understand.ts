@@ -13,7 +13,7 @@ export function textPageOf({ blocks, isExact }: PlacedText): TextPage {
   return {
     source: isExact ? 'exact' : 'ocr',
     text: blocks.map(({ text }) => text).join('\n'),
-    blocks: blocks.map(({ shown: _shown, ...block }) => ({ slope: 0, ...block })),
+    blocks: blocks.map(({ shown: _shown, ...block }) => block),
   };
 }
 

@@ -30,6 +30,7 @@ const SHORTEST_MISREAD = 7;
 /** No real word is this long, so spaces were lost in it. */
 const RUN_TOGETHER = 18;
 const LONGEST_CHAIN = 40;
+const IMPLIED: Partial<Record<Sense, Sense[]>> = { incidental: ['otherMatter'], since: ['link'] };
 const FORGIVEN: Sense[] = ['warranty', 'returns', 'exchange', 'refund', 'statutory', 'months', 'not'];
 
 const root: Node = { next: new Map() };
@@ -61,7 +62,7 @@ function learn(): void {
     for (const [sense, list] of Object.entries(senses) as [Sense, string][]) {
       for (const phrase of listOf(list)) {
         const meanings = meaningsOf(phrase);
-        for (const meaning of meanings) meaning.senses.push(sense);
+        for (const meaning of meanings) meaning.senses.push(sense, ...(IMPLIED[sense] ?? []));
         if (phrase.length >= SHORTEST_MISREAD && !phrase.includes(' ') && FORGIVEN.includes(sense)) {
           const known = skeletonOf(phrase).letters;
           forgiven.set(known[0]!, [...(forgiven.get(known[0]!) ?? []), { known, meaning: meanings[0]! }]);
@@ -171,7 +172,7 @@ class Scan {
         isRunTogether = wordEnd - from >= RUN_TOGETHER;
       }
       const isStart = breaks[from] || from === lastEnd;
-      if (!isStart && !isRunTogether && wordEnd - from < STEM) continue;
+      if (!isStart && !isRunTogether && wordEnd - from < 4) continue;
       const match = this.matchAt(from) ?? (breaks[from] ? this.misreadAt(from, wordEnd) : undefined);
       if (!match || (!isStart && match.to - from < (isRunTogether ? 3 : STEM))) continue;
       const rest = breaks[match.to] ? 0 : this.wordEnd(match.to) - match.to;

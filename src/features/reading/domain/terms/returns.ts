@@ -2,6 +2,7 @@ import type { Finding } from '../TextReader';
 import { affirms, choose, isRestricted, type Option } from './choice';
 import { daysOf, type Calendar } from './periods';
 import type { Fit } from './scope';
+import { RETURN_TOPICS } from './sentences';
 import type { Statement } from './statements';
 import { has, is } from './tokens';
 
@@ -11,7 +12,10 @@ const LONGEST_DAYS = 365;
 function isSpecialCase(statement: Statement): boolean {
   const { tokens, topics, parent } = statement;
   const lacksProof = tokens.some(
-    (token, at) => is(token, 'proof') && has(tokens.slice(Math.max(0, at - 3), at), 'without'),
+    (token, at) =>
+      is(token, 'proof') &&
+      has(tokens.slice(Math.max(0, at - 3), at), 'without') &&
+      !has(tokens.slice(Math.max(0, at - 3), at), 'and'),
   );
   const isForFaults = affirms(tokens, 'fault') && !has(tokens, 'unwanted');
   const isPayout =
@@ -43,7 +47,12 @@ function excludes(statement: Statement, fit: Fit, sentenceHasPeriod: boolean): b
   const isConditional =
     has(tokens, 'if', 'sideMatter', 'only') ||
     (has(sentence.tokens, 'except') && has(sentence.tokens, 'proof'));
-  return !isConditional;
+  // "No returns by post", "do not return to this address"
+  const rest = tokens.slice(tokens.findIndex((token) => is(token, ...RETURN_TOPICS)));
+  const isLimited = rest.some(
+    (token, at) => is(token, 'unknown') && is(rest[at - 1], 'link', 'this', 'by', 'to', 'with'),
+  );
+  return !isConditional && !isLimited;
 }
 
 /** Refunds alone may be excluded while goods are still exchanged, and the other way round. */
@@ -74,8 +83,8 @@ export function returnDaysOf(
     if (fit === 'general' && isGranted && isPartial(statement)) return [];
     return [{ statement, value: 0, fit, isUnsure: fit === 'general' && has(statement.tokens, 'unknown') }];
   });
-  // An end date is the same period once more, worked out by the till.
   const chosen = choose([...periods, ...exclusions]);
+  // A till often prints the period once more as an end date, and may count the first day.
   const isRestated =
     chosen?.runnersUp.length === 1 && chosen.value > 0 && Math.abs(chosen.runnersUp[0]! - chosen.value) <= 1;
   return isRestated ? { ...chosen, doubtful: false, runnersUp: [] } : chosen;

@@ -50,6 +50,16 @@ function grantOf(tokens: readonly Token[], period?: Token): Statement['grants'] 
   return has(tokens, 'besides', 'maker') && !isLegal(byNearness[0]!) ? 'warranty' : 'other';
 }
 
+/** "Return policy" announces what follows, while "Keep this receipt for the warranty" only mentions it. */
+function isHeading({ tokens, sentence, parent }: Statement): boolean {
+  if (sentence.isPriced || has(tokens, 'question', 'colon', 'until')) return true;
+  return (
+    !has(tokens, 'proof', 'sideMatter') &&
+    (!has(tokens, 'stop') || tokens.length < 4) &&
+    (!parent || isHeading(parent))
+  );
+}
+
 /** "Changed your mind? You have 30 days." and "Electronics: 14 days" speak of what was named before. */
 function continues(tokens: readonly Token[], sentence: Sentence, before: Statement): boolean {
   if (sentence === before.sentence) return !has(tokens, 'sideMatter') || has(tokens, 'for', 'with');
@@ -57,7 +67,7 @@ function continues(tokens: readonly Token[], sentence: Sentence, before: Stateme
   const isFar = gap > 1 || (before.parent?.parent !== undefined && !before.period && !before.parent.period);
   if (sentence.isPriced || isFar || has(tokens.slice(0, 3), 'sideMatter')) return false;
   const strange = tokens.filter((token) => is(token, 'unknown')).length;
-  if (!before.period) return strange <= STRANGE_WORDS.afterHeading;
+  if (!before.period) return strange <= (isHeading(before) ? STRANGE_WORDS.afterHeading : 0);
   return strange <= STRANGE_WORDS.afterStatement + Number(has(tokens, ...QUALIFIERS));
 }
 
@@ -78,7 +88,11 @@ function inContext({ tokens, isPriced }: Sentence): Token[] {
     has(tokens, 'returns', 'exchange', 'refund') && has(tokens, 'plain') && !has(tokens, 'all', 'this');
   let lastPeriod = 0;
   return tokens.flatMap((token, at) => {
-    if (!is(token, 'length', 'date', 'protection', 'unwanted', 'final')) return token;
+    if (!is(token, 'length', 'date', 'protection', 'unwanted', 'final', 'incidental')) return token;
+    if (is(token, 'incidental'))
+      return has(tokens, 'returns', 'exchange') ? { ...token, roles: ['plain'] } : token;
+    // "Seit 25 Jahren für Sie da"
+    if (token.length && is(tokens[at - 1], 'since') && !hasTopic) return [];
     const since = tokens.slice(lastPeriod, at);
     if (token.length || token.date) lastPeriod = at;
     // Of "bought from 1 May, returnable until 1 July" only the second date ends anything.

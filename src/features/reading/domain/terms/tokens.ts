@@ -33,14 +33,14 @@ export function has(tokens: readonly Token[], ...roles: Role[]): boolean {
 
 // prettier-ignore
 const MARKS: Record<string, Role> = {
-  '.': 'stop', '!': 'stop', '?': 'question', ':': 'colon', '(': 'open', ')': 'close', '+': 'extra', '&': 'and',
+  '.': 'stop', '!': 'stop', '?': 'question', ':': 'colon', '(': 'open', ')': 'close', '+': 'extra', '&': 'and', '%': 'sideMatter',
 };
 const SHORTEST_NAME = 4;
 
 const ZERO_AS_LETTER = /(?<=\d)O(?=[A-Z][a-z]|[\s\d-])/g;
 const PRICE = /\d ?(?:€|eur|chf|£|\$)|[€£$] ?\d|\d[.,]\d\d(?![.,/]?\d)/gi;
 const LETTER = /[a-zà-ÿœ]/i;
-const REST = /[a-zà-ÿœ]+|[!?:()+&;|·•–—/]|[.,](?!\d)|(?<=\s)-(?=\s)/gi;
+const REST = /[a-zà-ÿœ]+|[!?:()+&%;|·•–—/]|[.,](?!\d)|(?<=\s)-(?=\s)/gi;
 /** The marks and the unknown words in a stretch that holds no known one. */
 function restIn(text: string, from: number, to: number): Token[] {
   // One character more, since a full stop before a digit is no mark.

@@ -21,6 +21,8 @@ export type Sense =
   | Unit
   | Condition
   | GoodsKind // whole departments
+  | 'incidental' // another matter, except in a sentence about returns
+  | 'since'
   | 'sideMatter' // what a period is about only if no topic is named
   | 'protection' // a plan if it is sold for a time
   | 'half'

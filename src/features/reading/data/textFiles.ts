@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import {
   extensionOf,
   removeAttachmentFiles,
+  removedFiles,
   writeAttachmentFile,
 } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
@@ -23,6 +24,9 @@ const opened = new LRUCache<string, TextFile>({
   ignoreFetchAbort: true,
   dispose: ({ enclosed }) => void removeAttachmentFiles(enclosed.map(({ localPath }) => localPath)),
 });
+
+// The copies must not outlive their mail.
+removedFiles.subscribe(() => removedFiles.get().forEach((path) => opened.delete(path)));
 
 /** A stored attachment of kind `text`. Rejects with the failure `unsupported` for a mail that cannot be parsed. */
 export function openTextFile(localPath: string): Promise<TextFile> {

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 
 import { GRID, sheetOf } from '@/src/features/reading/domain/mail/textSheet';
 import { usePalette } from '@/src/infrastructure/theme/theme';
@@ -24,8 +24,11 @@ export function TextSheetView({ text, cropped, onSize }: Props): ReactElement {
   const sheet = useMemo(() => sheetOf(text), [text]);
   const [box, setBox] = useState<Size>({ width: 0, height: 0 });
   const [width, height] = [sheet.width * GRID.cellWidth, sheet.height * GRID.cellHeight];
-  const reportSize = useEffectEvent((size: Size) => onSize?.(size));
-  useEffect(() => reportSize({ width, height }), [width, height]);
+
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setBox(nativeEvent.layout);
+    onSize?.({ width, height });
+  }
 
   const scale = Math.min(box.width / width, cropped ? Infinity : box.height / height);
   const [cellWidth, lineHeight] = [GRID.cellWidth * scale, GRID.cellHeight * scale];
@@ -34,7 +37,7 @@ export function TextSheetView({ text, cropped, onSize }: Props): ReactElement {
   const type = { color, lineHeight, fontSize: cellWidth / ADVANCE, left: GRID.marginColumns * cellWidth };
 
   return (
-    <View onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)} style={styles.box}>
+    <View onLayout={onLayout} style={styles.box}>
       <View aria-hidden style={[styles.paper, paper, { backgroundColor: card }]}>
         {sheet.rows.slice(0, Math.max(0, rowCount)).map((row, index) => (
           <Text

@@ -75,3 +75,26 @@ test('reloads at random moments of a restore lose nothing and leave no stray fil
   await expect(page.getByText(/^Backup of \d+ receipts made/)).toBeVisible();
   await expect(page.getByText(/missing or damaged/)).toBeHidden();
 });
+
+test('a backup that is cancelled or cut off by a reload leaves no file', async ({ page }, info) => {
+  const workFiles = () =>
+    page.evaluate(async () => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('backups');
+      return Array.fromAsync(folder.keys());
+    });
+  await writeSampleBackup(info.outputPath('many.zip'), 150, 200_000);
+  await page.goto('/export');
+  await startRestore(page, info.outputPath('many.zip'));
+  await waitUntilRestored(page);
+
+  await button(page, /^Back up everything/).click();
+  await button(page, 'Cancel').dispatchEvent('click');
+  await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
+  expect(await workFiles()).toEqual([]);
+
+  await button(page, /^Back up everything/).click();
+  await page.getByText(/ of 150 files/).waitFor();
+  await page.reload();
+  await expect(page.getByText(/No backup yet/)).toBeVisible();
+  await expect.poll(workFiles).toEqual([]);
+});

@@ -94,7 +94,7 @@ describe.each([
     await phone.push(receiptRecord(), receiptRecord(), receiptRecord({ deleted: true }));
     const { code } = (await phone.http.post('/codes', {})).data;
     const { accountId } = (await phone.http.get('/sync/pull')).data;
-    for (const _time of [1, 2]) {
+    for (let times = 0; times < 2; times++) {
       const { data } = await stranger.http.post('/codes/account', { code });
       expect(data).toEqual({ id: accountId, name: expect.any(String), receipts: 2 });
     }

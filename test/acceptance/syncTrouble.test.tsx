@@ -96,7 +96,7 @@ test('a file that gets a 502 is tried again after longer and longer pauses, and 
 });
 
 test('a code of another account asks first, and stays unused after a no', async () => {
-  for (const _receipt of [1, 2]) await seedReceipt();
+  for (const product of ['Kettle', 'Toaster']) await seedReceipt({ product });
   const office = server.account('office');
   server.store(receiptRecord(), office);
   await launchApp('/sync');

@@ -33,7 +33,9 @@ export async function save() {
 const namesIn = (folder: string) => {
   const path = join(device.root, folder);
   return fs.existsSync(path)
-    ? fs.readdirSync(path).filter((name) => !['SQLite', 'attachments', 'reserve'].includes(name))
+    ? fs
+        .readdirSync(path)
+        .filter((name) => !['SQLite', 'attachments', 'reserve', 'cloud-copy'].includes(name))
     : [];
 };
 

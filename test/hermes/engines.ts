@@ -65,7 +65,7 @@ export async function runOnHermes(entry: string): Promise<string> {
     bundle: true,
     plugins: [asMetroDoes],
     // Hermes shares a loop's `let` between its closures, which the bundler's own helpers must allow for.
-    supported: { arrow: false, 'const-and-let': false, 'dynamic-import': false },
+    supported: { arrow: false, 'const-and-let': false },
     ignoreAnnotations: true,
     write: false,
   });

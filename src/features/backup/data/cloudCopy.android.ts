@@ -62,7 +62,11 @@ async function writeCopy(): Promise<void> {
 export function keepCloudCopy(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let changes = 0;
-  const later = (task: () => Promise<void>): void => void enqueue(task).catch(console.warn);
+  let isStopped = false;
+  const later = (task: () => Promise<void>): void =>
+    void enqueue(async () => (isStopped ? undefined : task())).catch(
+      (error) => isStopped || console.warn(error),
+    );
 
   const renew = (): void => {
     clearTimeout(timer);
@@ -86,6 +90,7 @@ export function keepCloudCopy(): () => void {
 
   later(takeInCopies);
   return () => {
+    isStopped = true;
     clearTimeout(timer);
     stopListening();
     leaving.remove();

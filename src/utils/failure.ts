@@ -38,8 +38,7 @@ export class Failure extends Error {
 }
 
 // How SQLite, Android, iOS and browsers each say that the disk is full.
-const DISK_FULL =
-  /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space|out of space|QuotaExceeded|storage quota/i;
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space|out of space|QuotaExceeded/i;
 
 export function failureCodeOf(error: unknown): FailureCode {
   if (error instanceof Failure) return error.code;

@@ -9,6 +9,8 @@ export interface Example {
   fold: number;
   ballot: Ballot<Candidate<unknown>>;
   isRight: (value: unknown) => boolean;
+  /** A second reading of a document. It teaches trust in text without confidences, and would count twice in ranking. */
+  phone?: boolean;
 }
 
 export interface FittedField {
@@ -29,7 +31,7 @@ export const foldOf = (layout: string): number =>
   createHash('sha256').update(layout).digest().readUInt32BE() % FOLDS;
 
 export function fitField(examples: readonly Example[]): FittedField {
-  const rankings = examples.map(({ ballot, isRight, fold }) => ({
+  const rankings = examples.filter(({ phone }) => !phone).map(({ ballot, isRight, fold }) => ({
     fold,
     options: ballot.candidates.map((signs) => ({ signs, isRight: isRight(signs.value) })),
   }));

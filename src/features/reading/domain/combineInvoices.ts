@@ -27,7 +27,8 @@ export function areMixed(invoices: readonly Purchase[]): boolean {
   const differ = (keys: (string | undefined)[]): boolean => new Set(keys.filter(Boolean)).size > 1;
   return (
     differ(invoices.map(({ fields }) => fields.date?.value)) ||
-    differ(invoices.map(({ fields }) => fields.merchant && shopKey(fields.merchant.value)))
+    differ(invoices.map(({ fields }) => fields.merchant && shopKey(fields.merchant.value))) ||
+ differ(invoices.map(({ soldBy }) => soldBy && shopKey(soldBy)))
   );
 }
 

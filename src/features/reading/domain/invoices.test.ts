@@ -33,6 +33,15 @@ describe('several invoices', () => {
     expect(totals('Kiosk\nHeft 2,00\nSumme 2,00', 'Kiosk\nStift 3,00\nSumme 3,00')).toEqual([200, 300]);
   });
 
+  it('marks the sum of a marketplace’s invoices from different sellers', () => {
+    const soldBy = (seller, number) =>
+      `eBay\nVerkauft von: ${seller}\nRechnung Nr. ${number}\nDatum 04.03.2025\nKabel  5,00\nGesamtbetrag  5,00`;
+    const amountOf = (other) => extract(soldBy('Optik Rehwald', 'R-101'), soldBy(other, 'R-102')).fields.amount;
+
+    expect(amountOf('Optik Rehwald')).toMatchObject({ value: 1000, doubtful: false });
+    expect(amountOf('Foto Linse')).toMatchObject({ value: 1000, doubtful: true });
+  });
+
   it('follows a carry-over', () => {
     const first = 'Werkstatt Lind\nReifen  80,00\nSumme  80,00\nÜbertrag  80,00';
     expect(totals(first, 'Übertrag  80,00\nMontage  20,00\nGesamtbetrag  100,00')).toEqual([10000]);

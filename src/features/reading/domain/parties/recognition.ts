@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { brandAtHost, brandKeys, brandStarting, brandWithKey, type Brand } from '@/src/shops/brands';
+import { chainOf } from '@/src/shops/chains';
 import { nameKey } from '@/src/shops/nameKey';
 import type { Country } from '../countrySigns';
 import { says } from '../layout/lines';
@@ -16,7 +17,7 @@ const SHORTEST_BRANCH = 5;
 const UNMISTAKABLE = 10;
 /** Chains of these kinds print their name before the branch's. */
 const CHAINS =
-  /supermarket|fuel|doityourself|electronics|chemist|department|fast_food|cafe|sports|furniture|variety|convenience|pharmacy|wholesale|web/;
+  /supermarket|fuel|doityourself|electronics|chemist|department|fast_food|cafe|sports|furniture|variety|convenience|pharmacy|wholesale|bakery|web/;
 
 /** Whether two keys differ by no more than OCR would make them. */
 export function isNearly(a: string, b: string): boolean {
@@ -78,7 +79,7 @@ function gluedBrand(text: string): Brand | undefined {
 }
 
 /** The chain whose branch a name is, as in "Lidl Filiale Nord". */
-export function chainOf(
+export function chainOfBranch(
   name: PrintedName,
   page: Confirmation,
   links: readonly Link[],
@@ -88,9 +89,10 @@ export function chainOf(
   if (!brand) return undefined;
   const [key, wholeKey] = [nameKey(brand.name), nameKey(name.text)];
   if (links.some((link) => link.key === wholeKey)) return undefined;
+  // "Amazon Web Services, Inc." is a firm of its own, and "Amazon EU S.à r.l." is not.
+  if (name.hasLegalForm && !chainOf(name.text)) return undefined;
   if (links.some((link) => link.key === key || brandAtHost(link.host)?.name === brand.name)) return brand;
 
-  const isOwnFirm = name.hasLegalForm && !says(name, 'country');
-  const mayBeOwnName = isOwnFirm || page.isRepeated || says(name, 'trade') || name.text.includes(' & ');
+  const mayBeOwnName = page.isRepeated || says(name, 'trade') || name.text.includes(' & ');
   return isChain(brand, country) && (!mayBeOwnName || key.length >= DISTINCTIVE) ? brand : undefined;
 }

@@ -10,7 +10,7 @@ import { squeeze } from '../tokens/letters';
 import { polish } from '../wording';
 import { sharesName, type Link } from './links';
 import type { PrintedName, Source } from './names';
-import { brandOf, chainOf } from './recognition';
+import { brandOf, chainOfBranch } from './recognition';
 
 /** A name where it stands, with all that the rest of the page says about it. */
 export interface Testimony {
@@ -81,7 +81,7 @@ export function hearNames(
       isRepeated: mentionsOf(printed, name.cell.line) > 0,
     };
     const brand =
-      brandOf(key, name, page, country) ?? (isGiven ? undefined : chainOf(name, page, links, country));
+      brandOf(key, name, page, country) ?? (isGiven ? undefined : chainOfBranch(name, page, links, country));
     const isExactBrand = brand !== undefined && brandNamed(text)?.name === brand.name;
     // The receipt's own capitals and spaces beat the list's, unless it prints capitals only.
     const isSpelledOut =

@@ -26,7 +26,8 @@ export async function gatherExamples(
   for (const document of documents) {
     for (const { field, ballot } of await hear(document, heard)) {
       const isRight = markerFor(field, document.truth);
-      if (isRight) examples.get(field)?.push({ ballot, isRight, phone: document.phone, fold: foldOf(document.layout) });
+      if (isRight)
+        examples.get(field)?.push({ ballot, isRight, phone: document.phone, fold: foldOf(document.layout) });
     }
   }
   return examples;

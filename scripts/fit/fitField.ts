@@ -31,10 +31,12 @@ export const foldOf = (layout: string): number =>
   createHash('sha256').update(layout).digest().readUInt32BE() % FOLDS;
 
 export function fitField(examples: readonly Example[]): FittedField {
-  const rankings = examples.filter(({ phone }) => !phone).map(({ ballot, isRight, fold }) => ({
-    fold,
-    options: ballot.candidates.map((signs) => ({ signs, isRight: isRight(signs.value) })),
-  }));
+  const rankings = examples
+    .filter(({ phone }) => !phone)
+    .map(({ ballot, isRight, fold }) => ({
+      fold,
+      options: ballot.candidates.map((signs) => ({ signs, isRight: isRight(signs.value) })),
+    }));
   const fitRank = createFitter(rankings, RANK_PRIOR);
   const ranks = Array.from({ length: FOLDS }, (_, fold) => fitRank(fold));
 

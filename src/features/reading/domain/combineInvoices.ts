@@ -28,7 +28,7 @@ export function areMixed(invoices: readonly Purchase[]): boolean {
   return (
     differ(invoices.map(({ fields }) => fields.date?.value)) ||
     differ(invoices.map(({ fields }) => fields.merchant && shopKey(fields.merchant.value))) ||
- differ(invoices.map(({ soldBy }) => soldBy && shopKey(soldBy)))
+    differ(invoices.map(({ soldBy }) => soldBy && shopKey(soldBy)))
   );
 }
 

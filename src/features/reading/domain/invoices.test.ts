@@ -36,7 +36,8 @@ describe('several invoices', () => {
   it('marks the sum of a marketplace’s invoices from different sellers', () => {
     const soldBy = (seller, number) =>
       `eBay\nVerkauft von: ${seller}\nRechnung Nr. ${number}\nDatum 04.03.2025\nKabel  5,00\nGesamtbetrag  5,00`;
-    const amountOf = (other) => extract(soldBy('Optik Rehwald', 'R-101'), soldBy(other, 'R-102')).fields.amount;
+    const amountOf = (other) =>
+      extract(soldBy('Optik Rehwald', 'R-101'), soldBy(other, 'R-102')).fields.amount;
 
     expect(amountOf('Optik Rehwald')).toMatchObject({ value: 1000, doubtful: false });
     expect(amountOf('Foto Linse')).toMatchObject({ value: 1000, doubtful: true });

@@ -110,12 +110,15 @@ test('a photo is stored upright, at full size and without its location, and can 
   expect(await stored()).toEqual([300, 200, undefined]);
 });
 
-test('WebP and GIF are taken whatever their names say, as the pages of one receipt', async ({ page }) => {
+test('WebP and GIF are taken whatever their names say, and one tap joins them', async ({ page }) => {
   await button(page, 'Add receipt').click();
   await chooseFiles(page, 'Choose photo', [
     named('no-extension', await sharp(fixturePath('screenshot.png')).webp().toBuffer()),
     named('blank.jpg', await plain(50, 50).gif().toBuffer()),
   ]);
+  await button(page, 'Join receipts 1 and 2').click({ timeout: 120_000 });
+  await expect(page.getByRole('heading', { name: '1 new receipt' })).toBeVisible();
+  await button(page, 'Review each').click();
   await waitForReview(page);
   await expect(button(page, /^Page \d+ of/)).toHaveCount(2);
   await expect(field(page, 'Amount')).toHaveValue('1234.50');

@@ -21,6 +21,11 @@ test('a pile of photos and PDFs is grouped, outlasts a reload and is saved', asy
   await button(page, 'Add receipt').click();
   await chooseFiles(page, 'Import PDF', await Promise.all([...shots, ...invoices, notes]));
   await expect(page.getByRole('progressbar', { name: /^Reading file/ })).toBeVisible();
+  // The first photo is still being read, and the other files are not stored yet.
+  await expect
+    .poll(() => page.evaluate(async () => (await (await caches.open('held-picks')).keys()).length))
+    .toBe(4);
+  await page.reload();
   await inspect(page, 'a pile being read');
 
   await expect(heading(page, '3 new receipts')).toBeVisible({ timeout: 120_000 });

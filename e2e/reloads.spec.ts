@@ -143,6 +143,7 @@ test('reloads at random moments of a pile lose no file unnamed, save none twice 
     await finish();
   }
 
+  expect(await page.evaluate(() => caches.has('held-picks'))).toBe(false);
   const rows = await storedRows(page);
   const hashOf = ({ buffer }) => createHash('sha256').update(buffer).digest('hex');
   const expected = picked.filter(({ name }) => !notAdded.includes(name));

@@ -4,11 +4,11 @@ import { createObservable } from '@/src/utils/observable';
 import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import type { IncomingFile } from '../../domain/fileKind';
-import { countWaiting, NO_PILE } from '../../domain/pile';
-import { countLeft } from '../../domain/queue';
+import { countWaiting, draftIdsOf, NO_PILE } from '../../domain/pile';
 import { refuseTooMany } from '../draftPages';
 import { readDraft, readPages } from '../draftReading';
 import { findDraft } from '../draftStore';
+import { holdPicks, releasePicks } from './heldPicks';
 import { changePile, queueOf, readPile } from './pileStore';
 import { sortFile } from './sorting';
 import { refuseFile, storeFile } from './storing';
@@ -24,6 +24,7 @@ export const pileFailure = createObservable<FailureCode | null>(null);
 
 const [inStoringTurn, inReadingTurn] = [createSerialQueue(), createSerialQueue()];
 const pickedSinceLaunch = new Set<string>();
+const notHeld: IncomingFile[] = [];
 
 const stop = (error: unknown): void => pileFailure.set(failureCodeOf(error));
 
@@ -48,10 +49,16 @@ async function readUnread(): Promise<void> {
 }
 
 async function storeAll(): Promise<void> {
-  for (let file; (file = (await readDb(readPile)).incoming[0]);) {
+  for (let pile = await readDb(readPile); pile.incoming[0]; pile = await readDb(readPile)) {
+    const [file] = pile.incoming;
     await storeFile(file, !pickedSinceLaunch.has(file.uri));
-    inReadingTurn(readUnread).catch(stop);
+    const reading = inReadingTurn(readUnread).catch(stop);
+    // Without room for the copies, the files are still there for as long as the app stays open.
+    await holdPicks(notHeld.splice(0).filter(({ uri }) => uri !== file.uri)).catch(console.warn);
+    // The user is waiting for the first receipt, so nothing else takes the processor until it is read.
+    if (draftIdsOf(pile).length === 0) await reading;
   }
+  await releasePicks();
 }
 
 /** Resolves once every file is stored, read and sorted, or the work has stopped. */
@@ -76,13 +83,13 @@ export async function addToPile(files: readonly IncomingFile[]): Promise<void> {
     const incoming = new Map([...earlier.incoming, ...files].map((file) => [file.uri, file]));
     return { ...earlier, incoming: [...incoming.values()] };
   });
+  notHeld.push(...files);
   void workOnPile();
 }
 
 /** Goes on with the pile that the last run left. */
 export async function resumePile(): Promise<void> {
   const pile = await readDb(readPile);
-  if (countLeft(await readDb((db) => queueOf(db, pile))) === 0) return;
   if (pile.stalledLaunches >= MOST_STALLED_LAUNCHES) {
     if (pile.unread[0]) await sortFile(pile.unread[0], null);
     else if (pile.incoming[0]) await refuseFile(pile.incoming[0], 'interrupted');

@@ -9,6 +9,7 @@ import type { Pile, Refusal } from '../../domain/pile';
 import { adoptOrRemove, findDraftWithFile, removeCopies, sourceOf } from '../draftPages';
 import { putDraft } from '../draftStore';
 import { storeIncoming } from '../pageFiles';
+import { recallPick } from './heldPicks';
 import { changePile } from './pileStore';
 
 const without = (pile: Pile, { uri }: IncomingFile): Pile => ({
@@ -41,12 +42,13 @@ export function refuseFile(file: IncomingFile, reason: Refusal['reason']): Promi
 
 /** Makes an incoming file an unread draft, or notes why it cannot be one. */
 export async function storeFile(file: IncomingFile, isFromEarlierRun: boolean): Promise<void> {
+  const reachable = isFromEarlierRun ? await recallPick(file) : file;
   try {
-    const page = await storeIncoming(file);
+    const page = await storeIncoming(reachable);
     await adoptOrRemove(page, () => beginDraft(file, page));
   } catch (error) {
     const code = failureCodeOf(error);
     await refuseFile(file, isFromEarlierRun && code === 'unexpected' ? 'interrupted' : code);
   }
-  removeCopies([file]);
+  removeCopies([reachable]);
 }

@@ -23,7 +23,15 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**', 'e2e/**'];
 const PURE_MESSAGE = 'Domain code is pure: it imports other domain code, src/shops and src/utils.';
 const feature = (name) => `./src/features/${name}`;
 
+const SURFACE = ['./domain/index.ts', './data/index.ts', './presentation/index.ts', './presentation/screens'];
+
 const zones = [
+  ...FEATURES.map((name) => ({
+    target: ['./app', './src/shell', ...FEATURES.filter((other) => other !== name).map(feature)],
+    from: feature(name),
+    except: SURFACE,
+    message: "Import another feature through a layer's index.ts, or one of its screens.",
+  })),
   ...FEATURES.slice(0, -1).map((name, index) => ({
     target: feature(name),
     from: FEATURES.slice(index + 1).map(feature),

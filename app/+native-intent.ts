@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '@/src/features/intake/data/arrivals';
+export { redirectSystemPath } from '@/src/features/intake/data';

@@ -1,1 +1,1 @@
-export { PileScreen as default } from '@/src/features/capture/presentation/pile/PileScreen';
+export { PileScreen as default } from '@/src/features/capture/presentation/screens/PileScreen';

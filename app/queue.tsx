@@ -1,1 +1,1 @@
-export { QueueScreen as default } from '@/src/features/capture/presentation/pile/QueueScreen';
+export { QueueScreen as default } from '@/src/features/capture/presentation/screens/QueueScreen';

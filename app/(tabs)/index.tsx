@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { WaitingReceipts } from '@/src/features/capture/presentation/components/WaitingReceipts';
+import { WaitingReceipts } from '@/src/features/capture/presentation';
 import { ReceiptListScreen } from '@/src/features/receipts/presentation/screens/ReceiptListScreen';
-import { SyncNotices } from '@/src/features/sync/presentation/components/SyncNotices';
-import { usePullToSync } from '@/src/features/sync/presentation/useSyncOverview';
+import { SyncNotices, usePullToSync } from '@/src/features/sync/presentation';
 
 const NOTICE = (
   <>

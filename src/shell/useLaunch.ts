@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 
-import { applyLanguage, readSettings } from '@/src/features/settings/data/settingsStore';
+import { applyLanguage, readSettings } from '@/src/features/settings/data';
 import { readDb } from '@/src/infrastructure/database/database';
 import { fontFiles } from '@/src/infrastructure/theme/fonts';
 import { keepForOffline, startNewestVersion } from '@/src/infrastructure/webApp/appVersion';

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 
-import { OWN_COPY } from '@/src/features/capture/data/documentPicker';
+import { OWN_COPY } from '@/src/features/capture/data';
 import { openShareSheet } from '@/src/infrastructure/files/shareFile';
 
 import { PICKED_TYPES, ZIP_TYPE, type ArchiveSink, type ArchiveSource } from './archiveIo';

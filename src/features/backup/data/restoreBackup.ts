@@ -3,13 +3,17 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { keyOf, type SyncRecord } from '@/protocol/records';
-import { offerPagesAgain, swapFile } from '@/src/features/receipts/data/attachmentStore';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
-import { DEFAULT_SETTINGS } from '@/src/features/settings/domain/settings';
-import { mergeRecords, MERGE_TOPICS } from '@/src/features/sync/data/inbox';
-import { listAwaitedPages, type PageRow } from '@/src/features/sync/data/pageRows';
-import { readVersions } from '@/src/features/sync/data/recordTables';
-import { repairRecords } from '@/src/features/sync/data/repairs';
+import { offerPagesAgain, swapFile } from '@/src/features/receipts/data';
+import { readSettings } from '@/src/features/settings/data';
+import { DEFAULT_SETTINGS } from '@/src/features/settings/domain';
+import {
+  listAwaitedPages,
+  MERGE_TOPICS,
+  mergeRecords,
+  readVersions,
+  repairRecords,
+  type PageRow,
+} from '@/src/features/sync/data';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { writeLocalValue } from '@/src/infrastructure/database/localValues';
 import { attachments, receipts } from '@/src/infrastructure/database/schema';

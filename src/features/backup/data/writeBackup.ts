@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
 
 import { inBatches, MAX_BATCH_RECORDS } from '@/protocol/calls';
-import { ALL_DATES, countReceiptsIn, csvOf } from '@/src/features/export/data/exportReceipts';
-import { fileNameOf } from '@/src/features/receipts/domain/fileName';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
-import { listRecordNames } from '@/src/features/sync/data/outbox';
-import { readRecords, type RecordName } from '@/src/features/sync/data/recordTables';
+import { ALL_DATES, countReceiptsIn, csvOf } from '@/src/features/export/data';
+import { fileNameOf } from '@/src/features/receipts/domain';
+import { readSettings } from '@/src/features/settings/data';
+import { listRecordNames, readRecords, type RecordName } from '@/src/features/sync/data';
 import { readDb } from '@/src/infrastructure/database/database';
 import { attachments, merchants, receipts } from '@/src/infrastructure/database/schema';
 import { extensionOf } from '@/src/infrastructure/files/attachmentFiles';

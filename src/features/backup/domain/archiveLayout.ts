@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { FORMAT, sha256Schema } from '@/protocol/records';
-import { settingsSchema } from '@/src/features/settings/domain/settings';
+import { settingsSchema } from '@/src/features/settings/domain';
 import { Failure } from '@/src/utils/failure';
 import { MAX_FILE_BYTES } from '@/src/utils/limits';
 

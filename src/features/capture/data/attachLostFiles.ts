@@ -1,4 +1,4 @@
-import { attachMissingFile } from '@/src/features/receipts/data/attachmentStore';
+import { attachMissingFile } from '@/src/features/receipts/data';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 

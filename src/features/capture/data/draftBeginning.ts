@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
+import { findReceipt } from '@/src/features/receipts/data';
 import { writeDb } from '@/src/infrastructure/database/database';
 import { today } from '@/src/utils/calendar';
 import { Failure } from '@/src/utils/failure';

@@ -1,6 +1,6 @@
 import { and, ne, sql } from 'drizzle-orm';
 
-import type { Attachment, ReceiptSource } from '@/src/features/receipts/domain/receipt';
+import type { Attachment, ReceiptSource } from '@/src/features/receipts/domain';
 import { readDb, type Db } from '@/src/infrastructure/database/database';
 import { drafts } from '@/src/infrastructure/database/schema';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';

@@ -1,6 +1,6 @@
-import { listMerchantNames } from '@/src/features/merchants/data/merchantStore';
-import { textReader } from '@/src/features/reading/data/textReader';
-import type { OCRResult, ReadOptions } from '@/src/features/reading/domain/TextReader';
+import { listMerchantNames } from '@/src/features/merchants/data';
+import { textReader } from '@/src/features/reading/data';
+import type { OCRResult, ReadOptions } from '@/src/features/reading/domain';
 import { readDb } from '@/src/infrastructure/database/database';
 
 import { pagesKeyOf, withReading, type Draft } from '../domain/draft';

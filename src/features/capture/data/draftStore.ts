@@ -1,7 +1,7 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
-import type { ReceiptSource } from '@/src/features/receipts/domain/receipt';
+import { findReceipt } from '@/src/features/receipts/data';
+import type { ReceiptSource } from '@/src/features/receipts/domain';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { attachments, drafts } from '@/src/infrastructure/database/schema';
 import { removeAttachmentFiles } from '@/src/infrastructure/files/attachmentFiles';

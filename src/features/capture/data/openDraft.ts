@@ -1,10 +1,9 @@
 import { getLocales } from 'expo-localization';
 
-import { listCategories } from '@/src/features/categories/data/categoryStore';
-import { proposeForName, proposeMerchant } from '@/src/features/merchants/data/merchantMatching';
-import { listMisnamed, type Misnamed } from '@/src/features/merchants/data/misnamed';
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { listCategories } from '@/src/features/categories/data';
+import { listMisnamed, proposeForName, proposeMerchant, type Misnamed } from '@/src/features/merchants/data';
+import { findReceipt } from '@/src/features/receipts/data';
+import { readSettings } from '@/src/features/settings/data';
 import type { Db } from '@/src/infrastructure/database/database';
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 import { cleanText } from '@/src/utils/cleanText';

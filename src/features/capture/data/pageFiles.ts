@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import { countPdfPages } from '@/src/infrastructure/pdf/pdfDocuments';
-import { openTextFile } from '@/src/features/reading/data/textFiles';
-import { pageCountOf } from '@/src/features/reading/domain/mail/textFile';
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import { openTextFile } from '@/src/features/reading/data';
+import { pageCountOf } from '@/src/features/reading/domain';
+import type { Attachment } from '@/src/features/receipts/domain';
 import { removeAttachmentFiles, writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 import type { Bytes } from '@/src/infrastructure/files/FileStorage';

@@ -1,10 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
-import { resolveMerchant } from '@/src/features/merchants/data/merchantMatching';
-import { correctMisnamed } from '@/src/features/merchants/data/misnamed';
-import { putReceipt } from '@/src/features/receipts/data/receiptStore';
-import { putTranscript } from '@/src/features/receipts/data/transcriptStore';
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import { correctMisnamed, resolveMerchant } from '@/src/features/merchants/data';
+import { putReceipt, putTranscript } from '@/src/features/receipts/data';
+import type { Attachment } from '@/src/features/receipts/domain';
 import { readDb, writeDb, type Db, type Topic } from '@/src/infrastructure/database/database';
 import { removeAttachmentFiles, writeAttachmentFile } from '@/src/infrastructure/files/attachmentFiles';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';

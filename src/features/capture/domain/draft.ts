@@ -1,5 +1,5 @@
-import type { OCRResult } from '@/src/features/reading/domain/TextReader';
-import type { Attachment, Receipt, ReceiptSource } from '@/src/features/receipts/domain/receipt';
+import type { OCRResult } from '@/src/features/reading/domain';
+import type { Attachment, Receipt, ReceiptSource } from '@/src/features/receipts/domain';
 import { Failure } from '@/src/utils/failure';
 import { MAX_PAGES } from '@/src/utils/limits';
 import type { ReceiptItem, SellerDetails, SubTotal } from '@/src/utils/receiptParts';

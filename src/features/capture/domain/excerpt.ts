@@ -1,4 +1,4 @@
-import type { Frame, PagePlace } from '@/src/features/reading/domain/TextReader';
+import type { Frame, PagePlace } from '@/src/features/reading/domain';
 
 type Size = { width: number; height: number };
 

@@ -1,5 +1,4 @@
-import { placeFile } from '@/src/features/reading/domain/grouping/purchases';
-import type { FileTraits } from '@/src/features/reading/domain/grouping/traits';
+import { placeFile, type FileTraits } from '@/src/features/reading/domain';
 import type { FailureCode } from '@/src/utils/failure';
 
 import type { IncomingFile } from './fileKind';

@@ -1,4 +1,4 @@
-import type { Receipt, ReceiptContent, Transcript } from '@/src/features/receipts/domain/receipt';
+import type { Receipt, ReceiptContent, Transcript } from '@/src/features/receipts/domain';
 import type { Origins } from '@/src/utils/receiptParts';
 import { withoutGaps } from '@/src/utils/withoutGaps';
 

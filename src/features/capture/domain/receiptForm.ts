@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
-import { MAX_RETURN_DAYS, MAX_WARRANTY_MONTHS } from '@/src/features/settings/domain/settings';
+import type { Receipt } from '@/src/features/receipts/domain';
+import { MAX_RETURN_DAYS, MAX_WARRANTY_MONTHS } from '@/src/features/settings/domain';
 import { isCalendarDate, plusDays, today } from '@/src/utils/calendar';
 import { cleanText } from '@/src/utils/cleanText';
 import { CURRENCIES, hasCents } from '@/src/utils/currencies';

@@ -1,5 +1,5 @@
-import type { FoundFields, FoundInvoice, PagePlace } from '@/src/features/reading/domain/TextReader';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { FoundFields, FoundInvoice, PagePlace } from '@/src/features/reading/domain';
+import type { Receipt } from '@/src/features/receipts/domain';
 
 import { countPages, type Draft, type DraftInput, type Findings } from './draft';
 import { subTotalOf, tallyOf, type Tally } from './form/tally';

@@ -1,4 +1,4 @@
-import type { Misnamed } from '@/src/features/merchants/data/misnamed';
+import type { Misnamed } from '@/src/features/merchants/data';
 import { readDb, type Topic } from '@/src/infrastructure/database/database';
 import { queries } from '@/src/infrastructure/state/queries';
 

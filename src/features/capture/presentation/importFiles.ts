@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { askUser } from '@/components/askUser';
-import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
+import { hasFreeSlot } from '@/src/features/unlock/data';
 import { readDb } from '@/src/infrastructure/database/database';
 import { currentLocale } from '@/src/infrastructure/localization/locale';
 import { failureCodeOf } from '@/src/utils/failure';

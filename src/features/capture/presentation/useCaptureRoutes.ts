@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useAction, type Action } from '@/components/useAction';
-import { textReader } from '@/src/features/reading/data/textReader';
+import { textReader } from '@/src/features/reading/data';
 
 import { pickPdfs } from '../data/documentPicker';
 import { scanPages } from '../data/documentScanner';

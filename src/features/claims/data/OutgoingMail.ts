@@ -1,4 +1,4 @@
-import type { MailDraft } from '@/src/features/merchants/domain/contactLinks';
+import type { MailDraft } from '@/src/features/merchants/domain';
 import type { OutgoingFile } from '@/src/infrastructure/files/shareFile';
 
 export interface OutgoingMail extends MailDraft {

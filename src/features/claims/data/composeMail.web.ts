@@ -1,4 +1,4 @@
-import { mailLink } from '@/src/features/merchants/domain/contactLinks';
+import { mailLink } from '@/src/features/merchants/domain';
 import { shareFile } from '@/src/infrastructure/files/shareFile';
 import { handOver } from '@/src/infrastructure/links/handOver';
 

@@ -1,5 +1,4 @@
-import { fileNameOf } from '@/src/features/receipts/domain/fileName';
-import type { Attachment, Receipt } from '@/src/features/receipts/domain/receipt';
+import { fileNameOf, type Attachment, type Receipt } from '@/src/features/receipts/domain';
 import { extensionOf } from '@/src/infrastructure/files/attachmentFiles';
 import { readCheckedFile } from '@/src/infrastructure/files/checkedFiles';
 import type { OutgoingFile } from '@/src/infrastructure/files/shareFile';

@@ -1,9 +1,8 @@
-import { sellerContactOf } from '@/src/features/merchants/data/sellerContact';
-import { CONTACT_FIELDS } from '@/src/features/merchants/domain/merchant';
-import { pageContentOf } from '@/src/features/receipts/data/pageImages';
-import { fileNameOf } from '@/src/features/receipts/domain/fileName';
-import type { Attachment, Receipt } from '@/src/features/receipts/domain/receipt';
-import { deadlinesOf } from '@/src/features/reminders/domain/deadlines';
+import { sellerContactOf } from '@/src/features/merchants/data';
+import { CONTACT_FIELDS } from '@/src/features/merchants/domain';
+import { pageContentOf } from '@/src/features/receipts/data';
+import { fileNameOf, type Attachment, type Receipt } from '@/src/features/receipts/domain';
+import { deadlinesOf } from '@/src/features/reminders/domain';
 import { readDb } from '@/src/infrastructure/database/database';
 import { readCheckedFile } from '@/src/infrastructure/files/checkedFiles';
 import type { Locale } from '@/src/infrastructure/localization/locale';

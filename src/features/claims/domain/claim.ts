@@ -1,5 +1,5 @@
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
-import { deadlinesOf } from '@/src/features/reminders/domain/deadlines';
+import type { Receipt } from '@/src/features/receipts/domain';
+import { deadlinesOf } from '@/src/features/reminders/domain';
 import type { CalendarDate } from '@/src/utils/calendar';
 import { fold } from '@/src/utils/folding';
 import type { Language } from '@/src/utils/language';

@@ -1,5 +1,5 @@
-import type { MailDraft } from '@/src/features/merchants/domain/contactLinks';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { MailDraft } from '@/src/features/merchants/domain';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { localeFor } from '@/src/infrastructure/localization/locale';
 import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';
 import type { CalendarDate } from '@/src/utils/calendar';

@@ -1,6 +1,6 @@
 import { and, eq, gte, lte, type SQL } from 'drizzle-orm';
 
-import { categoryName, listCategories } from '@/src/features/categories/data/categoryStore';
+import { categoryName, listCategories } from '@/src/features/categories/data';
 import { readDb, type Db } from '@/src/infrastructure/database/database';
 import { merchants, receipts } from '@/src/infrastructure/database/schema';
 import { shareFile } from '@/src/infrastructure/files/shareFile';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain';
 import { toDecimalString, type Cents } from '@/src/utils/money';
 
 export interface ExportedReceipt extends PurchaseTerms {

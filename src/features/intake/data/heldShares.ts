@@ -1,7 +1,7 @@
 // Shares wait on disk from the moment they arrive, which can be long before the database is open.
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { copyIncoming, isContentUri, sizeAt } from '@/src/features/capture/data/incomingFiles';
+import { copyIncoming, isContentUri, sizeAt } from '@/src/features/capture/data';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
 import { MAX_FILE_BYTES } from '@/src/utils/limits';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { removeTemporaryFile } from '@/src/features/capture/data/incomingFiles';
+import { removeTemporaryFile } from '@/src/features/capture/data';
 import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/localValues';
 

@@ -1,7 +1,6 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 
-import type { Holder } from '@/src/features/capture/data/draftPages';
-import { listDrafts } from '@/src/features/capture/data/draftStore';
+import { listDrafts, type Holder } from '@/src/features/capture/data';
 import type { Db } from '@/src/infrastructure/database/database';
 import { merchants, receipts } from '@/src/infrastructure/database/schema';
 

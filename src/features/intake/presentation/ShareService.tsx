@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { useForeground } from '@/components/useForeground';
-import { tellUser, type Destination } from '@/src/features/capture/presentation/importFiles';
+import { tellUser, type Destination } from '@/src/features/capture/presentation';
 import { currentLocale, useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { radius, shadow, space } from '@/src/infrastructure/theme/tokens';

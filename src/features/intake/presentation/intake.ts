@@ -1,12 +1,5 @@
-import { startLinkDraft } from '@/src/features/capture/data/draftBeginning';
-import { findHolderOf, type Holder } from '@/src/features/capture/data/draftPages';
-import { startTextDraft } from '@/src/features/capture/data/textDraft';
-import {
-  beginWithFiles,
-  settleCopy,
-  toDraft,
-  type Destination,
-} from '@/src/features/capture/presentation/importFiles';
+import { findHolderOf, startLinkDraft, startTextDraft, type Holder } from '@/src/features/capture/data';
+import { beginWithFiles, settleCopy, toDraft, type Destination } from '@/src/features/capture/presentation';
 import { readDb } from '@/src/infrastructure/database/database';
 import { sha256Of } from '@/src/infrastructure/files/sha256';
 

@@ -2,7 +2,7 @@ import { findFocusedRoute, type NavigationState, type PartialState } from '@reac
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { Destination } from '@/src/features/capture/presentation/importFiles';
+import type { Destination } from '@/src/features/capture/presentation';
 
 type State = NavigationState | PartialState<NavigationState> | undefined;
 

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import type { Db } from '@/src/infrastructure/database/database';
 import { chainOf } from '@/src/shops/chains';
 import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';

@@ -1,5 +1,4 @@
-import { nextDeadline, type NextDeadline } from '@/src/features/receipts/domain/nextDeadline';
-import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
+import { nextDeadline, type NextDeadline, type ReceiptRow } from '@/src/features/receipts/domain';
 import type { CalendarDate } from '@/src/utils/calendar';
 import type { Cents } from '@/src/utils/money';
 

@@ -1,4 +1,4 @@
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
+import { findReceipt } from '@/src/features/receipts/data';
 import { readDb } from '@/src/infrastructure/database/database';
 import type { Locale } from '@/src/infrastructure/localization/locale';
 import { Failure } from '@/src/utils/failure';

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { listMerchantReceipts } from '@/src/features/receipts/data/receiptRows';
-import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
+import { listMerchantReceipts } from '@/src/features/receipts/data';
+import type { ReceiptRow } from '@/src/features/receipts/domain';
 import { readDb, type Db } from '@/src/infrastructure/database/database';
 import { queries } from '@/src/infrastructure/state/queries';
 

@@ -1,7 +1,7 @@
 // Reads receipts that have pages but no transcript: those saved before text was kept, or while reading failed.
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { textReader } from '@/src/features/reading/data/textReader';
+import { textReader } from '@/src/features/reading/data';
 import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readingAttempts, receipts } from '@/src/infrastructure/database/schema';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';

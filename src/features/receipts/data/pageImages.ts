@@ -1,4 +1,4 @@
-import { openTextFile } from '@/src/features/reading/data/textFiles';
+import { openTextFile } from '@/src/features/reading/data';
 import { pdfPageImageUri } from '@/src/infrastructure/pdf/pdfDocuments';
 import { documentFiles } from '@/src/infrastructure/files/documentFiles';
 

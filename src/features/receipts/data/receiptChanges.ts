@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import { replanReminders } from '@/src/features/reminders/data/reminderStore';
+import { replanReminders } from '@/src/features/reminders/data';
 import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';
 import { receipts } from '@/src/infrastructure/database/schema';
 import { updateStamp } from '@/src/infrastructure/database/stamps';

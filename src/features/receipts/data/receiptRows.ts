@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import { hasUrgentDeadline, itemDeadlines } from '@/src/features/reminders/data/reminderStore';
+import { hasUrgentDeadline, itemDeadlines } from '@/src/features/reminders/data';
 import type { Db } from '@/src/infrastructure/database/database';
 import { receipts, searchTexts, transcripts } from '@/src/infrastructure/database/schema';
 

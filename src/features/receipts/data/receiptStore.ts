@@ -1,8 +1,8 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { replanReminders } from '@/src/features/reminders/data/reminderStore';
-import { readQuota } from '@/src/features/unlock/data/quotaStore';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
+import { replanReminders } from '@/src/features/reminders/data';
+import { readQuota } from '@/src/features/unlock/data';
+import { allowsNewReceipt } from '@/src/features/unlock/domain';
 import type { Db } from '@/src/infrastructure/database/database';
 import { merchants, receipts, transcripts } from '@/src/infrastructure/database/schema';
 import { shownItems } from '@/src/infrastructure/database/shownItems';

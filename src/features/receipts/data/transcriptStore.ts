@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { replanReminders } from '@/src/features/reminders/data/reminderStore';
+import { replanReminders } from '@/src/features/reminders/data';
 import type { Db } from '@/src/infrastructure/database/database';
 import { readingAttempts, transcripts } from '@/src/infrastructure/database/schema';
 import { insertStamp, updateStamp } from '@/src/infrastructure/database/stamps';

@@ -1,4 +1,4 @@
-import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import { deadlinesOf, type PurchaseTerms } from '@/src/features/reminders/domain';
 import { daysBetween, type CalendarDate } from '@/src/utils/calendar';
 
 export interface NextDeadline {

@@ -1,4 +1,4 @@
-import type { PurchaseTerms } from '@/src/features/reminders/domain/deadlines';
+import type { PurchaseTerms } from '@/src/features/reminders/domain';
 import type { CalendarDate } from '@/src/utils/calendar';
 import type { Language } from '@/src/utils/language';
 import type { Cents } from '@/src/utils/money';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useDebouncedSearch } from '@/components/useDebouncedSearch';
 import { useToday } from '@/components/useToday';
-import { useCategories } from '@/src/features/categories/presentation/useCategories';
+import { useCategories } from '@/src/features/categories/presentation';
 
 import { lastAddedReceipt } from '../data/receiptStore';
 import type { ReceiptFilter } from '../domain/receiptFilter';

@@ -4,10 +4,10 @@ import type { Pill } from '@/components/Pill';
 import { useToday } from '@/components/useToday';
 import {
   deadlinesOf,
+  timeLeft,
   URGENT_WITHIN_DAYS,
   type PurchaseTerms,
-} from '@/src/features/reminders/domain/deadlines';
-import { timeLeft } from '@/src/features/reminders/domain/timeLeft';
+} from '@/src/features/reminders/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import type { CalendarDate } from '@/src/utils/calendar';
 

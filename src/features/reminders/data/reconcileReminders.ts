@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, lte, notInArray, or } from 'drizzle-orm';
 
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/localValues';
 import { merchants, receipts, reminders, transcripts } from '@/src/infrastructure/database/schema';

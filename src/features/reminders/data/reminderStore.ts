@@ -1,7 +1,7 @@
 import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import type { Db } from '@/src/infrastructure/database/database';
 import { receipts, reminders, transcripts } from '@/src/infrastructure/database/schema';
 import { shownItems } from '@/src/infrastructure/database/shownItems';

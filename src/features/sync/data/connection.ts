@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { STATUS_SERVER_WENT_BACK, type Account } from '@/protocol/calls';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import { HttpError } from '@/src/infrastructure/api/httpCaller';
 import { tokenVault } from '@/src/infrastructure/api/tokenVault';
 import { readDb, writeDb, type Db } from '@/src/infrastructure/database/database';

@@ -2,9 +2,8 @@
 import { and, count, eq, gt, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { deleteReceipt } from '@/src/features/receipts/data/receiptChanges';
-import { findReceipt } from '@/src/features/receipts/data/receiptStore';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import { deleteReceipt, findReceipt } from '@/src/features/receipts/data';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { writeDb, type Db } from '@/src/infrastructure/database/database';
 import { readLocalValue, writeLocalValue } from '@/src/infrastructure/database/localValues';
 import { attachmentRecords, attachments, receipts } from '@/src/infrastructure/database/schema';

@@ -4,7 +4,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { keyOf, type RecordKind, type SyncRecord } from '@/protocol/records';
 import { isLater } from '@/protocol/versions';
-import { replanReminders } from '@/src/features/reminders/data/reminderStore';
+import { replanReminders } from '@/src/features/reminders/data';
 import type { Db, Topic } from '@/src/infrastructure/database/database';
 import { attachmentRecords, receipts } from '@/src/infrastructure/database/schema';
 import { deviceId } from '@/src/infrastructure/database/stamps';

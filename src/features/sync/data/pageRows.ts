@@ -1,9 +1,9 @@
 import { and, eq, getTableColumns, inArray, like } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
-import { draftFilePaths } from '@/src/features/capture/data/storageTidying';
-import { showPages } from '@/src/features/receipts/data/attachmentStore';
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import { draftFilePaths } from '@/src/features/capture/data';
+import { showPages } from '@/src/features/receipts/data';
+import type { Attachment } from '@/src/features/receipts/domain';
 import type { Db } from '@/src/infrastructure/database/database';
 import { attachmentRecords, attachments, receipts } from '@/src/infrastructure/database/schema';
 import { ATTACHMENT_FOLDER } from '@/src/infrastructure/files/attachmentFiles';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { swapFile } from '@/src/features/receipts/data/attachmentStore';
+import { swapFile } from '@/src/features/receipts/data';
 import { HttpError } from '@/src/infrastructure/api/httpCaller';
 import { readDb, writeDb } from '@/src/infrastructure/database/database';
 import { attachments } from '@/src/infrastructure/database/schema';

@@ -2,9 +2,8 @@
 // devices make the same one, and every change takes the repair stamp, so that none undoes an edit.
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
-import { findTwins } from '@/src/features/merchants/data/twins';
-import { firstContact } from '@/src/features/merchants/domain/merchant';
-import { combineMerchants } from '@/src/features/merchants/domain/merging';
+import { findTwins } from '@/src/features/merchants/data';
+import { combineMerchants, firstContact } from '@/src/features/merchants/domain';
 import type { Db } from '@/src/infrastructure/database/database';
 import { categories, merchants, receipts, transcripts } from '@/src/infrastructure/database/schema';
 import { repairStamp } from '@/src/infrastructure/database/stamps';

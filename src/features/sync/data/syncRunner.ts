@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { Account } from '@/protocol/calls';
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import { onDbChange, readDb, writeDb, type Topic } from '@/src/infrastructure/database/database';
 import { setFileRescue, type FileRescue } from '@/src/infrastructure/files/checkedFiles';
 import { createObservable } from '@/src/utils/observable';

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';

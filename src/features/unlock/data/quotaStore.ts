@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { readSettings } from '@/src/features/settings/data/settingsStore';
+import { readSettings } from '@/src/features/settings/data';
 import { readDb, type Db } from '@/src/infrastructure/database/database';
 import { receipts } from '@/src/infrastructure/database/schema';
 

@@ -1,4 +1,4 @@
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import type { Attachment } from '@/src/features/receipts/domain';
 import { onDbChange, type Db } from '@/src/infrastructure/database/database';
 import type { CalendarDate } from '@/src/utils/calendar';
 import type { Cents } from '@/src/utils/money';

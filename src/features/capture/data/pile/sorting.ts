@@ -1,5 +1,4 @@
-import { traitsOf } from '@/src/features/reading/domain/grouping/traits';
-import type { OCRResult } from '@/src/features/reading/domain/TextReader';
+import { traitsOf, type OCRResult } from '@/src/features/reading/domain';
 import type { Db } from '@/src/infrastructure/database/database';
 import { MAX_PAGES } from '@/src/utils/limits';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Attachment } from '@/src/features/receipts/domain/receipt';
+import type { Attachment } from '@/src/features/receipts/domain';
 import { Failure, failureCodeOf } from '@/src/utils/failure';
 
 import { newDraft, withPage } from '../../domain/draft';

@@ -1,5 +1,5 @@
-import type { PagePlace, Purchase } from '@/src/features/reading/domain/TextReader';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { PagePlace, Purchase } from '@/src/features/reading/domain';
+import type { Receipt } from '@/src/features/receipts/domain';
 import type { CalendarDate } from '@/src/utils/calendar';
 import type { Language } from '@/src/utils/language';
 import type { Origin, ReceiptItem, SellerDetails, SubTotal } from '@/src/utils/receiptParts';

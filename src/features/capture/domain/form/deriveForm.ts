@@ -1,4 +1,4 @@
-import { DEFAULT_CATEGORIES } from '@/src/features/categories/domain/category';
+import { DEFAULT_CATEGORIES } from '@/src/features/categories/domain';
 import { daysBetween } from '@/src/utils/calendar';
 
 import type { Draft } from '../draft';

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import type { Origin, ReceiptItem } from '@/src/utils/receiptParts';
 
 import type { Draft } from '../draft';

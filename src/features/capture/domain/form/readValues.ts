@@ -1,4 +1,4 @@
-import type { Finding } from '@/src/features/reading/domain/TextReader';
+import type { Finding } from '@/src/features/reading/domain';
 import { cleanText } from '@/src/utils/cleanText';
 
 import type { Draft } from '../draft';

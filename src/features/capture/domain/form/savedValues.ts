@@ -1,4 +1,4 @@
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { toCalendarDate } from '@/src/utils/calendar';
 import type { Origin } from '@/src/utils/receiptParts';
 

@@ -1,10 +1,6 @@
-import {
-  sellerEvidenceOf,
-  shopEvidenceOf,
-  type ShopEvidence,
-} from '@/src/features/merchants/domain/evidence';
-import type { Purchase } from '@/src/features/reading/domain/TextReader';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import { sellerEvidenceOf, shopEvidenceOf, type ShopEvidence } from '@/src/features/merchants/domain';
+import type { Purchase } from '@/src/features/reading/domain';
+import type { Receipt } from '@/src/features/receipts/domain';
 import type { SellerDetails, SellerEvidence } from '@/src/utils/receiptParts';
 
 import type { Draft } from '../draft';

@@ -1,6 +1,5 @@
-import { areMixed, combineInvoices } from '@/src/features/reading/domain/combineInvoices';
-import type { FoundInvoice, Purchase } from '@/src/features/reading/domain/TextReader';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import { areMixed, combineInvoices, type FoundInvoice, type Purchase } from '@/src/features/reading/domain';
+import type { Receipt } from '@/src/features/receipts/domain';
 import type { Cents } from '@/src/utils/money';
 import type { SubTotal } from '@/src/utils/receiptParts';
 

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { FailureNotice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/components/useAction';
-import { pagesOf } from '@/src/features/receipts/domain/pages';
+import { pagesOf } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';

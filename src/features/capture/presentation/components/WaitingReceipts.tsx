@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
-import { useQuota } from '@/src/features/unlock/presentation/useQuota';
+import { allowsNewReceipt } from '@/src/features/unlock/domain';
+import { useQuota } from '@/src/features/unlock/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { PILE_HREF, reviewHref } from '../captureLinks';

@@ -12,7 +12,7 @@ import { NameAndPrice } from '@/components/NameAndPrice';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import type { Action } from '@/components/useAction';
-import { pagesOf } from '@/src/features/receipts/domain/pages';
+import { pagesOf } from '@/src/features/receipts/domain';
 import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '@/components/ActionButton';
 import { FailureNotice, Notice } from '@/components/Notice';
-import { allowsNewReceipt } from '@/src/features/unlock/domain/quota';
-import { useQuota } from '@/src/features/unlock/presentation/useQuota';
+import { allowsNewReceipt } from '@/src/features/unlock/domain';
+import { useQuota } from '@/src/features/unlock/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';

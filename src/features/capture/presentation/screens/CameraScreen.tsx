@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { FailureNotice } from '@/components/Notice';
 import { goBack } from '@/components/Screen';
-import { pagesOf } from '@/src/features/receipts/domain/pages';
+import { pagesOf } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { size, space } from '@/src/infrastructure/theme/tokens';

@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { goBack } from '@/components/Screen';
 import { SheetPanel } from '@/components/Sheet';
-import { hasFreeSlot } from '@/src/features/unlock/data/quotaStore';
+import { hasFreeSlot } from '@/src/features/unlock/data';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';

@@ -7,8 +7,8 @@ import { AppText } from '@/components/AppText';
 import { FailureNotice } from '@/components/Notice';
 import { RowGroup } from '@/components/Row';
 import { useAction } from '@/components/useAction';
-import type { SellerContact } from '@/src/features/merchants/data/sellerContact';
-import type { MailDraft } from '@/src/features/merchants/domain/contactLinks';
+import type { SellerContact } from '@/src/features/merchants/data';
+import type { MailDraft } from '@/src/features/merchants/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

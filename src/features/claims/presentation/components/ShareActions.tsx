@@ -6,7 +6,7 @@ import { FailureNotice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/components/useAction';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { shareFile } from '@/src/infrastructure/files/shareFile';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { usePalette } from '@/src/infrastructure/theme/theme';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card, TouchableCard } from '@/components/Card';
 import { useToday } from '@/components/useToday';
-import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
+import type { ReceiptRow } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
-import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
+import type { ReceiptRow } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 import { fold } from '@/src/utils/folding';

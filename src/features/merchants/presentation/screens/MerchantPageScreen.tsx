@@ -9,8 +9,8 @@ import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { QueryPlaceholder } from '@/components/Placeholder';
 import { StackScreen } from '@/components/Screen';
-import type { ReceiptRow } from '@/src/features/receipts/domain/receipt';
-import { ReceiptCard } from '@/src/features/receipts/presentation/components/ReceiptCard';
+import type { ReceiptRow } from '@/src/features/receipts/domain';
+import { ReceiptCard } from '@/src/features/receipts/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { NameAndPrice } from '@/components/NameAndPrice';
 import { Pill } from '@/components/Pill';
-import { categoryLook } from '@/src/features/categories/presentation/categoryLook';
+import { categoryLook } from '@/src/features/categories/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 
-import { GRID, sheetOf } from '@/src/features/reading/domain/mail/textSheet';
+import { GRID, sheetOf } from '@/src/features/reading/domain';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 
 export const TYPEWRITER_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });

@@ -10,7 +10,7 @@ import { Row, RowGroup } from '@/components/Row';
 import { goBack, ScreenScroll, StackScreen } from '@/components/Screen';
 import { useAction, type Action } from '@/components/useAction';
 import { useJustChanged } from '@/components/useJustChanged';
-import { DeadlineCard } from '@/src/features/reminders/presentation/components/DeadlineCard';
+import { DeadlineCard } from '@/src/features/reminders/presentation';
 import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { queries } from '@/src/infrastructure/state/queries';

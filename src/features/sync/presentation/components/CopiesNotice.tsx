@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { askUser } from '@/components/askUser';
 import { FailureNotice, Notice } from '@/components/Notice';
 import { useAction } from '@/components/useAction';
-import type { Receipt } from '@/src/features/receipts/domain/receipt';
+import type { Receipt } from '@/src/features/receipts/domain';
 import { readDb } from '@/src/infrastructure/database/database';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FailureNotice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { useAction } from '@/components/useAction';
-import { changeSettings } from '@/src/features/settings/data/settingsStore';
+import { changeSettings } from '@/src/features/settings/data';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { useStatusMessage, useSyncOverviewQuery } from '../useSyncOverview';

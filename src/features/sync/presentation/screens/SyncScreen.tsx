@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/Row';
 import { ScreenScroll, StackScreen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
 import { ValueRow } from '@/components/ValueRow';
-import { changeSettings } from '@/src/features/settings/data/settingsStore';
+import { changeSettings } from '@/src/features/settings/data';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { syncNow } from '../../data/syncRunner';

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Touchable } from '@/components/Touchable';
-import type { ShownPage } from '@/src/features/receipts/domain/pages';
+import type { ShownPage } from '@/src/features/receipts/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Frame } from '@/src/features/reading/domain/TextReader';
+import type { Frame } from '@/src/features/reading/domain';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
 const AIR = 4;

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
-import type { PagePlace } from '@/src/features/reading/domain/TextReader';
-import type { ShownPage } from '@/src/features/receipts/domain/pages';
-import { PageImage, type Size } from '@/src/features/receipts/presentation/components/PageImage';
+import type { PagePlace } from '@/src/features/reading/domain';
+import type { ShownPage } from '@/src/features/receipts/domain';
+import { PageImage, type Size } from '@/src/features/receipts/presentation';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { radius } from '@/src/infrastructure/theme/tokens';
 

@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import type { Frame, PagePlace } from '@/src/features/reading/domain/TextReader';
-import type { ShownPage } from '@/src/features/receipts/domain/pages';
-import { PageImage, type Size } from '@/src/features/receipts/presentation/components/PageImage';
+import type { Frame, PagePlace } from '@/src/features/reading/domain';
+import type { ShownPage } from '@/src/features/receipts/domain';
+import { PageImage, type Size } from '@/src/features/receipts/presentation';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';
 

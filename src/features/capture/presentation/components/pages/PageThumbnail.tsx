@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { ShownPage } from '@/src/features/receipts/domain/pages';
-import { PageImage } from '@/src/features/receipts/presentation/components/PageImage';
+import type { ShownPage } from '@/src/features/receipts/domain';
+import { PageImage } from '@/src/features/receipts/presentation';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius } from '@/src/infrastructure/theme/tokens';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { MomentField } from '@/components/form/MomentField';
-import { useCategories } from '@/src/features/categories/presentation/useCategories';
-import { useMerchantSuggestions } from '@/src/features/merchants/presentation/useMerchantSuggestions';
+import { useCategories } from '@/src/features/categories/presentation';
+import { useMerchantSuggestions } from '@/src/features/merchants/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';
 import { today } from '@/src/utils/calendar';

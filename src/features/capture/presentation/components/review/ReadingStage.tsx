@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { pagesOf } from '@/src/features/receipts/domain/pages';
-import { PageImage } from '@/src/features/receipts/presentation/components/PageImage';
+import { pagesOf } from '@/src/features/receipts/domain';
+import { PageImage } from '@/src/features/receipts/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormLayout } from '@/components/form/FormLayout';
 import { StackScreen } from '@/components/Screen';
-import { pagesOf } from '@/src/features/receipts/domain/pages';
-import { PageViewer } from '@/src/features/receipts/presentation/components/PageViewer';
+import { pagesOf } from '@/src/features/receipts/domain';
+import { PageViewer } from '@/src/features/receipts/presentation/screens/PageViewer';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

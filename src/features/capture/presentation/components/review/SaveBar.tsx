@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { FailureNotice } from '@/components/Notice';
 import { goBack } from '@/components/Screen';
-import { useQuota } from '@/src/features/unlock/presentation/useQuota';
+import { useQuota } from '@/src/features/unlock/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/Row';
 import { ValueRow } from '@/components/ValueRow';
-import { deadlinesOf, type Deadlines } from '@/src/features/reminders/domain/deadlines';
+import { deadlinesOf, type Deadlines } from '@/src/features/reminders/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import { countingFromDelivery, droppingDeadlines, keepingDeadlines } from '../../../domain/form/choices';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
-import { ownWarrantiesOf } from '@/src/features/reminders/domain/deadlines';
+import { ownWarrantiesOf } from '@/src/features/reminders/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 import { marketplaceSaleOf } from '@/src/shops/marketplaceSale';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import { ownEndOf } from '@/src/features/reminders/domain/deadlines';
+import { ownEndOf } from '@/src/features/reminders/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { radius, space } from '@/src/infrastructure/theme/tokens';

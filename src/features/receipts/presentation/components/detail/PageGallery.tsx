@@ -10,7 +10,7 @@ import { radius, space } from '@/src/infrastructure/theme/tokens';
 import { pagesOf } from '../../../domain/pages';
 import type { Attachment } from '../../../domain/receipt';
 import { PageImage } from '../PageImage';
-import { PageViewer } from '../PageViewer';
+import { PageViewer } from '../../screens/PageViewer';
 
 const PREVIEW_HEIGHT = 300;
 const THUMBNAIL_SIDE = 60;

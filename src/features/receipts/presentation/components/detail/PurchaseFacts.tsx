@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { openOutside } from '@/components/openOutside';
 import { Row, RowGroup } from '@/components/Row';
 import { ValueRow } from '@/components/ValueRow';
-import { useCategories } from '@/src/features/categories/presentation/useCategories';
+import { useCategories } from '@/src/features/categories/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyPlaceholder } from '@/components/Placeholder';
-import { URGENT_WITHIN_DAYS } from '@/src/features/reminders/domain/deadlines';
+import { URGENT_WITHIN_DAYS } from '@/src/features/reminders/domain';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 
 import type { ReceiptFilter } from '../../../domain/receiptFilter';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { useCategories } from '@/src/features/categories/presentation/useCategories';
+import { useCategories } from '@/src/features/categories/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { size, space } from '@/src/infrastructure/theme/tokens';
 

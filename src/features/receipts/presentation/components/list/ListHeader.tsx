@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
-import { QuotaBanner } from '@/src/features/unlock/presentation/components/QuotaBanner';
+import { QuotaBanner } from '@/src/features/unlock/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 

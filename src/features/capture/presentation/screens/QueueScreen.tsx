@@ -20,8 +20,8 @@ import { keepInPile } from '../../data/pile/pileChanges';
 import { stepOf } from '../../domain/queue';
 import { PILE_HREF, receiptHref } from '../captureLinks';
 import { DraftReview } from '../components/review/DraftReview';
-import { useQueueQuery, useSavedCopyQuery } from './pileQueries';
-import { PileFailure } from './PileStatus';
+import { useQueueQuery, useSavedCopyQuery } from '../pile/pileQueries';
+import { PileFailure } from '../pile/PileStatus';
 
 const toOverview = (): void => router.dismissTo(PILE_HREF);
 

@@ -12,9 +12,9 @@ import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { ShownPage } from '../../domain/pages';
 import { usePageContent } from '../usePageContent';
-import type { Size } from './PageImage';
-import { ScrollingText } from './viewer/ScrollingText';
-import { ZoomPager } from './viewer/ZoomPager';
+import type { Size } from '../components/PageImage';
+import { ScrollingText } from '../components/viewer/ScrollingText';
+import { ZoomPager } from '../components/viewer/ZoomPager';
 
 type Props = { pages: ShownPage[]; initialIndex?: number; onClose: () => void };
 

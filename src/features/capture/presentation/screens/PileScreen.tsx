@@ -19,11 +19,11 @@ import { closePile, discardPile, joinDrafts } from '../../data/pile/pileChanges'
 import { saveReady } from '../../data/pile/saveReady';
 import { countLeft, countSaved } from '../../domain/queue';
 import { reviewHref } from '../captureLinks';
-import { JoinButton } from './JoinButton';
-import { PileCard } from './PileCard';
-import { PileFooter } from './PileFooter';
-import { useOverviewQuery } from './pileQueries';
-import { PileStatus } from './PileStatus';
+import { JoinButton } from '../pile/JoinButton';
+import { PileCard } from '../pile/PileCard';
+import { PileFooter } from '../pile/PileFooter';
+import { useOverviewQuery } from '../pile/pileQueries';
+import { PileStatus } from '../pile/PileStatus';
 
 const isJoinable = (item?: PileItem): item is PileItem =>
   item !== undefined && item.verdict.kind !== 'reading' && item.verdict.kind !== 'addition';

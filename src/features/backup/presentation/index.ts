@@ -1,0 +1,2 @@
+export { BackupSection } from './BackupSection';
+export { BackupService } from './BackupService';

@@ -1,0 +1,1 @@
+export { categoryName, listCategories } from './categoryStore';

@@ -1,0 +1,2 @@
+export { categoryLook } from './categoryLook';
+export { useCategories } from './useCategories';

@@ -1,0 +1,1 @@
+export { ALL_DATES, countReceiptsIn, csvOf } from './exportReceipts';

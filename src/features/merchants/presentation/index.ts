@@ -1,0 +1,1 @@
+export { useMerchantSuggestions } from './useMerchantSuggestions';

@@ -1,0 +1,2 @@
+export { openTextFile } from './textFiles';
+export { textReader } from './textReader';

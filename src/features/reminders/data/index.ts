@@ -1,0 +1,1 @@
+export { hasUrgentDeadline, itemDeadlines, replanReminders } from './reminderStore';

@@ -1,0 +1,9 @@
+export {
+  deadlinesOf,
+  ownEndOf,
+  ownWarrantiesOf,
+  URGENT_WITHIN_DAYS,
+  type Deadlines,
+  type PurchaseTerms,
+} from './deadlines';
+export { timeLeft } from './timeLeft';

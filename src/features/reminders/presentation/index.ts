@@ -1,0 +1,2 @@
+export { DeadlineCard } from './components/DeadlineCard';
+export { ReminderService } from './ReminderService';

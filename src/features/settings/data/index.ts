@@ -1,0 +1,1 @@
+export { applyLanguage, changeSettings, readSettings } from './settingsStore';

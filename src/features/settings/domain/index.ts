@@ -1,0 +1,1 @@
+export { DEFAULT_SETTINGS, MAX_RETURN_DAYS, MAX_WARRANTY_MONTHS, settingsSchema } from './settings';

@@ -1,0 +1,1 @@
+export { hasFreeSlot, readQuota } from './quotaStore';

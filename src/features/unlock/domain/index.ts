@@ -1,0 +1,1 @@
+export { allowsNewReceipt } from './quota';

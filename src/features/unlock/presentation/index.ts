@@ -1,0 +1,3 @@
+export { QuotaBanner } from './components/QuotaBanner';
+export { UnlockGroup } from './components/UnlockGroup';
+export { useQuota } from './useQuota';

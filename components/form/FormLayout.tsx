@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 
+import { FooterBar } from '../FooterBar';
 import type { FieldAnchors } from './useFieldAnchors';
 
 type Props = {
@@ -16,7 +16,6 @@ type Props = {
 };
 
 export function FormLayout({ children, footer, anchors }: Props): ReactElement {
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -31,26 +30,13 @@ export function FormLayout({ children, footer, anchors }: Props): ReactElement {
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottom)}
-          style={[styles.footer, { paddingBottom: bottom + space.md }]}
-        >
-          {footer}
-        </View>
+        <FooterBar onHeight={setFooterHeight}>{footer}</FooterBar>
       </KeyboardStickyView>
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   form: { flex: 1 },
   fields: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: {
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: palette.divider,
-    backgroundColor: palette.background,
-  },
-}));
+});

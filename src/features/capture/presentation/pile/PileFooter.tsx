@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { FooterBar } from '@/components/FooterBar';
 import { FailureNotice, Notice } from '@/components/Notice';
 import { allowsNewReceipt } from '@/src/features/unlock/domain';
 import { useQuota } from '@/src/features/unlock/presentation';
 import { useLocale } from '@/src/infrastructure/localization/locale';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { space } from '@/src/infrastructure/theme/tokens';
 import type { FailureCode } from '@/src/utils/failure';
 
@@ -25,14 +24,13 @@ type Props = {
 
 export function PileFooter({ ready, isReading, saving, failure, onSaveAll }: Props): ReactElement {
   const { t } = useLocale();
-  const styles = useStyles();
   const quota = useQuota();
   const isFull = Boolean(quota && !allowsNewReceipt(quota)) && !saving;
   // While files are read the button keeps its place, so that it never appears under a finger.
   const offersSaving = !isFull && (ready > 0 || isReading || saving !== null);
   const saveLabel = ready > 0 ? t('capture.pile.saveReady', { count: ready }) : t('capture.pile.noneReady');
   return (
-    <View style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
+    <FooterBar>
       <FailureNotice code={failure === 'quota-reached' ? null : failure} />
       {isFull && <Notice icon="lock-outline" text={t('capture.pile.full')} />}
       <View style={styles.buttons}>
@@ -61,19 +59,11 @@ export function PileFooter({ ready, isReading, saving, failure, onSaveAll }: Pro
           />
         )}
       </View>
-    </View>
+    </FooterBar>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  footer: {
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: palette.divider,
-    backgroundColor: palette.background,
-  },
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1 },
-}));
+});

@@ -3,6 +3,7 @@ import type { DocumentInitParameters, TextContent } from 'pdfjs-dist/types/src/d
 
 import { Failure } from '@/src/utils/failure';
 import { MAX_FILE_BYTES, MAX_PAGES, MAX_PIXELS } from '@/src/utils/limits';
+import { createSerialQueue } from '@/src/utils/serialQueue';
 
 import type { PageScale, PdfFile, TextLayer, TextRun } from './PdfFile';
 import { drawUnprinted, typedValuesOf } from './typedValues';
@@ -23,6 +24,10 @@ const MAX_XML_BYTES = 2_000_000;
 const MAX_EMBEDDED_FILES = 50;
 /** Text that was turned into outlines takes at least this many paths; a table takes fewer. */
 const PATHS_OF_LETTERING = 100;
+
+/** pdf.js fetches a scan's decoder through any open document, and waits for ever if that one closes meanwhile. */
+const inDrawingTurn = createSerialQueue();
+const destroy = (task: PdfJs.PDFDocumentLoadingTask): Promise<void> => inDrawingTurn(() => task.destroy());
 
 async function textLayerOf(page: PdfJs.PDFPageProxy, { Util }: Library): Promise<TextLayer> {
   const { width, height, transform } = page.getViewport({ scale: 1 });
@@ -98,7 +103,7 @@ async function openDocument<Canvas>(
 ): Promise<PdfJs.PDFDocumentProxy> {
   const task = library.getDocument({ ...options, data, verbosity: 0, maxImageSize: MAX_PIXELS });
   return task.promise.catch(async (cause: unknown) => {
-    await task.destroy();
+    await destroy(task);
     throw new Failure('pdf-cannot-open', { cause });
   });
 }
@@ -128,7 +133,7 @@ export async function openPdfFile<Canvas>(
   const pageCount = shown.reduce((count, { numPages }) => count + numPages, 0);
 
   async function close(): Promise<void> {
-    await Promise.all([outer, ...inner].map(({ loadingTask }) => loadingTask.destroy()));
+    await Promise.all([outer, ...inner].map(({ loadingTask }) => destroy(loadingTask)));
   }
   if (pageCount === 0 || pageCount > MAX_PAGES) {
     await close();
@@ -151,7 +156,7 @@ export async function openPdfFile<Canvas>(
     pageCount,
     textLayer: (index) => onPage(index, (page) => textLayerOf(page, library)),
     hasArtwork: (index) => onPage(index, (page) => hasArtwork(page, library)),
-    draw: (index, scale) => onPage(index, (page) => draw(page, scale, runtime)),
+    draw: (index, scale) => inDrawingTurn(() => onPage(index, (page) => draw(page, scale, runtime))),
     async embeddedXml() {
       const files = await Promise.all(
         [outer, ...inner].map((one) => embeddedFilesOf(one, /\.xml$/i, MAX_XML_BYTES)),

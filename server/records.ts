@@ -51,13 +51,11 @@ export async function storeRecords(db: ServerDb, account: string, records: SyncR
       .insertInto('records')
       .values(rows)
       .onConflict((conflict) =>
-        conflict
-          .columns(['account', 'key'])
-          .doUpdateSet((row) => ({
-            stamp: row.ref('excluded.stamp'),
-            deleted: row.ref('excluded.deleted'),
-            json: row.ref('excluded.json'),
-          })),
+        conflict.columns(['account', 'key']).doUpdateSet((row) => ({
+          stamp: row.ref('excluded.stamp'),
+          deleted: row.ref('excluded.deleted'),
+          json: row.ref('excluded.json'),
+        })),
       )
       .execute();
     return lastStamp;

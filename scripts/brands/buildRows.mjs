@@ -8,7 +8,7 @@ import { WEB_SHOPS } from './webShops.mjs';
 
 const { nameKey } = await tsImport('../../src/shops/nameKey.ts', import.meta.url);
 
-const COUNTRIES = ['de', 'at', 'ch', 'fr', 'be', 'lu', 'gb', 'ie', 'us', 'ca'];
+const COUNTRIES = ['de', 'at', 'ch', 'fr', 'be', 'lu', 'gb', 'ie', 'us', 'ca', 'au', 'nz'];
 const SAME_COUNTRY = { fx: 'fr', uk: 'gb', conus: 'us', aldi: 'de' };
 // The world, Europe, western and northern Europe, North America and the EU.
 const WIDE_REGIONS = new Set(['001', '150', '154', '155', '003', '021', 'eu']);

@@ -29,7 +29,8 @@ const HALLMARKS: Record<string, string> = {
 const NAMES = Object.keys(HALLMARKS);
 const ANY_HALLMARK = new RegExp(
   Object.values(HALLMARKS)
-    .map((marks) => `(${marks})`)
+    // OCR cannot tell these three apart.
+    .map((marks) => `(${marks.replace(/[il]/g, '[il1]')})`)
     .join('|'),
 );
 

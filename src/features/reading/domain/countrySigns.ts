@@ -24,7 +24,11 @@ export const POSTCODES = {
   canadian: /\b[abceghj-nprstvxy][\dio][a-z][ .]?[\do][a-z]\d\b/,
 };
 
-const NORTH_AMERICAN_PHONE = /\b\d{3}(?:\) ?|[.-] ?)\d{3}[ .-]\d{4}\b/;
+const CANADIAN_AREAS =
+  '204|226|236|249|250|289|306|343|365|403|416|418|431|437|438|450|506|514|519|579|581|587|604|613|639|647|705|709|778|780|807|819|825|867|873|902|905';
+/** The two countries share one plan of numbers, and those that are free to call. */
+const phoneIn = (areas: string): RegExp =>
+  new RegExp(String.raw`\b(?:${areas}|8(?:00|33|44|55|66|77|88))(?:\) ?|[.-] ?)\d{3}[ .-]\d{4}\b`);
 const NORTH_AMERICAN_DATE =
   /\d\/\d\d.{0,6}\d:\d\d(?::\d\d)? ?[ap]m\b|\b(?:0?\d|1[0-2])\/(?:1[3-9]|[23]\d)\/(?:20)?\d\d\b/;
 const EURO = /€|\beur(?![a-z])/;
@@ -55,12 +59,12 @@ export const COUNTRIES: readonly Country[] = [
     money: EURO, dialling: /\+353/, domain: /[a-z]\.ie\b/, taxNumber: /\b(?:ie ?|vat\b.{0,8})\d{7}[a-w][a-i]?\b/,
     place: /\bireland\b|\bdublin(?!,? ?(?:oh|ca))\b|\bco\.? (?:dublin|cork|galway)/, tax: /\bvat\b/ } },
   { code: 'US', currency: 'USD', dateOrder: 'monthFirst', signs: {
-    money: /\$|\busd/, dialling: NORTH_AMERICAN_PHONE, postcode: POSTCODES.american,
+    money: /\$|\busd/, dialling: phoneIn(String.raw`(?!${CANADIAN_AREAS})\d{3}`), postcode: POSTCODES.american,
     place: new RegExp(String.raw`\b(?:united states|usa|${US_STATE_NAMES})\b|[a-z], ?(?:${US_STATES})(?![\w .])`),
     tax: /sales tax|\btax\b[^a-z\n]*\d\.\d\d/,
     habit: NORTH_AMERICAN_DATE } },
   { code: 'CA', currency: 'CAD', dateOrder: 'either', signs: {
-    money: /\$|\bcad\b/, dialling: NORTH_AMERICAN_PHONE, domain: /[a-z]\.ca\b/, taxNumber: /rt ?0001|\b(?:hst|tps|tvq)\b|\binterac\b|cdn ?\$|\bcad\b/,
+    money: /\$|\bcad\b/, dialling: phoneIn(CANADIAN_AREAS), domain: /[a-z]\.ca\b/, taxNumber: /rt ?0001|\b(?:hst|tps|tvq)\b|\binterac\b|cdn ?\$|\bcad\b/,
     postcode: POSTCODES.canadian, place: /\b(?:canada|quebec|montreal|toronto|ontario|vancouver|alberta|qc)\b|[a-z],? (?:on|bc|ab|mb|ns) [a-z]\d[a-z]/,
     tax: /\bt\.?p\.?s\b|\bt\.?[vu]\.?q\b|\b[ghpq]st\b/, habit: NORTH_AMERICAN_DATE } },
   { code: 'AU', currency: 'AUD', dateOrder: 'dayFirst', signs: {

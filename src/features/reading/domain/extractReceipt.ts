@@ -8,6 +8,7 @@ import { splitIntoInvoices, type Invoice } from './invoices';
 import { createJudge, type Judge } from './judging/judge';
 import { findLanguage } from './languages/detection';
 import { contentOf } from './layout/surroundings';
+import { mediumOf } from './layout/medium';
 import { readInvoice } from './readInvoice';
 import type { OCRResult, TextPage } from './TextReader';
 
@@ -41,7 +42,8 @@ export function extractReceipt(
       ({ page }) => page <= invoice.lines.at(-1)!.page && page >= invoice.lines[0]!.page,
     );
     const country = findCountry([...invoice.lines, ...margins], language, judge);
-    return readInvoice({ ...invoice, language, country, margins, today, judge }, knownMerchants, stated);
+    const sheet = { ...invoice, medium: mediumOf(invoice.lines), language, country, margins, today, judge };
+    return readInvoice(sheet, knownMerchants, stated);
   });
   return {
     ...combineInvoices(invoices),

@@ -21,6 +21,7 @@ const LABELS: readonly Role[] = ['grandTotal', 'total', 'balance', 'gross', 'amo
 const MOST_REPEATS = 3;
 const LARGE_TYPE = 1.3;
 const PROSE_LENGTH = 60;
+const ROUND_CASH = 500;
 
 export interface Total extends Finding<Cents> {
   entry?: Entry;
@@ -82,7 +83,12 @@ function closingTotalOf(entries: readonly Entry[], [first]: readonly Entry[]): C
   return next && !TOTALS.includes(next.role) ? first!.cents : undefined;
 }
 
-function sumsOf(entries: readonly Entry[], steps: readonly Step[], claims: readonly Claim[]): Sums {
+function sumsOf(
+  entries: readonly Entry[],
+  steps: readonly Step[],
+  settling: readonly Step[],
+  claims: readonly Claim[],
+): Sums {
   const totals = entries.filter((entry) => entry.cents > 0 && plays(entry, ...TOTALS));
   // Where no line is called the total, the last result of the sums is it, even if it is called "net".
   const lastSum = totals.length === 0 ? steps.at(-1)?.to : undefined;
@@ -91,7 +97,7 @@ function sumsOf(entries: readonly Entry[], steps: readonly Step[], claims: reado
     totals,
     lastSum,
     superseded: supersededSums(entries, steps, lastSum),
-    remainders: new Set(settlements(entries).map(({ to }) => to.cents)),
+    remainders: new Set(settling.map(({ to }) => to.cents).filter((cents) => cents !== totals[0]?.cents)),
     largestTotal: highest(totals, ({ cents }) => cents)?.cents,
     closingTotal: closingTotalOf(entries, totals),
     largestOnPage: highest(entries.filter(isPartOfPurchase), ({ cents }) => cents)?.cents,
@@ -133,8 +139,10 @@ function choiceOf(claim: Claim, sums: Sums): Choice {
     contra: {
       twinOfProvenAmount: proofCount === 0 && bestProven.proofCount > 0 && areTwins(cents, bestProven.cents),
       adjustedFurther: sums.superseded.has(cents),
-      leftAfterPayment: sums.remainders.has(cents) && cents !== totals[0]?.cents,
-      handedOver: sums.hasChange && printed.some(({ role }) => role === 'cash'),
+      leftAfterPayment: sums.remainders.has(cents),
+      handedOver:
+        (sums.hasChange || (cents > (sums.largestTotal ?? cents) && cents % ROUND_CASH === 0)) &&
+        printed.some(({ role }) => role === 'cash'),
       subtotalBesideTotal:
         totals.length > 0 || (bestProven.cents > cents && bestProven.proofCount > 1)
           ? labelled('subtotal')
@@ -151,7 +159,11 @@ function choiceOf(claim: Claim, sums: Sums): Choice {
   };
 }
 
-function trustIn({ claim, entry }: Choice, { bestProven }: Sums, entries: readonly Entry[]): Signs {
+function trustIn(
+  { claim, entry }: Choice,
+  { bestProven, remainders }: Sums,
+  entries: readonly Entry[],
+): Signs {
   const { cents, printed, proofCount } = claim;
   const isAlone = proofCount === 0 && printed.length === 1;
   return {
@@ -164,6 +176,7 @@ function trustIn({ claim, entry }: Choice, { bestProven }: Sums, entries: readon
       ...(isAlone && legibilityOf(entry?.cell)),
       unprinted: printed.length === 0,
       blurred: printed.every(({ blurred }) => blurred),
+      leftAfterPayment: remainders.has(cents),
       rivalIsProven: isAlone && bestProven.proofCount > 0,
       itemsMissItByADigit: isAlone && areTwins(cents, expectedTotal(entries)),
     },
@@ -172,10 +185,10 @@ function trustIn({ claim, entry }: Choice, { bestProven }: Sums, entries: readon
 
 /** The purchase's gross total. */
 export function findTotal(entries: readonly Entry[], judge: Judge): Total | undefined {
-  const steps = adjustments(entries);
-  const claims = claimsOf(entries, steps);
+  const [steps, settling] = [adjustments(entries), settlements(entries)];
+  const claims = claimsOf(entries, steps, settling);
   if (claims.length === 0) return undefined;
-  const sums = sumsOf(entries, steps, claims);
+  const sums = sumsOf(entries, steps, settling, claims);
   const verdict = judge('amount', {
     candidates: claims.map((claim) => choiceOf(claim, sums)),
     trustIn: (winner) => trustIn(winner, sums, entries),

@@ -5,6 +5,7 @@ import { legibilityOf } from '../judging/legibility';
 import { sharesName, type Link } from '../parties/links';
 import type { Parties } from '../parties/parties';
 import { isNearly } from '../parties/recognition';
+import { areAlike } from '../parties/witnesses';
 import type { Finding } from '../TextReader';
 import { foldInPlace, squeeze } from '../tokens/letters';
 
@@ -19,14 +20,15 @@ function mended(link: Link, merchant?: Finding<string>): Link {
     return link;
   const name = merchant.value.toLowerCase().replace(/'/g, '');
   const joint = link.label.includes('-') ? '-' : '';
-  const spellings = [name.replace(/[äöü]/g, '$&e'), name].map((spelling) =>
+  const spellings = [name.replace(/[äöü]/g, '$&e').replace('&', 'and'), name].map((spelling) =>
     (foldInPlace(spelling).match(/[a-z\d]+/g) ?? []).join(joint),
   );
   const mend = (text: string, label: string): string => text.replace(`${link.label}.`, `${label}.`);
   // A small shop's domain may add or drop a letter on purpose.
   const label = spellings.find(
     (one) =>
-      isNearly(one, link.label) && (one.length === link.label.length || brandAtHost(mend(link.host, one))),
+      (one.length === link.label.length && isNearly(one, link.label)) ||
+      (areAlike(one, link.label) && brandAtHost(mend(link.host, one))),
   );
   if (!label || spellings.includes(link.label)) return link;
   return { ...link, text: mend(link.text, label), host: mend(link.host, label), label, key: squeeze(label) };

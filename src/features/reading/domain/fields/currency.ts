@@ -3,6 +3,9 @@ import type { Sheet } from '../Sheet';
 import type { Finding } from '../TextReader';
 import { currenciesNamedOn, SHARED_MARKS } from '../tokens/currencies';
 
+/** Another country's dollar is on the ballot if that country is likelier than this. */
+const RIVAL_CHANCE = 0.15;
+
 /** OCR confuses € and £, and reads them into specks. */
 const isBareSign = (line: Line): boolean => line.source === 'ocr' && !says(line, 'currency');
 
@@ -16,7 +19,11 @@ export function findCurrency({ lines, total, country, judge }: Sheet): Finding<s
   const markCount = shared.reduce((count, one) => count + one.lines.length, marks.length);
   const totalLine = total?.entry?.line;
   const local = total && country ? [country.currency] : [];
-  const codes = new Set([...marks.map(({ code }) => code), ...local, ...shared.map((one) => one.codes[0]!)]);
+  const chanceOf = (code: string): number => country?.chanceOf(({ currency }) => currency === code) ?? 0;
+  const meant = shared.flatMap((one) =>
+    one.codes.filter((code, index) => index === 0 || chanceOf(code) > RIVAL_CHANCE),
+  );
+  const codes = new Set([...marks.map(({ code }) => code), ...local, ...meant]);
 
   const candidates = [...codes].map((code) => {
     const own = marks.filter((mark) => mark.code === code).map(({ line }) => line);
@@ -24,7 +31,7 @@ export function findCurrency({ lines, total, country, judge }: Sheet): Finding<s
     return {
       value: code,
       cell: total?.entry?.cell,
-      chance: country?.chanceOf(({ currency }) => currency === code) ?? 0,
+      chance: chanceOf(code),
       isNamed: own.some((line) => !isBareSign(line)),
       markCount: own.length + possible.length,
       own,

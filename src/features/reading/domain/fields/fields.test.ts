@@ -231,6 +231,28 @@ describe('seller', () => {
     const [page] = pagesFromPlainText('MONOPRIX\nMONOPRIX vous remercie\nTotal TTC 5,00\nwww.manoprix.fr');
     expect(readPages([{ ...page, source: 'ocr' }]).website).toBe('www.monoprix.fr');
   });
+
+  it.each([
+    ['E-Mail: velo.amselegmx.de', 'velo.amsel@gmx.de'],
+    ['Enail : infocvelo-amsel.de', undefined],
+  ])('takes no website from "%s", whose @ OCR misread', (line, email) => {
+    const [page] = pagesFromPlainText(`Velo Amsel\nRingstr. 4, 04109 Leipzig\n${line}\nSumme 5,00`);
+    const read = readPages([{ ...page, source: 'ocr' }]);
+    expect([read.email, read.website]).toEqual([email, undefined]);
+  });
+
+  it("knows a brand's host that OCR read with digits", () => {
+    const [page] = pagesFromPlainText('Mill Road\nVisit 1id1.co.uk\nTotal 5.00');
+    expect(readPages([{ ...page, source: 'ocr' }])).toMatchObject({
+      merchant: 'Lidl',
+      website: 'lidl.co.uk',
+    });
+  });
+
+  it('takes no article numbers for an address', () => {
+    const rows = ['41207 Landwein rot 2      4,99', '41208 Landwein Weiss      4,99', 'Summe      9,98'];
+    expect(slip(...rows).address).toBeUndefined();
+  });
 });
 
 describe('merchant', () => {
@@ -246,6 +268,15 @@ describe('merchant', () => {
     expect(seen('Cafe du Marche').merchant).toBe('Café du Marché');
     expect(seen('Meubles Marchetti').merchant).toBe('Meubles Marchetti');
     expect(readText('Cafe du Marche\nTotal TTC 5,00\nMerci').merchant).toBe('Cafe du Marche');
+  });
+
+  it('is never sure of a name that is only the town of its address', () => {
+    const read = readText('Cedar Falls - 319-555-0100\n12 Elm Ave\nCedar Falls, Iowa 50613\nTotal $5.00');
+    expect(read.merchant === undefined || read.doubtful.includes('merchant')).toBe(true);
+  });
+
+  it('takes Colorado for no company', () => {
+    expect(readText('Alder Goods\n12 Elm Ave\nGOLDEN CO 80401\nTotal $5.00').merchant).toBe('Alder Goods');
   });
 
   it('names both the marketplace and the seller', () => {
@@ -280,6 +311,14 @@ describe('merchant', () => {
   ])('reads %s', (line, merchant) => {
     expect(readText(`${line}\nTotal 5,00`).merchant).toBe(merchant);
   });
+});
+
+it("offers Canada's dollar beside a Canadian area code, and only there", () => {
+  const currencyAt = (phone) =>
+    fieldsOf(`Alder Goods\n${phone}\nThank you for shopping\nTotal $5.00`).currency;
+  const { value, runnersUp } = currencyAt('780-555-0100');
+  expect([value, ...runnersUp]).toContain('CAD');
+  expect(currencyAt('603-555-0100')).toMatchObject({ value: 'USD', doubtful: false, runnersUp: [] });
 });
 
 it('leaves every field empty that has no evidence', () => {

@@ -85,8 +85,12 @@ export function findMerchant(
       address.parts.slice(1).map((town) => squeeze(town).replace(/^\d+/, '')),
     ),
   };
+  // Under a logo without letters, a chain prints only its branch's town.
+  const isOnlyTown = ({ letters, brand, inWebAddress, name }: Testimony): boolean =>
+    survey.towns.includes(letters) && !brand && !inWebAddress && !name.hasLegalForm;
+  const named = all.filter((testimony) => !isOnlyTown(testimony));
   const verdict = sheet.judge('merchant', {
-    candidates: all.map((testimony) => ({
+    candidates: named.map((testimony) => ({
       value: testimony.value,
       cell: testimony.name.cell,
       testimony,

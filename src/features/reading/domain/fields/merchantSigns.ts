@@ -41,6 +41,12 @@ const isOnlyTrade = (name: PrintedName): boolean =>
 const isConfirmed = ({ brand, spellsDomain, mentions, name }: Testimony): boolean =>
   brand !== undefined || spellsDomain || (mentions > 0 && !name.isJoined);
 
+/** A name may begin with an article: "Les Vins du Port". */
+function isSentence({ text }: PrintedName): boolean {
+  const words = foldInPlace(text).split(' ');
+  return words.slice(1).filter(isParticle).length > 1 || words.length > 6;
+}
+
 function placeSigns(
   { name, sources }: Testimony,
   { all, parties, headRows, firstPage, itemCells, isOrder }: Survey,
@@ -87,13 +93,15 @@ function placeSigns(
 function supportSigns(testimony: Testimony, { all, country, knownKeys }: Survey): Signs {
   const { name, value, letters, brand, inWebAddress, spellsDomain, mentions } = testimony;
   const others = all.filter((other) => other !== testimony);
-  const wholes = others.filter((other) => isPartOf(letters, other.letters));
+  const wholes = others.filter((other) => isPartOf(letters, other.letters) && other.name.source !== 'domain');
+  // A trade turns up again whatever the shop is called.
+  const isTelling = !isOnlyTrade(name);
   return {
     pro: {
-      agreeingPlaces: isOnlyTrade(name) ? 0 : Math.min(countAgreeingPlaces(testimony, all), MOST_WITNESSES),
-      inWebAddress,
+      agreeingPlaces: isTelling ? Math.min(countAgreeingPlaces(testimony, all), MOST_WITNESSES) : 0,
+      inWebAddress: inWebAddress && isTelling,
       spellsDomain,
-      repeated: mentions > 0 && name.source !== 'domain',
+      repeated: mentions > 0 && name.source !== 'domain' && isTelling,
       // A shop that the user knows is as telling as a brand.
       known: brand !== undefined || knownKeys.has(nameKey(value)),
       tradeWord: says(name, 'trade') && !isOnlyTrade(name),
@@ -101,8 +109,7 @@ function supportSigns(testimony: Testimony, { all, country, knownKeys }: Survey)
     contra: {
       foreignBrand: brand !== undefined && !tradesIn(brand, country),
       pieceOfConfirmedName: wholes.some(isConfirmed),
-      pieceOfOtherName:
-        !brand && wholes.some((whole) => !whole.name.isJoined && whole.name.source !== 'domain'),
+      pieceOfOtherName: !brand && wholes.some(({ name: whole }) => !whole.isJoined && !isSentence(whole)),
       addsToConfirmedName:
         !brand &&
         others.some(
@@ -131,10 +138,11 @@ function wordingSigns({ name, letters, brand }: Testimony, { towns, addressText 
     advert: says(name, 'advert') || cell.text.includes('!'),
     button:
       2 * lettersIn(name.phrases.filter((phrase) => means(phrase, 'button', 'mailbox'))) > letters.length,
-    sentence: words.filter(isParticle).length > 1 || words.length > 6,
+    sentence: isSentence(name),
     cutFromSentence:
       name.source === 'head' &&
-      /^\W*[a-z]+ [a-z]+ /.test(cell.text.slice(cell.text.indexOf(text) + text.length)),
+      (/^\W*[a-z]+ [a-z]+ /.test(cell.text.slice(cell.text.indexOf(text) + text.length)) ||
+        (/^[a-z]+ [A-Z]/.test(text) && isParticle(words[0]!))),
     slogan: words.length > 2 && words.slice(1).some((word) => word.length > 3 && text.includes(` ${word}`)),
     paperwork:
       !name.hasLegalForm &&
@@ -173,7 +181,6 @@ export function trustIn(testimony: Testimony, { pro, contra }: Signs): Signs {
       legalForm: name.hasLegalForm,
       tradeWord: pro.tradeWord!,
       namesSellersBlock: pro.namesSellersBlock!,
-      topOfPage: pro.topOfPage === 1,
     },
     contra: {
       ...(isUnconfirmed && legibilityOf(name.cell)),

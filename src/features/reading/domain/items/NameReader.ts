@@ -25,7 +25,10 @@ export class NameReader {
   private readonly wraps = new Map<Wording, Wrap | undefined>();
   private readonly runOns = new Map<Wording, Wrap['reason'] | undefined>();
 
-  constructor(readonly rows: readonly ItemRow[]) {}
+  constructor(
+    readonly rows: readonly ItemRow[],
+    readonly isSlip: boolean,
+  ) {}
 
   lookOf(name: Wording): Look {
     return remembered(this.looks, name, () => lookOf(name));
@@ -60,12 +63,14 @@ export class NameReader {
     const runOn = this.runOnOf(name, row);
     if (runOn === 'sure') return [];
     const look = this.lookOf(name);
+    // A till cuts a long name off, so the line above a price is seldom its start.
+    const isTillsLine = this.isSlip && row === item;
     const pro = { ...place.pro, counted: name.isCounted || name.isLabelled, fuel: look.isFuel };
     const contra = {
       ...place.contra,
       ...look.contra,
-      afterFullLine: runOn === 'full',
-      afterLongLine: runOn === 'long',
+      afterFullLine: runOn === 'full' && !isTillsLine,
+      afterLongLine: runOn === 'long' && !isTillsLine,
     };
 
     const readings: Reading[] = [];
@@ -79,6 +84,7 @@ export class NameReader {
       if (wrap?.reason !== 'sure') {
         const ending = {
           joinsUnderPrice: row === item && row.line.source === 'ocr' && count('long', 'full'),
+          joinsOnSlip: this.isSlip && count('full', 'long', 'maker', 'aligned'),
           joinsOther: wraps.some((one) => !this.fitsName(one)),
           cutsFull: wrap?.reason === 'full',
           onlyMaker: wrap?.reason === 'maker' && wraps.length === 0,

@@ -2,6 +2,7 @@ import type { Cents } from '@/src/utils/money';
 
 import type { Candidate } from '../judging/ballot';
 import type { Signs } from '../judging/model';
+import type { Medium } from '../layout/medium';
 import type { ItemRow } from './itemRows';
 import { goodsIn, listingsOf, type Listing } from './listings';
 import { NameReader, type Reading } from './NameReader';
@@ -117,8 +118,8 @@ function unpricedCandidates(reader: NameReader): ItemCandidate[] {
 }
 
 /** Rival rows, each under its rival names. Items without a price are looked for only where no prices add up. */
-export function candidatesOf(rows: readonly ItemRow[], total?: Cents): ItemCandidate[] {
-  const reader = new NameReader(rows);
+export function candidatesOf(rows: readonly ItemRow[], medium: Medium, total?: Cents): ItemCandidate[] {
+  const reader = new NameReader(rows, medium === 'slip');
   const listings = listingsOf(rows, total);
   const sums = sumsToReach(rows, total);
   let isProven = false;

@@ -1,4 +1,4 @@
-import { overlapOf, says, type Cell, type Line } from '../layout/lines';
+import { means, overlapOf, says, type Cell, type Line } from '../layout/lines';
 import { highest } from '../statistics';
 
 /** The heads of an item table. */
@@ -6,6 +6,8 @@ export interface Columns {
   heads: Cell[];
   /** The head of the names. */
   description?: Cell;
+  /** The last head, if it speaks of tax alone. */
+  taxRate?: Cell;
 }
 
 const LONGEST_SINGLE_HEAD = 40;
@@ -21,7 +23,9 @@ export function columnsOn(line: Line): Columns | undefined {
   const description =
     descriptions.findLast((cell) => !says(cell, 'number', 'itemDetail', 'price', 'total', 'quantity')) ??
     descriptions.at(-1);
-  return { heads: cells, description };
+  const last = cells.at(-1)!;
+  const isTax = last.phrases.length > 0 && last.phrases.every((phrase) => means(phrase, 'tax'));
+  return { heads: cells, description, taxRate: isTax ? last : undefined };
 }
 
 /** Undefined where the table names no column for its descriptions. */

@@ -1,13 +1,14 @@
 import type { Cents } from '@/src/utils/money';
 
 import type { Term } from '../languages/Vocabulary';
-import { says, type Cell, type Line } from '../layout/lines';
+import { overlapOf, says, type Cell, type Line } from '../layout/lines';
 import type { Sheet } from '../Sheet';
 import { grouped } from '../statistics';
 import type { Entry } from '../sums/entries';
+import { PAYMENTS } from '../sums/roles';
 import { columnsOn, type Columns } from './columns';
 import { ALL_FORMULA, wordingsOn, type Wording } from './names';
-import { clarityOf, FAINT_LABEL, kindOf, type RowKind } from './rowKinds';
+import { clarityOf, FAINT_LABEL, isSum, kindOf, type RowKind } from './rowKinds';
 
 export interface Price {
   cents: Cents;
@@ -90,7 +91,33 @@ function rowOf(line: Line, index: number, entries?: readonly Entry[]): ItemRow {
   return row;
 }
 
+/** A last column of tax rates, such as "20,00", holds no prices. */
+function withoutTaxRate(entries?: readonly Entry[], columns?: Columns): readonly Entry[] | undefined {
+  if (!entries || entries.length < 2 || !columns?.taxRate) return entries;
+  const { cell, end, line } = entries.at(-1)!;
+  return end === line.text.length && overlapOf(cell, columns.taxRate) > 0 ? entries.slice(0, -1) : entries;
+}
+
+/** Nothing is paid between two items: "Deposit" is a bottle's there, and "Liquides" are drinks. */
+function keepPaymentsOutOfGoods(rows: readonly ItemRow[], isPayment: (row: ItemRow) => boolean): void {
+  const firstSum = rows.findIndex((row) => isSum(row.kind) && !isPayment(row));
+  const goods = rows.filter(({ kind, index }) => kind === 'goods' && index < firstSum);
+  for (const row of rows.slice(goods[0]?.index, goods.at(-1)?.index ?? 0)) {
+    if (row.kind !== 'total' || 2 * row.price!.cents > rows[firstSum]!.price!.cents) continue;
+    if (row.line.amounts.length === 1) row.kind = 'charge';
+    else Object.assign(row, { kind: 'goods', names: row.wordings, price: { ...row.price, labelClarity: 0 } });
+  }
+}
+
 export function itemRowsOf({ lines, entries }: Pick<Sheet, 'lines' | 'entries'>): ItemRow[] {
   const entriesOn = grouped(entries, ({ line }) => line);
-  return lines.map((line, index) => rowOf(line, index, entriesOn.get(line)));
+  const rows: ItemRow[] = [];
+  let columns: Columns | undefined;
+  for (const line of lines) {
+    const row = rowOf(line, rows.length, withoutTaxRate(entriesOn.get(line), columns));
+    columns = isSum(row.kind) ? undefined : (row.columns ?? columns);
+    rows.push(row);
+  }
+  keepPaymentsOutOfGoods(rows, ({ line }) => PAYMENTS.includes(entriesOn.get(line)!.at(-1)!.role));
+  return rows;
 }

@@ -25,13 +25,13 @@ export function listingsOf(rows: readonly ItemRow[], total?: Cents): Listing[] {
   const listings: Listing[] = [];
   let current: Listing = { rows: [], opener: 'top', isAfterTotal: false };
   let hasGoods = false;
-  let [running, count] = [0, 0];
+  let [running, undiscounted, count] = [0, 0, 0];
 
   function open(opener: Listing['opener'], closer?: ItemRow): void {
     if (current.rows.length > 0) listings.push(Object.assign(current, { closer }));
     const isAfterTotal = current.isAfterTotal || (opener === 'total' && hasGoods);
     current = { rows: [], opener, isAfterTotal };
-    [running, count] = [0, 0];
+    [running, undiscounted, count] = [0, 0, 0];
   }
 
   /** The table goes on, after a section's sum, a shipment's or a page's. */
@@ -71,12 +71,16 @@ export function listingsOf(rows: readonly ItemRow[], total?: Cents): Listing[] {
         earlier.closer = row;
       }
       open(kind, row);
-    } else if (kind === 'goods' && isUnlabelledSum(row, running, count, total)) {
+    } else if (
+      kind === 'goods' &&
+      [running, undiscounted].some((cents) => isUnlabelledSum(row, cents, count, total))
+    ) {
       row.kind = price!.cents === total ? 'total' : 'subtotal';
       open(row.kind, row);
     } else if (kind === 'goods' || kind === 'charge' || kind === 'reduction') {
       current.rows.push(row);
       running += kind === 'reduction' ? -price!.cents : price!.cents;
+      if (kind !== 'reduction') undiscounted += price!.cents;
       if (kind === 'goods') count++;
       hasGoods ||= kind === 'goods' && current.opener !== 'subtotal';
     }

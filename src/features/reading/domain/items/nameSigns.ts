@@ -25,6 +25,9 @@ const PROPER_WORD = /(?<![A-Za-zÀ-ÿ\d])(?:[A-Za-zÀ-ÿŒœ]{3,4}(?![A-Za-zÀ-�
 const CAPTION = /^[^:\s\d]+(?: [^:\s]+){0,2} ?:(?!\d)/;
 const HOUSE_NUMBER = /^\d{2,5},? \D+$|^\D+ \d{1,3}[a-z]?$/;
 const POSTCODE = /(?:^|\W )\d{5} [A-ZÀ-Þ][a-zß-ÿ]+$|, [A-Z]{2},? \d{5}|, [A-Z][a-z]+ \d{5}$/;
+/** ">>> PATES" or "21-GROCERY". */
+const AISLE = /^(?:>{2,} ?|\d\d-)[A-Z0 &/.-]+$/;
+const TIME = /\b[0-2]\d:[0-5]\d\b/;
 const FEW_LETTERS = 4;
 const FEW_WORDS = 4;
 const MUCH_FORMULA = 0.25;
@@ -37,6 +40,8 @@ function isOfLetterhead({ cell, printed, formula, words }: Wording): boolean {
   if (amounts.length > 0) return formula > MUCH_FORMULA && says(cell, ...COURTESIES);
   // A receipt opens with the shop's name.
   if (page === 0 && row === 0 && words.length <= FEW_WORDS) return true;
+  // "Store 276"
+  if (words.length === 1 && says(cell, 'trade') && /\d{3}$/.test(printed)) return true;
   const labelsSomething = cell.phrases.some(
     (phrase) =>
       means(phrase, ...LABELS) &&
@@ -49,7 +54,8 @@ function isOfLetterhead({ cell, printed, formula, words }: Wording): boolean {
 function statesTerms({ cell, formula, words }: Wording): boolean {
   if (formula <= MUCH_FORMULA) return false;
   return (
-    says(cell, 'warranty', 'returns', 'days') ||
+    says(cell, 'warranty', 'returns') ||
+    (says(cell, 'days') && /\d/.test(cell.text)) ||
     (words.length <= FEW_WORDS && says(cell, 'discount', 'shipping'))
   );
 }
@@ -65,17 +71,18 @@ export function lookOf(wording: Wording): Look {
   const isCode =
     letters === 0 ||
     (cell.line.cells.length > 2 && /^[A-Z]{3}$/.test(text)) ||
-    (!text.includes(' ') && /\d.*\d/.test(text));
+    (!text.includes(' ') && /\d.*\d|-.+-\d/.test(text));
   const contra = {
     variant: wordsOf('variant') >= length || (length <= FEW_WORDS && text.includes(' / ')),
-    department: wordsOf('department') >= length && cell.line.amounts.length === 0,
+    department:
+      (wordsOf('department') >= length || AISLE.test(cell.line.text)) && cell.line.amounts.length === 0,
     mostlyFigures: countLetters(text) * 2 < text.replace(/\W/g, '').length,
     short: text.length < FEW_LETTERS,
     formula,
     sentence:
       Math.min(wordsOf('personal'), 2) + Number(words.length >= FEW_WORDS && /[a-z]{3}[.!?]$/.test(text)),
     caption: !isLabelled && CAPTION.test(printed),
-    dated: cell.line.dates.some(({ start }) => start >= cell.start && start < cell.end),
+    dated: TIME.test(text) || cell.line.dates.some(({ start }) => start >= cell.start && start < cell.end),
     letterhead: isOfLetterhead(wording),
     terms: statesTerms(wording),
   };

@@ -4,6 +4,7 @@ import { says } from '../layout/lines';
 import { grouped, quantile } from '../statistics';
 import { repairDigits } from '../tokens/digits';
 import type { ItemRow } from './itemRows';
+import { isSum } from './rowKinds';
 
 /** How many rows from its line total a unit price may stand. */
 const UNIT_REACH = 2;
@@ -67,8 +68,6 @@ function joinPrices(upper: ItemRow, lower: ItemRow, rows: readonly ItemRow[]): v
   upper.price = { ...first, cents, rival: first.cents + second.cents - cents };
   lower.kind = 'text';
 }
-
-const isSum = (kind: ItemRow['kind']): boolean => kind === 'total' || kind === 'subtotal';
 
 function joinPricesOfBlocks(rows: readonly ItemRow[]): void {
   // Where each block ends with a "Total", that word stands on the page more than once.

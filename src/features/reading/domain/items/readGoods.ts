@@ -104,7 +104,7 @@ export function readGoods(sheet: Sheet): Goods {
   const rows = itemRowsOf(sheet);
   settlePrices(rows, sheet.total?.value);
   const verdict = sheet.judge('product', {
-    candidates: candidatesOf(rows, sheet.total?.value),
+    candidates: candidatesOf(rows, sheet.medium, sheet.total?.value),
     agree,
     trustIn,
   });

@@ -32,6 +32,7 @@ export function readingsOf(item: ItemRow, reader: NameReader, columns?: Columns,
   const ownNames = beside.filter(
     ({ name, look }) => !reader.runOnOf(name, item) && (look.isName || name.isCounted),
   );
+  const hasOwnWords = beside.some(({ name, look }) => /[a-z]{4}/i.test(name.text) && !look.contra.variant);
   const substance = mostSubstance(spots);
   const code = beside.find(({ look, name }) => look.substance === 0 && /\d/.test(name.text));
   const outdoes = ({ row, name, look }: Spot, neighbour: Spot): boolean => {
@@ -68,6 +69,7 @@ export function readingsOf(item: ItemRow, reader: NameReader, columns?: Columns,
         overTitle: title !== undefined && row.index < title.row.index,
         besideIsNamed: isRival,
         besideIsNamedOnSlip: isRival && name.text === name.text.toUpperCase(),
+        leavesWordsOnSlip: reader.isSlip && step !== 0 && hasOwnWords,
         otherSide: side !== undefined && spot !== title && step === (side === 'below' ? -1 : 1),
         strayRows: spot !== title && Math.log1p(strays),
         beyondLetterhead: spot.isBeyondLetterhead,

@@ -19,6 +19,8 @@ export type RowKind =
   | 'carryOver'
   | 'total'; // or a payment
 
+export const isSum = (kind: RowKind): boolean => kind === 'total' || kind === 'subtotal';
+
 interface Worded {
   line: Line;
   wordings: readonly Wording[];

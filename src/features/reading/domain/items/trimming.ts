@@ -10,8 +10,9 @@ const BEFORE_NAME = new RegExp(
     /[^A-Za-zÀ-ÿŒ\d[]/, // bullets and stars
     /\[[\w-]+\]|\d{5,}(?![\d-])|\d{3,}(?:[.-]\d{2,}){1,3} |(?=\w*\d{4})[\dA-Z]{9,} /, // article numbers
     COUNT,
+    /\d{1,2}\)(?=\d{5})/,
     /\d{1,4}\.? (?![a-z]{1,2} |%|(?:Y(?:ear|EAR|R)|J(?:ahre|AHRE)|P(?:ack|ACK|iece|IECE|ort|ORT)|Seater|Tier|Inch|Zoll)\b)|\d[.,]\d{3} (?=[A-Z][A-Za-z]{2})|\d(?=[A-Z][A-Za-z]{3})/, // a bare quantity or position
-    /[A-CxX] (?=\w{3})/, // a tax code
+    /[A-CxX] (?=\w{3})|[A-Z]{1,2} (?=\w?\d{6})/, // a tax code
   )}+`,
 );
 const AFTER_NAME = new RegExp(

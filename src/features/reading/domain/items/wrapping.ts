@@ -99,6 +99,10 @@ export function wrapOf(name: Wording, row: ItemRow, rows: readonly ItemRow[]): W
     const isOtherEntry = next.kind !== 'text' && (next.kind !== 'goods' || row.kind === 'goods');
     const isPartOfMenu = /^\d{1,2} [A-Z][a-z]/.test(rest.printed) && /^\d{1,2}\s/.test(row.line.text);
     const repeats = rest.words[0] === name.words[0] && rest.words[1] === name.words[1];
+    const after = rows[next.index + 1];
+    const hasOwnPrice = next.index > row.index + 1 && after?.kind === 'goods' && after.names.length === 0;
+    const hasArticleNumber = next.kind === 'goods' && /^\d{5}/.test(rest.printed);
+    if (hasOwnPrice || hasArticleNumber) break;
     if (!isClose || isOtherEntry || isPartOfMenu || repeats || isDetail(rest)) break;
     const reason = reasonFor(name, rest, rows.slice(Math.max(row.index - NEARBY, 0), next.index + NEARBY));
     const isMaker =

@@ -100,7 +100,7 @@ export const englishWords: Vocabulary = {
       ordering from, ordering with, confirmation from, eating at, buying from, thanks from`,
     courtesy:
       'thank, thanks, thank you, welcome, please, come again, feedback, tell us, visit, regards, enjoy',
-    service: `cashier, server, served, operator, till, register, lane, table, guests, guest, covers, manager, host,
+    service: `cashier, server, served, operator, till, register, drawer, lane, table, guests, guest, covers, manager, host,
       open, opening hours, time, eat in, dine in, take out, take away, to go, drive thru, salesperson, associate,
       customer service, customer services, customer care`,
     trade: `store, stores, shop, market, mart, supermarket, pharmacy, restaurant, cafe, coffee, bakery,

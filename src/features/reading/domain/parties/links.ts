@@ -1,5 +1,7 @@
 import { getDomain, getDomainWithoutSuffix } from 'tldts';
 
+import { brandAtHost } from '@/src/shops/brands';
+import { SERVICES } from '@/src/shops/intermediaries';
 import { shopSiteAt } from '@/src/shops/shopSite';
 import { parseWebAddress } from '@/src/shops/webAddress';
 
@@ -28,6 +30,8 @@ const LINK = new RegExp(
   String.raw`(?<![\w.@äöü-])(?:([\wäöü.+-]{1,64}) ?@ ?(${HOST}[a-z]{2,12})|(?:https?:\/\/|(?=www\.))(${HOST}[a-z]{2,12})|(${HOST}(?:${ENDINGS})))(?![\w@-]|:\w)`,
   'gi',
 );
+const MAIL_WITHOUT_AT_SIGN = /\be?-?[mn]a[il1]{2} ?: ?(?!.*www)([\w. -]{3,64}?) ?(\.[a-z]{2,3})$/;
+const LETTER_LIKE_DIGIT = 'olz34sb7bg';
 const MOST_LINES = 80;
 const SHORTEST_PART = 4;
 const SURVEY = /survey|feedback|listens|sondage|umfrage|views|^tell/;
@@ -42,12 +46,26 @@ const closeGaps = (text: string): string =>
     .replace(/\bww\.(?=\w)/, 'www.')
     .replace(/@ (?=\w+\.)/, '@');
 
+/** OCR takes an @ for a letter. A mail service's name shows where it stood; without one the rest is no website. */
+const restoreAtSign = (text: string): string =>
+  text.replace(MAIL_WITHOUT_AT_SIGN, (_, name: string, ending: string) => {
+    const at = [...name].findIndex((_letter, index) => index > 0 && SERVICES.has(name.slice(index + 1)));
+    return at < 0 ? '' : `${name.slice(0, at)}@${name.slice(at + 1)}${ending}`;
+  });
+
+/** OCR reads a brand's host with digits for letters: "1id1.co.uk". */
+function withLetters(host: string): string {
+  const lettered = host.replace(/\d/g, (digit) => LETTER_LIKE_DIGIT[Number(digit)]!);
+  return lettered !== host && !brandAtHost(host) && brandAtHost(lettered) ? lettered : host;
+}
+
 function linksIn(cell: Cell, siteAt: typeof shopSiteAt): Link[] {
   const { line } = cell;
   // An accent in an address that OCR has read is a speck.
-  const printed = line.source === 'ocr' ? line.folded.slice(cell.start, cell.end) : cell.text;
+  const printed = line.source === 'ocr' ? restoreAtSign(line.folded.slice(cell.start, cell.end)) : cell.text;
   return matchesIn(closeGaps(printed), LINK).flatMap(([, user, mailHost, webHost, bareHost]): Link[] => {
-    const host = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
+    const read = (mailHost ?? webHost ?? getDomain(bareHost!) ?? '').toLowerCase();
+    const host = line.source === 'ocr' ? withLetters(read) : read;
     const label = (user || parseWebAddress(host) ? getDomainWithoutSuffix(host) : null) ?? '';
     // "PAIN.DE MIE" is an abbreviation.
     if (label.length < 2 || (bareHost && line.amounts.length > 0)) return [];

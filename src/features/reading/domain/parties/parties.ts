@@ -3,7 +3,6 @@ import type { Signs } from '../judging/model';
 import { says, type Cell, type Line } from '../layout/lines';
 import { recipientOn, senderOn, type Mailbox } from '../layout/mailHeaders';
 import type { Sheet } from '../Sheet';
-import { quantile } from '../statistics';
 import type { Finding } from '../TextReader';
 import { squeeze } from '../tokens/letters';
 import { findAddressBlocks, type Party } from './addressBlocks';
@@ -25,30 +24,7 @@ export interface Parties {
   inLetter: boolean;
 }
 
-/** In characters. Till slips and phone screens are narrower. */
-const LETTER_WIDTH = 62;
 const MAIL_HEAD_ROWS = 14;
-
-function isLetter(lines: readonly Line[]): boolean {
-  const cells = lines.filter(({ page }) => page === lines[0]!.page).flatMap((line) => line.cells);
-  const characterWidth = quantile(
-    cells.map(({ left, right, text }) => (right - left) / text.length),
-    0.5,
-  );
-  const width =
-    quantile(
-      cells.map(({ right }) => right),
-      1,
-    ) -
-    quantile(
-      cells.map(({ left }) => left),
-      0,
-    );
-  return (
-    width / characterWidth > LETTER_WIDTH &&
-    !lines.some((line) => says(line, 'change') && line.amounts.length > 0)
-  );
-}
 
 function trustIn({ pro, cell, address }: Party): Signs {
   return {
@@ -76,9 +52,9 @@ function correspondents(lines: readonly Line[]): { sender?: Mailbox; recipients:
 }
 
 /** Tells the seller's blocks from the buyer's. */
-export function findParties({ lines, margins, judge }: Sheet): Parties {
+export function findParties({ lines, margins, medium, judge }: Sheet): Parties {
   const cells = lines.flatMap((line) => line.cells);
-  const inLetter = isLetter(lines);
+  const inLetter = medium === 'letter';
   const { sender, recipients } = correspondents(lines);
   const links = findLinks([...lines, ...margins]);
   const parties = findAddressBlocks(lines, links, inLetter);

@@ -44,7 +44,10 @@ function isForOneRate(line: Line, phrases: readonly Phrase[]): boolean {
 
 function labelIn(line: Line, { start, end }: Span): Label {
   const text = line.text.slice(start, end);
-  const phrases = within(line.phrases, start, end);
+  // A misread € and the amount's first digit may spell "CB".
+  const phrases = within(line.phrases, start, end).filter(
+    (phrase) => phrase.end <= end || phrase.end - phrase.start > 2,
+  );
   const role = roleOf(phrases.map(({ terms }) => terms));
   if (role === 'item') {
     if (text.length > LONGEST_MISREAD || !/[a-z]{3}/i.test(text)) return UNLABELLED;

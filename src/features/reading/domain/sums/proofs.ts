@@ -7,7 +7,13 @@ import type { Step } from './steps';
 
 /** Each of these arrives at an amount without its label. */
 type Proof =
-  'paidInFull' | 'paidInParts' | 'handedLessChange' | 'netPlusTax' | 'sumOfItems' | 'adjustedSubtotal';
+  | 'paidInFull'
+  | 'paidInParts'
+  | 'handedLessChange'
+  | 'netPlusTax'
+  | 'sumOfItems'
+  | 'adjustedSubtotal'
+  | 'settled';
 
 /** An amount that could be the total. One that only follows from the sums is printed nowhere. */
 export interface Claim {
@@ -17,12 +23,17 @@ export interface Claim {
   proofCount: number;
 }
 
-export function claimsOf(entries: readonly Entry[], adjustments: readonly Step[]): Claim[] {
+export function claimsOf(
+  entries: readonly Entry[],
+  adjustments: readonly Step[],
+  settlements: readonly Step[],
+): Claim[] {
   const afterChange = totalsFromChange(entries);
   const inParts = totalsFromSplitPayment(entries);
   const withTax = totalsFromTax(entries);
   const ofItems = new Set(sumsOfItems(entries).map(({ cents }) => cents));
   const adjusted = new Set(adjustments.map(({ to }) => to.cents));
+  const settled = new Set(settlements.map(({ from }) => from.cents));
   const paysExactly = ({ role, clarity }: Entry): boolean =>
     clarity > 0.5 && (role === 'card' || ((role === 'cash' || role === 'paid') && afterChange.size === 0));
 
@@ -39,6 +50,7 @@ export function claimsOf(entries: readonly Entry[], adjustments: readonly Step[]
         netPlusTax: withTax.has(cents),
         sumOfItems: ofItems.has(cents),
         adjustedSubtotal: adjusted.has(cents),
+        settled: settled.has(cents),
       };
       return { cents, printed, proofs, proofCount: Object.values(proofs).filter(Boolean).length };
     });

@@ -27,7 +27,7 @@ const MINUS_BEFORE = new RegExp(String.raw`(?:(?<![\d-])[-–]|(?:^|\t)[-–] )(
 const CONTEXT = 8;
 /** At the end of a line: 4,421 for "4,42 1", 48:69, or 12 99. */
 const BLURRED =
-  /(?<=\t|[a-z:] )(?:(\d{1,4})[.,](\d\d)[1-9]\d?|(\d{1,4})[:;']([6-9]\d)|([1-9]\d{0,2}) (\d\d)(?= ?€|$))(?: ?[€e]| [a-d])?$/;
+  /(?<=\t|[a-z:] )(?:(\d{1,4})[.,](\d\d)(?:[1-9]\d?|(?<=\d\t\d+.\d\d)0)|(\d{1,4})[:;']([6-9]\d)|([1-9]\d{0,2}) (\d\d)(?= ?€|$))(?: ?[€e]| [a-d])?$/;
 
 const WITHOUT_CENTS = /(?<=^\D+[\t :])([1-9]\d{1,3})[.,]?$/;
 
@@ -56,17 +56,13 @@ export function findAmounts(folded: string, isSum = false): PrintedAmount[] {
       withoutQuantity: whole.includes(' ') ? toCents(whole.slice(whole.indexOf(' ')), hundredths) : undefined,
     });
   }
-  const blurred =
-    amounts.length === 0 ? (BLURRED.exec(folded) ?? (isSum ? WITHOUT_CENTS.exec(folded) : null)) : null;
+  const last = amounts.at(-1);
+  if (last?.end === folded.length) return amounts;
+  const blurred = BLURRED.exec(folded) ?? (isSum && !last ? WITHOUT_CENTS.exec(folded) : null);
   if (!blurred) return amounts;
   const [whole = '', fraction = '00'] = blurred.slice(1).filter(Boolean);
-  return [
-    {
-      start: blurred.index,
-      end: folded.length,
-      cents: toCents(whole, fraction),
-      negative: false,
-      blurred: true,
-    },
-  ];
+  const cents = toCents(whole, fraction);
+  // Behind another amount, it has to be the line total of that unit price.
+  if (last && (blurred.index < last.end || cents % last.cents !== 0)) return amounts;
+  return [...amounts, { start: blurred.index, end: folded.length, cents, negative: false, blurred: true }];
 }

@@ -6,8 +6,16 @@ import { generatedOrders } from './generatedOrders';
 import { GERMAN_PAGES } from './germanPages';
 import { MORE_SHOPS } from './moreShops';
 import { TABLES } from './tables';
+import { TILL_SLIPS } from './tillSlips';
 
-export const ITEM_SAMPLES = [...ENGLISH_PAGES, ...GERMAN_PAGES, ...FRENCH_PAGES, ...TABLES, ...MORE_SHOPS];
+export const ITEM_SAMPLES = [
+  ...ENGLISH_PAGES,
+  ...GERMAN_PAGES,
+  ...FRENCH_PAGES,
+  ...TABLES,
+  ...MORE_SHOPS,
+  ...TILL_SLIPS,
+];
 
 /** The same receipts, labelled with their dearest item. */
 export const PRODUCT_SAMPLES = ITEM_SAMPLES.map(([name, text, items]): Sample => {

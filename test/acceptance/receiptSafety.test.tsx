@@ -87,3 +87,14 @@ test('saved receipts are read in the background, but not during a capture', asyn
   fireEvent.changeText(screen.getByRole('searchbox'), 'ha77120');
   expect(await screen.findByRole('button', { name: /^Toaster.*Order number: HA-77120/ })).toBeOnTheScreen();
 });
+
+test('a launch is no capture, so a short visit reads saved receipts too', async () => {
+  await seedInvoice();
+  await launchApp('/');
+  await screen.findByRole('searchbox');
+  await wait(3000);
+  await wait(3000);
+  await waitFor(async () => expect(await readDb((db) => db.$count(transcripts))).toBe(1), {
+    timeout: 10_000,
+  });
+});

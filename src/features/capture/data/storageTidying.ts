@@ -14,7 +14,8 @@ export async function draftFilePaths(db: Db): Promise<string[]> {
 
 /** Removes the drafts that were left empty, and the files that neither a receipt nor a draft names. */
 export async function tidyStorage(): Promise<void> {
-  const pathsInUse = await writeDb(['drafts'], async (db) => {
+  // No screen shows such a draft, and a change to drafts would hold up the reading of saved receipts.
+  const pathsInUse = await writeDb([], async (db) => {
     for (const { draft, updatedAt } of await listDrafts(db)) {
       if (!draft.hasContent && updatedAt < Date.now() - EMPTY_DRAFT_LIFE_MS) await deleteDraft(db, draft);
     }

@@ -151,7 +151,7 @@ function trustIn({ day, usual, sighting, pro, contra }: Choice, choices: readonl
   const isTwin = (other: Choice): boolean =>
     other.sighting !== sighting && Boolean(other.pro.withTime) && distance(other.day, day) === 1;
   return {
-    pro: { calledSo: sighting.datesPurchase || Boolean(pro.withTime), printedAgain: !isAlone },
+    pro: { calledSo: sighting.datesPurchase || Boolean(pro.withTime) },
     contra: {
       ...(isAlone && legibilityOf(sighting.cell)),
       orderGuessed: pro.weekdayFits || pro.nearOtherDate ? 0 : 1 - usual,

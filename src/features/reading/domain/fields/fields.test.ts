@@ -321,6 +321,12 @@ it("offers Canada's dollar beside a Canadian area code, and only there", () => {
   expect(currencyAt('603-555-0100')).toMatchObject({ value: 'USD', doubtful: false, runnersUp: [] });
 });
 
+it('gives a product the capital that OCR took for a small letter, and leaves exact text alone', () => {
+  const [page] = pagesFromPlainText('Laden Nord\nstehlampe Orion      59,00\nSumme      59,00');
+  expect(readPages([{ ...page, source: 'ocr' }]).product).toBe('Stehlampe Orion');
+  expect(readPages([page]).product).toBe('stehlampe Orion');
+});
+
 it('leaves every field empty that has no evidence', () => {
   expect(fieldsOf('')).toEqual({});
   expect(fieldsOf('*** 12 ***\n-----')).toEqual({});

@@ -168,16 +168,11 @@ export function signsOf(testimony: Testimony, survey: Survey): Signs {
 }
 
 export function trustIn(testimony: Testimony, { pro, contra }: Signs): Signs {
-  const { name, brand, value, isExactBrand } = testimony;
+  const { name, brand, value } = testimony;
   const isUnconfirmed = !isConfirmed(testimony);
-  const witnesses =
-    Math.max(Number(pro.agreeingPlaces), Number(pro.repeated)) +
-    Number(pro.inWebAddress) +
-    Number(isExactBrand);
   const words = foldInPlace(value).match(/[a-z]{3,}/g) ?? [];
   return {
     pro: {
-      secondWitness: witnesses > 0,
       legalForm: name.hasLegalForm,
       tradeWord: pro.tradeWord!,
       namesSellersBlock: pro.namesSellersBlock!,

@@ -155,11 +155,10 @@ export function findOrderNumber(references: readonly Reference[], judge: Judge):
   );
   return judge('orderNumber', {
     candidates: references.filter(({ kind }) => !hasOrder || kind !== 'invoice'),
-    trustIn: ({ value, cell, contra }) => ({
+    trustIn: ({ value, cell }) => ({
       pro: { printedAgain: references.some((other) => other.value === value && other.cell !== cell) },
       contra: {
         ...legibilityOf(cell),
-        onCardSlip: contra.onCardSlip ?? false,
         lookalikes: cell?.line.source === 'ocr' && /[OIl]\d|\d[OIl]/.test(value),
       },
     }),

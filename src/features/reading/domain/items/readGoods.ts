@@ -59,6 +59,10 @@ function trustIn({ cell, table, value, pro, contra, amount, reading, row }: Item
   };
 }
 
+/** OCR cannot tell these letters from their capitals. A name that has other capitals begins with one. */
+const withCapital = (name: string): string =>
+  name.replace(/^[cosuvwxz](?=[a-zß-ÿ]{2}.* [A-ZÀ-Þ][a-zß-ÿ])/, (letter) => letter.toUpperCase());
+
 type Named = Pick<ItemCandidate, 'row' | 'value' | 'amount'> & { cell: Cell; firstRow: number };
 
 /** The best name for each item of the winner's table, in the order of the page. No line names two items. */
@@ -112,7 +116,9 @@ export function readGoods(sheet: Sheet): Goods {
 
   const { finding, winner, standings } = verdict;
   const ranked = standings.map(({ candidate }) => candidate);
-  const spelt = (name: string): string => polish(name, sheet.language, sheet.lines[0]!.source);
+  const { source } = sheet.lines[0]!;
+  const spelt = (name: string): string =>
+    polish(source === 'ocr' ? withCapital(name) : name, sheet.language, source);
   const chosen = itemsBeside(winner, ranked, rows);
   const items = chosen.map((item, index) => ({
     name: spelt(item.value),

@@ -22,8 +22,6 @@ export interface Testimony {
   /** The value, squeezed. */
   letters: string;
   brand?: Brand;
-  /** The brand is the whole name, letter for letter. */
-  isExactBrand: boolean;
   inWebAddress: boolean;
   spellsDomain: boolean;
   /** How many other lines print it. */
@@ -82,7 +80,6 @@ export function hearNames(
     };
     const brand =
       brandOf(key, name, page, country) ?? (isGiven ? undefined : chainOfBranch(name, page, links, country));
-    const isExactBrand = brand !== undefined && brandNamed(text)?.name === brand.name;
     // The receipt's own capitals and spaces beat the list's, unless it prints capitals only.
     const isSpelledOut =
       /^[A-Z][a-z]{2}|^[a-z]+ /.test(name.text) &&
@@ -102,7 +99,6 @@ export function hearNames(
         value,
         letters,
         brand,
-        isExactBrand,
         inWebAddress: page.inWebAddress || spellsDomain,
         spellsDomain,
         mentions: mentionsOf(letters, name.cell.line),

@@ -9,7 +9,7 @@ import { useLocale } from '@/src/infrastructure/localization/locale';
 import { space } from '@/src/infrastructure/theme/tokens';
 
 import type { ReceiptFilter } from '../../domain/receiptFilter';
-import { FilterChips } from '../components/list/FilterChips';
+import { ListFilters } from '../components/list/ListFilters';
 import { ReceiptRows, type ListExtras } from '../components/list/ReceiptRows';
 import { useShelvesQuery } from '../listQueries';
 import { useReceiptFilter, type Choose } from '../useReceiptFilter';
@@ -54,7 +54,7 @@ export function ReceiptListScreen(extras: ListExtras): ReactElement {
               onChange={(text) => choose({ typed: text })}
             />
           </View>
-          <FilterChips categoryId={categoryId} endingSoon={archiveView ? null : endingSoon} choose={choose} />
+          <ListFilters categoryId={categoryId} endingSoon={archiveView ? null : endingSoon} choose={choose} />
         </>
       )}
       <Results {...extras} filter={filter} choose={choose} />

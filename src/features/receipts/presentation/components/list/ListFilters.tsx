@@ -15,7 +15,7 @@ type Props = {
   choose: Choose;
 };
 
-export const FilterChips = memo(function FilterChips({
+export const ListFilters = memo(function ListFilters({
   categoryId,
   endingSoon,
   choose,

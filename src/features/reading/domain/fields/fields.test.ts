@@ -322,7 +322,9 @@ it("offers Canada's dollar beside a Canadian area code, and only there", () => {
 });
 
 it('gives a product the capital that OCR took for a small letter, and leaves exact text alone', () => {
-  const [page] = pagesFromPlainText('Laden Nord\nstehlampe Orion      59,00\nSumme      59,00');
+  const [page] = pagesFromPlainText(
+    'Laden Nord\n03.05.2025 15:42\nstehlampe Orion      59,00\nSumme      59,00',
+  );
   expect(readPages([{ ...page, source: 'ocr' }]).product).toBe('Stehlampe Orion');
   expect(readPages([page]).product).toBe('stehlampe Orion');
 });

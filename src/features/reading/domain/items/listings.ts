@@ -2,6 +2,7 @@ import type { Cents } from '@/src/utils/money';
 
 import type { Columns } from './columns';
 import type { ItemRow } from './itemRows';
+import { isSum } from './rowKinds';
 
 /** Priced rows that belong together. One listing on a receipt holds its items. */
 export interface Listing {
@@ -51,14 +52,14 @@ export function listingsOf(rows: readonly ItemRow[], total?: Cents): Listing[] {
       const isEmptyTable = current.columns && current.rows.length === 0;
       if (isEmptyTable && !columns?.description) continue;
       // "Order summary" may stand between the items and their sum.
-      if (!columns && ['subtotal', 'total'].includes(rows[row.index + 1]?.kind ?? '')) continue;
+      if (!columns && isSum(rows[row.index + 1]?.kind)) continue;
       open('head');
       if (repeatsHead && table!.closer?.price!.cents !== total) resume(table!);
       else current.columns = columns;
       if (columns) table = current;
     } else if (kind === 'advert') {
       open(kind);
-    } else if (kind === 'subtotal' || kind === 'total') {
+    } else if (isSum(kind)) {
       const earlier = listings.at(-1);
       const isSection =
         current.opener === 'subtotal' &&

@@ -13,6 +13,7 @@ import { candidatesOf, type ItemCandidate } from './candidates';
 import { itemRowsOf, type ItemRow } from './itemRows';
 import type { Wording } from './names';
 import { settlePrices } from './prices';
+import { isSum } from './rowKinds';
 import { serialOn } from './serials';
 import { plainNameOf } from './surroundings';
 
@@ -96,7 +97,7 @@ function itemsBeside(
 function serialOf({ firstRow }: Named, next: Named | undefined, rows: readonly ItemRow[]): string | null {
   const end = Math.min(next?.firstRow ?? Infinity, firstRow + SERIAL_REACH);
   for (const { kind, line } of rows.slice(firstRow, end)) {
-    if (kind === 'total' || kind === 'subtotal') break;
+    if (isSum(kind)) break;
     const serial = serialOn(line);
     if (serial) return serial;
   }

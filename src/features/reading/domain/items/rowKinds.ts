@@ -19,7 +19,8 @@ export type RowKind =
   | 'carryOver'
   | 'total'; // or a payment
 
-export const isSum = (kind: RowKind): boolean => kind === 'total' || kind === 'subtotal';
+export const isSum = (kind?: RowKind): kind is 'total' | 'subtotal' =>
+  kind === 'total' || kind === 'subtotal';
 
 interface Worded {
   line: Line;

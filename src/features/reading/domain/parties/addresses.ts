@@ -164,10 +164,10 @@ function asBlock(cell: Cell, locality: Locality): Address | undefined {
     below
       .slice(0, locality.start === 0 && cell.line.row < HEAD_ROWS ? 1 : 0)
       .find((other) => looksLikeStreet(other.text, other));
+  const isPriced = ({ line }: Cell): boolean => line.amounts.length > 0;
+  if (!street && (!locality.certain || isPriced(cell))) return undefined;
   // Article numbers look like postcodes, but a street has no price beside it.
-  const isPriced = cell.line.amounts.length > 0 && (street ?? cell).line.amounts.length > 0;
-  if ((!street && !locality.certain) || (isPriced && (!street || !looksLikeStreet(street.text, street))))
-    return undefined;
+  if (street && isPriced(cell) && isPriced(street) && !looksLikeStreet(street.text, street)) return undefined;
 
   const isTownFirst = street !== undefined && street === below[0];
   const upper = isTownFirst ? [street] : above.slice(0, above.indexOf(street!) + 1).reverse();

@@ -20,7 +20,7 @@ function mended(link: Link, merchant?: Finding<string>): Link {
     return link;
   const name = merchant.value.toLowerCase().replace(/'/g, '');
   const joint = link.label.includes('-') ? '-' : '';
-  const spellings = [name.replace(/[äöü]/g, '$&e').replace('&', 'and'), name].map((spelling) =>
+  const spellings = [name.replace(/[äöü]/g, '$&e'), name].map((spelling) =>
     (foldInPlace(spelling).match(/[a-z\d]+/g) ?? []).join(joint),
   );
   const mend = (text: string, label: string): string => text.replace(`${link.label}.`, `${label}.`);

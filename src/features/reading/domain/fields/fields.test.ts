@@ -275,7 +275,7 @@ describe('merchant', () => {
     expect(read.merchant === undefined || read.doubtful.includes('merchant')).toBe(true);
   });
 
-  it('takes Colorado for no company', () => {
+  it('prefers the head of a slip to a town whose state reads like a legal form', () => {
     expect(readText('Alder Goods\n12 Elm Ave\nGOLDEN CO 80401\nTotal $5.00').merchant).toBe('Alder Goods');
   });
 

@@ -141,8 +141,7 @@ function wordingSigns({ name, letters, brand }: Testimony, { towns, addressText 
     sentence: isSentence(name),
     cutFromSentence:
       name.source === 'head' &&
-      (/^\W*[a-z]+ [a-z]+ /.test(cell.text.slice(cell.text.indexOf(text) + text.length)) ||
-        (/^[a-z]+ [A-Z]/.test(text) && isParticle(words[0]!))),
+      /^\W*[a-z]+ [a-z]+ /.test(cell.text.slice(cell.text.indexOf(text) + text.length)),
     slogan: words.length > 2 && words.slice(1).some((word) => word.length > 3 && text.includes(` ${word}`)),
     paperwork:
       !name.hasLegalForm &&

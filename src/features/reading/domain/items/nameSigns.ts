@@ -40,8 +40,6 @@ function isOfLetterhead({ cell, printed, formula, words }: Wording): boolean {
   if (amounts.length > 0) return formula > MUCH_FORMULA && says(cell, ...COURTESIES);
   // A receipt opens with the shop's name.
   if (page === 0 && row === 0 && words.length <= FEW_WORDS) return true;
-  // "Store 276"
-  if (words.length === 1 && says(cell, 'trade') && /\d{3}$/.test(printed)) return true;
   const labelsSomething = cell.phrases.some(
     (phrase) =>
       means(phrase, ...LABELS) &&

@@ -53,8 +53,6 @@ const isSpelledRight = (letters: string): boolean => PLAIN_FORMS.has(letters) ||
 export function isLegalForm({ text }: Line, phrase: Phrase): boolean {
   if (!means(phrase, 'legalForm')) return false;
   const printed = text.slice(phrase.start, phrase.end);
-  // Colorado before its postcode.
-  if (printed === 'CO' && /^,? ?8\d{4}/.test(text.slice(phrase.end))) return false;
   const standsAlone =
     !/[A-Z\d-]/.test(text.charAt(phrase.start - 1)) && !/[A-Za-z\d-]/.test(text.charAt(phrase.end));
   return (
